@@ -1,0 +1,6 @@
+export const SETTINGS_TABLES = `
+  CREATE TABLE settings (
+    name TEXT PRIMARY KEY,
+    valueJson TEXT NOT NULL
+  );
+`;

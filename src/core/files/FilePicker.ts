@@ -1,0 +1,9 @@
+export interface PickedFile {
+  sizeBytes: number;
+  readBytes(): Promise<Uint8Array>;
+}
+
+export interface FilePicker {
+  /** Resolves to null if the user cancels. */
+  pickFile(): Promise<PickedFile | null>;
+}

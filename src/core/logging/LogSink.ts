@@ -1,0 +1,4 @@
+/** The log server. */
+export interface LogSink {
+  deleteEntries(installationToken: string): Promise<void>;
+}
