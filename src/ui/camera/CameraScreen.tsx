@@ -1,0 +1,94 @@
+import { router } from 'expo-router';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import { useEffect, type ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useAppRuntime, useToolkit } from '../AppRuntime';
+import { Badge } from '../Badge';
+import type { Figure } from '../FigureGrid';
+import { IconButton } from '../IconButton';
+import { CAMERA_COLORS, ColorsContext, SPACING } from '../theme';
+import { CameraFailure } from './CameraFailure';
+import { StatusStrip } from './StatusStrip';
+import { useArSessionState } from './useArSessionState';
+
+interface Props {
+  statuses: Figure[];
+  /** A layer with the size of the camera image, such as labels. */
+  overlay?: ReactNode;
+  /** Notices and panels below the status strip. */
+  children?: ReactNode;
+  /** What stands at the bottom, within reach of the thumb. */
+  controls: ReactNode;
+}
+
+/** A tool's full-screen camera. It runs the camera while it is mounted and explains failures. */
+export function CameraScreen({ statuses, overlay, children, controls }: Props): ReactNode {
+  const { toolkit, ArPreview } = useAppRuntime();
+  const state = useArSessionState();
+  const isRunning = state.status === 'running';
+  const { top, bottom } = useSafeAreaInsets();
+  useOpenCamera();
+  return (
+    <ColorsContext value={CAMERA_COLORS}>
+      <View style={[styles.screen, { paddingTop: top, paddingBottom: bottom }]}>
+        <ArPreview style={StyleSheet.absoluteFill} />
+        {isRunning ? overlay : <View style={[StyleSheet.absoluteFill, styles.screen]} />}
+        <View style={styles.header}>
+          <IconButton hasBackground label="Back" icon={ArrowLeft} onPress={router.back} />
+          {isRunning && <StatusStrip statuses={statuses} />}
+        </View>
+        {state.status === 'failed' && <CameraFailure failure={state.failure} />}
+        {state.status === 'stopped' && (
+          <ActivityIndicator
+            aria-label="Starting the camera"
+            color={CAMERA_COLORS.text}
+            style={styles.body}
+          />
+        )}
+        {isRunning && (
+          <>
+            <View style={styles.body}>
+              {toolkit.isSimulated && (
+                <View style={styles.simulatedBadge}>
+                  <Badge label="Simulated" color="warning" />
+                </View>
+              )}
+              {children}
+            </View>
+            <View style={styles.controls}>{controls}</View>
+          </>
+        )}
+      </View>
+    </ColorsContext>
+  );
+}
+
+function useOpenCamera(): void {
+  const toolkit = useToolkit();
+  useEffect(() => {
+    const { arSession, settings, logger } = toolkit;
+    const logKeepAwakeError = (error: unknown): void => logger.logError('keep_awake_failed', error);
+    void arSession.open(settings.values.resolution);
+    toolkit.setKeepAwake(true).catch(logKeepAwakeError);
+    return () => {
+      void arSession.close();
+      toolkit.setKeepAwake(false).catch(logKeepAwakeError);
+    };
+  }, [toolkit]);
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: CAMERA_COLORS.background },
+  header: { margin: SPACING.md, marginBottom: SPACING.sm, flexDirection: 'row', gap: SPACING.sm },
+  body: {
+    flex: 1,
+    marginHorizontal: SPACING.md,
+    gap: SPACING.sm,
+    overflow: 'hidden',
+    pointerEvents: 'box-none',
+  },
+  simulatedBadge: { alignSelf: 'flex-start', backgroundColor: CAMERA_COLORS.surface },
+  controls: { margin: SPACING.md, gap: SPACING.sm, pointerEvents: 'box-none' },
+});
