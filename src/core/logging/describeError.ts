@@ -1,5 +1,9 @@
+import * as v from 'valibot';
+
 import { getErrorCode } from '../errors';
 import { MAX_STACK_FRAME_COUNT, type LogEntry } from './LogEntry';
+
+const ErrorSchema = v.object({ name: v.string(), message: v.string(), stack: v.string() });
 
 /** Matches `at name (location:line:column)` and `at location:line:column`, of Hermes and V8. */
 const STACK_FRAME_PATTERN = /^ +at (?:(?:async |new )?([\w$.<>]{1,64}) )?.*:(\d+:\d+)\)?$/;
@@ -9,13 +13,11 @@ const STACK_FRAME_PATTERN = /^ +at (?:(?:async |new )?([\w$.<>]{1,64}) )?.*:(\d+
  * frames' locations are left out: they can hold a secret, a URL, an item name or a coordinate.
  */
 export function describeError(error: unknown): LogEntry['fields'] {
-  const { name, message, stack } = Object(error) as Partial<Error>;
-  return {
-    errorName: stack === undefined ? typeof error : name,
-    errorCode: getErrorCode(error) ?? undefined,
-    // A stack starts with the message, whose lines could look like frames.
-    stackFrames: parseStackFrames(String(stack).replace(String(message), '')),
-  };
+  const errorCode = getErrorCode(error) ?? undefined;
+  if (!v.is(ErrorSchema, error)) return { errorName: typeof error, errorCode };
+  // A stack starts with the message, whose lines could look like frames.
+  const stackFrames = parseStackFrames(error.stack.replace(error.message, ''));
+  return { errorName: error.name, errorCode, stackFrames };
 }
 
 /** Returns `name@line:column`, the form that a source map resolves. */
