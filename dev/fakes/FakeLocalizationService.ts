@@ -8,7 +8,7 @@ import {
   type Vector3,
 } from '../../src/core/geometry/pose';
 import {
-  LocalizationError,
+  createUnauthorizedError,
   type AccessToken,
   type LocalizationQuery,
   type LocalizationResponse,
@@ -50,7 +50,7 @@ export class FakeLocalizationService implements LocalizationService {
     await this.simulateLatency(0.25);
     const { provider, appSecret } = this.connection;
     if (provider !== 'geopose' && appSecret !== FAKE_APP_SECRET) {
-      throw new LocalizationError('unauthorized', 'The service rejected these credentials.');
+      throw createUnauthorizedError();
     }
     return { value: 'fake-access-token', expiresAtMs: null };
   }

@@ -1,7 +1,48 @@
+import * as v from 'valibot';
+
+import { PositionSchema, RotationSchema } from '../localization/poseSchemas';
+
+/** Per file and per map. */
+export const MAX_ANNOTATION_COUNT = 5000;
+export const MAX_ANNOTATION_FILE_BYTES = 5e6;
+
+const MAX_TEXT_LENGTH = 200;
+
+/** A label that the user types. */
+export const AnnotationLabelSchema = v.pipe(
+  v.string(),
+  v.trim(),
+  v.normalize('NFC'),
+  v.nonEmpty('Enter a name.'),
+  v.maxLength(MAX_TEXT_LENGTH, `Use at most ${MAX_TEXT_LENGTH} characters.`),
+);
+
+/** Exporters write IDs and room numbers as JSON numbers. */
+const FileTextSchema = v.message(
+  v.pipe(
+    v.union([v.string(), v.pipe(v.number(), v.safeInteger())]),
+    v.transform(String),
+    AnnotationLabelSchema,
+  ),
+  `must be text of 1 to ${MAX_TEXT_LENGTH} characters`,
+);
+
+/** An entry of an annotations file. The messages follow the name of a field. */
+export const AnnotationSchema = v.object(
+  {
+    id: FileTextSchema,
+    label: FileTextSchema,
+    position: PositionSchema,
+    rotation: v.nullish(RotationSchema, { x: 0, y: 0, z: 0, w: 1 }),
+  },
+  'must be an object with id, label and position',
+);
+
 /** A labelled pose in the map frame. */
-export interface Annotation {
-  id: string;
-  label: string;
-  position: { x: number; y: number; z: number };
-  rotation: { x: number; y: number; z: number; w: number };
+export type Annotation = v.InferOutput<typeof AnnotationSchema>;
+
+export type AnnotationSource = 'url' | 'file' | 'device';
+
+export interface StoredAnnotation extends Annotation {
+  source: AnnotationSource;
 }

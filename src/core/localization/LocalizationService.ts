@@ -1,11 +1,13 @@
 import type { Annotation } from '../annotations/Annotation';
-import { UserFacingError } from '../errors';
 import type { Intrinsics } from '../geometry/intrinsics';
 import type { Pose } from '../geometry/pose';
+import { RequestError } from '../network/RequestError';
 import type { ImageFormat } from './ImageTranscoder';
+import type { ProviderId } from './providers/registry';
 
+/** A credential that the provider does not use is empty. */
 export interface ServiceConnection {
-  provider: string;
+  provider: ProviderId;
   endpoint: string;
   appKey: string;
   appSecret: string;
@@ -38,7 +40,7 @@ export type LocalizationResponse =
   | { status: 'localized'; mapFromCamera: Pose; mapOrigin?: GeodeticPosition }
   | { status: 'not_found' };
 
-/** Methods reject with a `LocalizationError`. */
+/** Methods reject with a `RequestError`. */
 export interface LocalizationService {
   readonly imageFormat: ImageFormat;
   /** Contacts the service, so it also serves as the connection test. */
@@ -49,17 +51,23 @@ export interface LocalizationService {
     signal: AbortSignal,
   ): Promise<LocalizationResponse>;
   /** Sends no credentials. */
-  fetchAnnotations(annotationsUrl: string, signal: AbortSignal): Promise<Annotation[]>;
+  fetchAnnotations(annotationsUrl: string): Promise<Annotation[]>;
 }
 
-export class LocalizationError extends UserFacingError {
+/**
+ * A failure that an adapter found in its service's response. `code` is `unauthorized` if and only
+ * if the service rejected the credentials or the token.
+ */
+export class LocalizationError extends RequestError {
   override readonly name = 'LocalizationError';
+}
 
-  /** `code` is `unauthorized` if and only if the service rejected the credentials or the token. */
-  constructor(
-    readonly code: string,
-    message: string,
-  ) {
-    super(message);
-  }
+export const UNAUTHORIZED_MESSAGE = 'The service rejected these credentials.';
+
+export function createUnauthorizedError(): LocalizationError {
+  return new LocalizationError('unauthorized', UNAUTHORIZED_MESSAGE);
+}
+
+export function isUnauthorizedError(error: unknown): boolean {
+  return error instanceof LocalizationError && error.code === 'unauthorized';
 }

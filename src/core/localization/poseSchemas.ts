@@ -1,0 +1,38 @@
+import * as v from 'valibot';
+
+import { createPose, type Pose } from '../geometry/pose';
+
+/** More than the diameter of the Earth. The limit also excludes infinities. */
+const MAX_COORDINATE_M = 2e7;
+/** Admits components that are rounded to one decimal, such as (0, 0.7, 0, 0.7). */
+const UNIT_LENGTH_TOLERANCE = 0.05;
+
+const NumberSchema = v.number('must be a number');
+export const CoordinateSchema = v.pipe(
+  NumberSchema,
+  v.check((valueM) => Math.abs(valueM) <= MAX_COORDINATE_M, 'is too far from the map’s origin'),
+);
+
+/** The messages of this schema and of `RotationSchema` follow the name of a field. */
+export const PositionSchema = v.object(
+  { x: CoordinateSchema, y: CoordinateSchema, z: CoordinateSchema },
+  'must be an object with x, y and z',
+);
+
+export const RotationSchema = v.pipe(
+  v.object(
+    { x: NumberSchema, y: NumberSchema, z: NumberSchema, w: NumberSchema },
+    'must be an object with x, y, z and w',
+  ),
+  v.check(
+    ({ x, y, z, w }) => Math.abs(Math.hypot(x, y, z, w) - 1) <= UNIT_LENGTH_TOLERANCE,
+    'must be a quaternion of length 1',
+  ),
+);
+
+export function convertToPose(
+  position: v.InferOutput<typeof PositionSchema>,
+  { x, y, z, w }: v.InferOutput<typeof RotationSchema>,
+): Pose {
+  return createPose([position.x, position.y, position.z], [x, y, z, w]);
+}

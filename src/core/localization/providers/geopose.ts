@@ -1,0 +1,177 @@
+import { fromByteArray as encodeBase64 } from 'base64-js';
+import LatLon from 'geodesy/latlon-ellipsoidal.js';
+import { v4 as createUuid } from 'uuid';
+import * as v from 'valibot';
+
+import {
+  composePoses,
+  createPose,
+  createRotation,
+  invertPose,
+  type Pose,
+} from '../../geometry/pose';
+import type {
+  GeodeticPosition,
+  LocalizationQuery,
+  LocalizationResponse,
+  ServiceConnection,
+} from '../LocalizationService';
+import { convertToPose, CoordinateSchema, PositionSchema, RotationSchema } from '../poseSchemas';
+import { parseResponse, requestJson, type JsonResponse } from './jsonResponse';
+import type { Provider, ProviderAdapter } from './Provider';
+import { createImageRejectedError, createUnknownMapError } from './providerErrors';
+
+const MEDIA_TYPE = 'application/vnd.oscp+json;version=2.0';
+const SENSOR_ID = 'camera0';
+
+/** ENU is east, north, up. The map frame is east, up, south. */
+const MAP_FROM_ENU = createPose([0, 0, 0], createRotation([1, 0, 0], -90));
+/** FLU is forward, left, up: the camera axes of a GeoPose. */
+const FLU_FROM_CAMERA = createPose([0, 0, 0], [0.5, -0.5, -0.5, 0.5]);
+/** Converts between OpenCV axes and the app's, in either direction. */
+const HALF_TURN_ABOUT_X = createPose([0, 0, 0], [1, 0, 0, 0]);
+
+const ErrorSchema = v.object({ ERROR: v.string() });
+const GeoPoseSchema = v.object({
+  geopose: v.object({
+    position: v.object({
+      lat: v.pipe(v.number(), v.minValue(-90), v.maxValue(90)),
+      lon: v.pipe(v.number(), v.minValue(-180), v.maxValue(180)),
+      h: CoordinateSchema,
+    }),
+    quaternion: RotationSchema,
+  }),
+});
+const ReconstructionPoseSchema = v.object({
+  poses: v.tuple([
+    v.object({
+      pose: v.object({ t: PositionSchema, q: RotationSchema }),
+      frame_ref: v.object({
+        coord_convention: v.literal('CV'),
+        has_coord_scale: v.literal(true),
+        coord_scale: v.object({
+          target_unit: v.literal('SI_METER'),
+          scale_factor: v.pipe(CoordinateSchema, v.gtValue(0)),
+        }),
+      }),
+    }),
+  ]),
+});
+
+export const geopose: Provider = {
+  label: 'GeoPose',
+  defaultEndpoint: '',
+  fields: {
+    endpoint: {
+      label: 'Endpoint',
+      hint: 'The full localization address. For OpenVPS it ends in /localize/geopose.',
+    },
+    mapId: {
+      label: 'Map ID',
+      // The ID is sent in a header, so it is limited to visible ASCII characters.
+      pattern: /^[!-~]+$/,
+      hint: 'Use the OpenVPS map ID: letters A to Z, digits and punctuation, without spaces.',
+      inputMode: 'text',
+    },
+  },
+  createAdapter,
+};
+
+function createAdapter({ endpoint }: ServiceConnection): ProviderAdapter {
+  return {
+    imageFormat: 'jpeg',
+
+    // The protocol has no credentials, so this request only checks the endpoint.
+    async getToken(signal) {
+      parseResponse(v.object({}), await requestJson({ method: 'GET', url: endpoint, signal }));
+      return { value: '', expiresAtMs: null };
+    },
+
+    async localize(_token, query, signal) {
+      const response = await requestJson({
+        method: 'POST',
+        url: endpoint,
+        headers: { Accept: MEDIA_TYPE, 'X-OpenVPS-Map-Id': query.mapId },
+        body: createRequestBody(query),
+        signal,
+      });
+      const errorText = v.is(ErrorSchema, response.body) ? response.body.ERROR : '';
+      if (errorText.startsWith('Could not localize')) return { status: 'not_found' };
+      if (errorText.startsWith('Could not decode image')) throw createImageRejectedError();
+      if (/^(There is no map|No map is loaded)/.test(errorText)) throw createUnknownMapError();
+      return parseFix(response, query.mapOrigin);
+    },
+  };
+}
+
+function createRequestBody({ imageBytes, intrinsics }: LocalizationQuery): Record<string, unknown> {
+  const { width, height, fx, fy, cx, cy } = intrinsics;
+  const timestamp = Date.now();
+  const cameraReading = {
+    timestamp,
+    sensorId: SENSOR_ID,
+    sequenceNumber: 0,
+    privacy: {
+      dataRetention: [],
+      dataAcceptableUse: [],
+      dataSanitizationApplied: [],
+      dataSanitizationRequested: [],
+    },
+    imageFormat: 'JPG',
+    size: [width, height],
+    imageBytes: encodeBase64(imageBytes),
+    imageOrientation: { mirrored: false, rotation: 0 },
+    params: { model: 'PINHOLE', modelParams: [fx, fy, cx, cy] },
+  };
+  return {
+    id: createUuid(),
+    timestamp,
+    type: 'geopose',
+    sensors: [{ id: SENSOR_ID, type: 'camera' }],
+    sensorReadings: { cameraReadings: [cameraReading] },
+  };
+}
+
+function parseFix(
+  response: JsonResponse,
+  storedOrigin: GeodeticPosition | null,
+): LocalizationResponse {
+  const { position, quaternion } = parseResponse(GeoPoseSchema, response).geopose;
+  // OpenVPS sends this placeholder for a map without a geographic reference.
+  if (position.lat === 0 && position.lon === 0 && position.h === 0) {
+    return { status: 'localized', mapFromCamera: parseReconstructionPose(response) };
+  }
+  const fixPosition = {
+    latitudeDeg: position.lat,
+    longitudeDeg: position.lon,
+    heightM: position.h,
+  };
+  const mapOrigin = storedOrigin ?? fixPosition;
+  const mapFromEcef = composePoses(MAP_FROM_ENU, invertPose(computeEcefFromEnu(mapOrigin)));
+  const enuFromFlu = convertToPose({ x: 0, y: 0, z: 0 }, quaternion);
+  const enuFromCamera = composePoses(enuFromFlu, FLU_FROM_CAMERA);
+  const ecefFromCamera = composePoses(computeEcefFromEnu(fixPosition), enuFromCamera);
+  return {
+    status: 'localized',
+    mapFromCamera: composePoses(mapFromEcef, ecefFromCamera),
+    mapOrigin,
+  };
+}
+
+/** The pose of the ENU frame at a position, in Earth-centred, Earth-fixed coordinates. */
+function computeEcefFromEnu({ latitudeDeg, longitudeDeg, heightM }: GeodeticPosition): Pose {
+  const { x, y, z } = new LatLon(latitudeDeg, longitudeDeg, heightM).toCartesian();
+  return composePoses(
+    createPose([x, y, z], createRotation([0, 0, 1], 90 + longitudeDeg)),
+    createPose([0, 0, 0], createRotation([1, 0, 0], 90 - latitudeDeg)),
+  );
+}
+
+/** The pose is in map units, and both the reconstruction and the camera have OpenCV axes. */
+function parseReconstructionPose(response: JsonResponse): Pose {
+  const [{ pose, frame_ref: frame }] = parseResponse(ReconstructionPoseSchema, response).poses;
+  const scale = frame.coord_scale.scale_factor;
+  const positionM = { x: pose.t.x * scale, y: pose.t.y * scale, z: pose.t.z * scale };
+  const mapFromOpenCvCamera = composePoses(HALF_TURN_ABOUT_X, convertToPose(positionM, pose.q));
+  return composePoses(mapFromOpenCvCamera, HALF_TURN_ABOUT_X);
+}
