@@ -32,7 +32,7 @@ export function selectLabelledAnnotations(
   const [rightX, rightY, rightZ] = rotateVector(mapFromCamera, [1, 0, 0]);
   const [upX, upY, upZ] = rotateVector(mapFromCamera, [0, 1, 0]);
   const [forwardX, forwardY, forwardZ] = rotateVector(mapFromCamera, [0, 0, -1]);
-  const nearest: Candidate[] = [];
+  let candidates: Candidate[] = [];
   let maxSquaredDistanceM2 = Infinity;
 
   // `projectPoint` is inlined, because its allocations are too slow for 5,000 annotations.
@@ -49,10 +49,13 @@ export function selectLabelledAnnotations(
     if (x < 0 || x > width) continue;
     const y = cy - (fy * (offsetX * upX + offsetY * upY + offsetZ * upZ)) / depthM;
     if (y < 0 || y > height) continue;
-    insertCandidate(nearest, { annotation: annotations[index], squaredDistanceM2 });
-    maxSquaredDistanceM2 = nearest[MAX_LABEL_COUNT - 1]?.squaredDistanceM2 ?? Infinity;
+    candidates.push({ annotation: annotations[index], squaredDistanceM2 });
+    if (candidates.length === 2 * MAX_LABEL_COUNT) {
+      candidates = selectNearest(candidates);
+      maxSquaredDistanceM2 = candidates[MAX_LABEL_COUNT - 1].squaredDistanceM2;
+    }
   }
-  return nearest.map((candidate) => candidate.annotation);
+  return selectNearest(candidates).map((candidate) => candidate.annotation);
 }
 
 /** Positions the result of `selectLabelledAnnotations`, in drawing order: the nearest is last. */
@@ -68,9 +71,8 @@ export function projectLabels(
   return labels.reverse();
 }
 
-/** Keeps `nearest` sorted by distance and at most `MAX_LABEL_COUNT` long. */
-function insertCandidate(nearest: Candidate[], candidate: Candidate): void {
-  const index = nearest.findIndex((other) => other.squaredDistanceM2 > candidate.squaredDistanceM2);
-  nearest.splice(index === -1 ? nearest.length : index, 0, candidate);
-  if (nearest.length > MAX_LABEL_COUNT) nearest.pop();
+function selectNearest(candidates: Candidate[]): Candidate[] {
+  return candidates
+    .sort((first, second) => first.squaredDistanceM2 - second.squaredDistanceM2)
+    .slice(0, MAX_LABEL_COUNT);
 }

@@ -1,0 +1,49 @@
+import type { Annotation } from '../annotations/Annotation';
+import { isDrift } from '../localization/drift';
+import type { RecordingEvent } from '../recording/events';
+import { PreTriggerBuffer } from '../recording/PreTriggerBuffer';
+import { Recorder } from '../recording/Recorder';
+import type { Toolkit } from '../Toolkit';
+import type { CompletedRequest } from './LocalizationLoop';
+
+/** Passes Verify's events to the pre-trigger buffer and to the recording, if one is running. */
+export class DiagnosticRecorder {
+  readonly recorder: Recorder;
+  readonly preTrigger: PreTriggerBuffer;
+
+  constructor(
+    toolkit: Toolkit,
+    private readonly sessionId: string,
+    private readonly mapId: string,
+  ) {
+    this.recorder = new Recorder(toolkit);
+    this.preTrigger = new PreTriggerBuffer(toolkit.arSession);
+  }
+
+  startRecording(annotations: Annotation[]): Promise<void> {
+    return this.recorder.start({
+      type: 'diagnostic_recording',
+      imageMode: 'every_frame',
+      sessionId: this.sessionId,
+      annotations,
+      preTrigger: this.preTrigger,
+    });
+  }
+
+  addRequest({ attempt, queryFrame: { timestampUs }, deviation }: CompletedRequest): void {
+    const { result, latencyMs, errorCode, mapFromCamera, queryImage } = attempt;
+    if (queryImage) {
+      this.preTrigger.addQueryImage({ timestampUs, ...queryImage });
+      this.recorder.addQueryImage({ timestampUs, ...queryImage });
+    }
+    const fields = { result, latencyMs, errorCode, mapId: this.mapId, mapFromCamera };
+    this.addEvent({ type: 'localization', timestampUs, ...fields });
+    if (deviation && isDrift(deviation))
+      this.addEvent({ type: 'drift', timestampUs, ...deviation });
+  }
+
+  addEvent(event: RecordingEvent): void {
+    this.preTrigger.addEvent(event);
+    this.recorder.addEvent(event);
+  }
+}

@@ -1,0 +1,161 @@
+import type { ImageRotationDeg } from '../geometry/imageRotation';
+import type { Pose } from '../geometry/pose';
+import {
+  computeDeviation,
+  computeMapFromWorld,
+  isDrift,
+  type Deviation,
+  type LocalizationFix,
+} from '../localization/drift';
+import type { LocalizationAttempt, MapLocalizer } from '../localization/MapLocalizer';
+import type { Toolkit } from '../Toolkit';
+import type { ArFrame } from '../tracking/ArDevice';
+import type { FrameClock } from './FrameClock';
+import {
+  INITIAL_LOCALIZATION_STATUS,
+  reduceLocalizationStatus,
+  type LocalizationEvent,
+} from './localizationStatus';
+import { RequestScheduler } from './RequestScheduler';
+
+/** High, because the image is encoded again after it has been rotated and resized. */
+const QUERY_JPEG_QUALITY = 0.92;
+
+export interface CompletedRequest {
+  attempt: LocalizationAttempt;
+  queryFrame: ArFrame;
+  /** From the previous fix's prediction. Null unless this fix replaced one. */
+  deviation: Deviation | null;
+}
+
+interface PendingRequest {
+  abortController: AbortController;
+  /** The request predates a tracking interruption or a discarded fix, so it cannot give a fix. */
+  isStale: boolean;
+  /** Null until the query image has been captured. */
+  completion: Promise<void> | null;
+}
+
+/** Sends one localization request at a time and keeps the localization status. */
+export class LocalizationLoop {
+  status = INITIAL_LOCALIZATION_STATUS;
+
+  private readonly scheduler = new RequestScheduler();
+  private pendingRequest: PendingRequest | null = null;
+
+  constructor(
+    private readonly toolkit: Pick<Toolkit, 'arSession' | 'network' | 'logger'>,
+    private readonly localizer: MapLocalizer,
+    private readonly clock: FrameClock,
+    private readonly onRequestCompleted: (request: CompletedRequest) => void,
+  ) {}
+
+  get hasStaleRequest(): boolean {
+    return this.pendingRequest?.isStale ?? false;
+  }
+
+  /** Starts a request if one is due. */
+  addFrame(frame: ArFrame): void {
+    const camera = this.toolkit.arSession.state;
+    if (camera.status !== 'running' || this.pendingRequest || !this.canQuery(frame)) return;
+    if (!this.scheduler.isRequestDue(this.status.state, this.clock.nowMs)) return;
+    void this.runRequest(camera.format.imageRotationDeg);
+  }
+
+  /** Call after a tracking loss or a discontinuity. */
+  addTrackingInterruption(): void {
+    this.invalidatePendingRequest();
+    this.dispatch({ type: 'tracking_interrupted' });
+  }
+
+  /** Only an image that is captured after this call can give the next fix. */
+  discardFix(): void {
+    this.invalidatePendingRequest();
+    this.scheduler.skipDelay();
+    this.dispatch({ type: 'fix_discarded' });
+  }
+
+  /** The response is ignored. */
+  abortRequest(): void {
+    this.pendingRequest?.abortController.abort();
+    this.pendingRequest = null;
+  }
+
+  async waitForRequest(): Promise<void> {
+    await this.pendingRequest?.completion;
+  }
+
+  private canQuery(frame: ArFrame): frame is ArFrame & { worldFromCamera: Pose } {
+    const isTrackingNormal = frame.trackingStatus === 'normal' && frame.worldFromCamera !== null;
+    return (
+      isTrackingNormal && this.toolkit.network.isOnline() && !this.status.areCredentialsRejected
+    );
+  }
+
+  private async runRequest(portraitRotationDeg: ImageRotationDeg): Promise<void> {
+    const abortController = new AbortController();
+    const { signal } = abortController;
+    const request: PendingRequest = { abortController, isStale: false, completion: null };
+    const startedAtMs = this.clock.nowMs;
+    this.pendingRequest = request;
+    try {
+      // The image belongs to a later frame than the one that started the request.
+      const { frame, jpegBytes } = await this.toolkit.arSession.captureImage(QUERY_JPEG_QUALITY);
+      if (signal.aborted || request.isStale || !this.canQuery(frame)) return;
+      this.scheduler.addRequest(startedAtMs);
+      this.dispatch({ type: 'request_sent' });
+      request.completion = this.localizer
+        .localizeImage({ frame, jpegBytes }, portraitRotationDeg, signal)
+        .then((attempt) => {
+          if (!signal.aborted) this.handleResponse(attempt, frame, request.isStale);
+        });
+      await request.completion;
+    } catch (error) {
+      // A camera stop aborts the request and then rejects its `captureImage` call.
+      if (signal.aborted) return;
+      this.toolkit.logger.logError('query_failed', error);
+      this.scheduler.addRequest(startedAtMs);
+      this.scheduler.addResponse('error', this.clock.nowMs);
+      this.dispatch({ type: 'request_failed' });
+    } finally {
+      if (this.pendingRequest === request) this.pendingRequest = null;
+    }
+  }
+
+  private handleResponse(
+    attempt: LocalizationAttempt,
+    queryFrame: ArFrame & { worldFromCamera: Pose },
+    isStale: boolean,
+  ): void {
+    const { mapFromCamera } = attempt;
+    let deviation: Deviation | null = null;
+    this.scheduler.addResponse(attempt.result, this.clock.nowMs);
+    if (attempt.errorCode === 'unauthorized') {
+      this.dispatch({ type: 'credentials_rejected' });
+    } else if (!isStale && mapFromCamera) {
+      deviation = this.replaceFix({ worldFromCamera: queryFrame.worldFromCamera, mapFromCamera });
+    } else if (!isStale) {
+      this.dispatch({ type: 'request_failed' });
+    }
+    this.onRequestCompleted({ attempt, queryFrame, deviation });
+  }
+
+  private replaceFix(fix: LocalizationFix): Deviation | null {
+    const previousFix = this.status.fix;
+    const deviation = previousFix && computeDeviation(previousFix.mapFromWorld, fix);
+    this.dispatch({
+      type: 'fix_received',
+      fix: { mapFromWorld: computeMapFromWorld(fix), receivedAtMs: this.clock.nowMs },
+      isDrift: deviation !== null && isDrift(deviation),
+    });
+    return deviation;
+  }
+
+  private invalidatePendingRequest(): void {
+    if (this.pendingRequest) this.pendingRequest.isStale = true;
+  }
+
+  private dispatch(event: LocalizationEvent): void {
+    this.status = reduceLocalizationStatus(this.status, event);
+  }
+}

@@ -1,0 +1,199 @@
+import { composePoses, type Pose } from '../geometry/pose';
+import { isDrift } from '../localization/drift';
+import { MapLocalizer } from '../localization/MapLocalizer';
+import type { MapTarget } from '../profiles/Profile';
+import { getMapTarget } from '../profiles/profileStorage';
+import type { Recorder } from '../recording/Recorder';
+import { SessionWriter } from '../sessions/SessionWriter';
+import type { LocalizationRequest } from '../sessions/VerifySession';
+import type { Unsubscribe } from '../subscription';
+import type { Toolkit } from '../Toolkit';
+import type { ArFrame } from '../tracking/ArDevice';
+import { isDiscontinuity, isTracked, isTrackingLoss } from '../tracking/segments';
+import { getTrackingState } from '../tracking/trackingState';
+import { CheckpointTimer } from './CheckpointTimer';
+import { DiagnosticRecorder } from './DiagnosticRecorder';
+import { FrameClock } from './FrameClock';
+import { LocalizationLoop, type CompletedRequest } from './LocalizationLoop';
+import { MapAnnotations } from './MapAnnotations';
+import { MapOverlay } from './MapOverlay';
+import { NoticeSlot } from './NoticeSlot';
+import type { VerifySnapshot } from './VerifySnapshot';
+
+const DISPLAYED_REQUEST_COUNT = 50;
+
+/** A new annotation is 1 m in front of the camera. */
+const CAMERA_FROM_ANNOTATION: Pose = [0, 0, -1, 0, 0, 0, 1];
+
+/** One session of the Verify tool. It follows the AR session, which its caller opens. */
+export class Verifier {
+  readonly sessionId: string;
+  readonly recorder: Recorder;
+  readonly annotations: MapAnnotations;
+  readonly overlay: MapOverlay;
+
+  private readonly clock = new FrameClock();
+  private readonly notices = new NoticeSlot(this.clock);
+  private readonly loop: LocalizationLoop;
+  private readonly checkpoints: CheckpointTimer;
+  private readonly diagnostics: DiagnosticRecorder;
+  private subscriptions: Unsubscribe[] = [];
+  private lastFrame: ArFrame | null = null;
+  private requests: LocalizationRequest[] = [];
+  private requestErrorMessage: string | null = null;
+
+  private constructor(
+    private readonly toolkit: Toolkit,
+    readonly target: MapTarget,
+    localizer: MapLocalizer,
+    private readonly sessionWriter: SessionWriter,
+  ) {
+    this.sessionId = sessionWriter.sessionId;
+    this.annotations = new MapAnnotations(toolkit, target);
+    this.overlay = new MapOverlay(toolkit.arSession);
+    this.checkpoints = new CheckpointTimer(sessionWriter, this.notices);
+    this.diagnostics = new DiagnosticRecorder(toolkit, this.sessionId, target.map.mapId);
+    this.recorder = this.diagnostics.recorder;
+    this.loop = new LocalizationLoop(toolkit, localizer, this.clock, (request) =>
+      this.handleCompletedRequest(request),
+    );
+  }
+
+  static async create(toolkit: Toolkit, mapRefId: string): Promise<Verifier> {
+    const target = await getMapTarget(toolkit, mapRefId);
+    const localizer = await MapLocalizer.create(toolkit, target);
+    const sessionWriter = await SessionWriter.create(toolkit, { target });
+    const verifier = new Verifier(toolkit, target, localizer, sessionWriter);
+    await verifier.annotations.load();
+    return verifier;
+  }
+
+  start(): void {
+    const { arSession, network } = this.toolkit;
+    this.subscriptions = [
+      arSession.events.on('frame', (frame) => this.handleFrame(frame)),
+      arSession.events.on('stop', () => this.handleCameraStop()),
+      network.addListener((isOnline) => isOnline && void this.annotations.refresh()),
+    ];
+    this.diagnostics.preTrigger.start();
+    if (network.isOnline()) void this.annotations.refresh();
+  }
+
+  /** Discards the fix and measures the time to a new one. */
+  startCheckpoint(name: string): void {
+    this.loop.discardFix();
+    this.checkpoints.start(name, this.lastFrame?.worldFromCamera ?? null);
+  }
+
+  /** The recording begins with the content of the pre-trigger buffer. */
+  startRecording(): Promise<void> {
+    return this.diagnostics.startRecording(this.annotations.items);
+  }
+
+  /** Flags the latest frame in the running recording, or in one that starts within 30 s. */
+  addMarker(): void {
+    if (!this.lastFrame) return;
+    this.diagnostics.addEvent({ type: 'marker', timestampUs: this.lastFrame.timestampUs });
+    this.notices.setNotice({ type: 'marker' });
+  }
+
+  /** Returns `mapFromAnnotation` for the point that the camera aims at, or null unless localized. */
+  computeAnnotationPose(): Pose | null {
+    const { state, fix } = this.loop.status;
+    const worldFromCamera = this.lastFrame?.worldFromCamera;
+    if (state !== 'localized' || !fix || !worldFromCamera) return null;
+    return composePoses(composePoses(fix.mapFromWorld, worldFromCamera), CAMERA_FROM_ANNOTATION);
+  }
+
+  async addAnnotation(label: string, mapFromAnnotation: Pose): Promise<void> {
+    this.recorder.addAnnotation(await this.annotations.add(label, mapFromAnnotation));
+  }
+
+  /** Ends the session and saves a running recording. It can be called again after a failure. */
+  async finish(): Promise<void> {
+    this.subscriptions.forEach((unsubscribe) => unsubscribe());
+    this.loop.abortRequest();
+    this.overlay.hide();
+    this.diagnostics.preTrigger.stop();
+    await Promise.all([this.recorder.stop(), this.sessionWriter.finish()]);
+  }
+
+  /** Waits for the response to a request that has been sent, never for a query image. */
+  waitForRequest(): Promise<void> {
+    return this.loop.waitForRequest();
+  }
+
+  getSnapshot(): VerifySnapshot {
+    const { state, fix, areCredentialsRejected } = this.loop.status;
+    const recording = this.recorder.getSnapshot();
+    return {
+      trackingState: getTrackingState(this.lastFrame?.trackingStatus ?? 'initializing'),
+      framesPerSecond: this.clock.framesPerSecond,
+      uptimeS: Math.floor(this.clock.nowMs / 1000),
+      localizationState: state,
+      fixAgeS: fix && Math.floor((this.clock.nowMs - fix.receivedAtMs) / 1000),
+      isOnline: this.toolkit.network.isOnline(),
+      areCredentialsRejected,
+      requests: this.requests,
+      requestErrorMessage: this.requestErrorMessage,
+      runningCheckpoint: this.checkpoints.running,
+      checkpointCount: this.checkpoints.completedCount,
+      notice: this.notices.getNotice(),
+      annotations: this.annotations.items,
+      annotationFetchError: this.annotations.fetchError,
+      recordingStatus: recording.status,
+      recordingDurationS: Math.floor(recording.durationS),
+    };
+  }
+
+  private handleFrame(frame: ArFrame): void {
+    const previousFrame = this.lastFrame;
+    this.lastFrame = frame;
+    if (previousFrame) {
+      const intervalUs = frame.timestampUs - previousFrame.timestampUs;
+      this.clock.addFrameInterval(intervalUs);
+      this.advanceCheckpoint(intervalUs / 1000);
+      if (isTrackingLoss(previousFrame, frame) || isDiscontinuity(previousFrame, frame)) {
+        this.loop.addTrackingInterruption();
+      }
+    }
+    this.loop.addFrame(frame);
+    const { state, fix } = this.loop.status;
+    this.sessionWriter.addFrame(frame, { localizationState: state });
+    if (fix && isTracked(frame)) this.overlay.show(fix.mapFromWorld, this.annotations.items, frame);
+    else this.overlay.hide();
+  }
+
+  private advanceCheckpoint(durationMs: number): void {
+    if (!this.toolkit.network.isOnline()) this.checkpoints.interrupt('offline');
+    if (this.loop.status.areCredentialsRejected) this.checkpoints.interrupt('credentials_rejected');
+    // A stale request delays the checkpoint's own, and that delay is not the map's.
+    if (!this.loop.hasStaleRequest) this.checkpoints.addTime(durationMs);
+  }
+
+  private handleCompletedRequest(completed: CompletedRequest): void {
+    const { attempt, queryFrame, deviation } = completed;
+    const request = this.sessionWriter.addRequest(attempt, queryFrame, deviation);
+    this.requests = [request, ...this.requests].slice(0, DISPLAYED_REQUEST_COUNT);
+    this.requestErrorMessage = attempt.errorMessage;
+    this.diagnostics.addRequest(completed);
+    if (this.loop.status.fix) this.checkpoints.addFix();
+    if (deviation && isDrift(deviation)) this.reportDrift(deviation.translationM);
+  }
+
+  private reportDrift(translationM: number): void {
+    const { logger } = this.toolkit;
+    this.notices.setNotice({ type: 'drift', translationM });
+    logger.logEvent('drift_detected', { sessionId: this.sessionId });
+    this.toolkit.playWarningHaptic().catch((error) => logger.logError('haptic_failed', error));
+  }
+
+  private handleCameraStop(): void {
+    this.lastFrame = null;
+    this.loop.abortRequest();
+    this.loop.discardFix();
+    this.overlay.hide();
+    this.checkpoints.interrupt('camera_stopped');
+    this.sessionWriter.addCameraRestart();
+  }
+}

@@ -1,0 +1,40 @@
+import type { Annotation } from '../annotations/Annotation';
+import { createLinePositions, type Mesh, type Rgb } from '../geometry/mesh';
+import { getPosition, transformPoint, type Pose, type Vector3 } from '../geometry/pose';
+
+const AXIS_WIDTH_M = 0.03;
+const MARKER_RADIUS_M = 0.08;
+const MARKER_COLOR: Rgb = [1, 0.78, 0.2];
+
+/** Each axis is 1 m long. */
+export const ORIGIN_AXES: { meshId: string; tipInMap: Vector3; color: Rgb }[] = [
+  { meshId: 'map-axis-x', tipInMap: [1, 0, 0], color: [1, 0.2, 0.2] },
+  { meshId: 'map-axis-y', tipInMap: [0, 1, 0], color: [0.2, 0.9, 0.3] },
+  { meshId: 'map-axis-z', tipInMap: [0, 0, 1], color: [0.2, 0.45, 1] },
+];
+
+/** An octahedron has one triangle in each octant. */
+const MARKER_POSITIONS = [MARKER_RADIUS_M, -MARKER_RADIUS_M].flatMap((x, _index, extents) =>
+  extents.flatMap((y) => extents.flatMap((z) => [x, 0, 0, 0, y, 0, 0, 0, z])),
+);
+
+export function createAxisMesh(axis: (typeof ORIGIN_AXES)[number], worldFromMap: Pose): Mesh {
+  const tipInWorld = transformPoint(worldFromMap, axis.tipInMap);
+  const positions = createLinePositions(getPosition(worldFromMap), tipInWorld, AXIS_WIDTH_M);
+  return { positions, color: axis.color };
+}
+
+export function createMarkerMesh(annotations: readonly Annotation[], worldFromMap: Pose): Mesh {
+  const positions: number[] = [];
+  for (const { position } of annotations) {
+    const [x, y, z] = transformPoint(worldFromMap, [position.x, position.y, position.z]);
+    for (let offset = 0; offset < MARKER_POSITIONS.length; offset += 3) {
+      positions.push(
+        x + MARKER_POSITIONS[offset],
+        y + MARKER_POSITIONS[offset + 1],
+        z + MARKER_POSITIONS[offset + 2],
+      );
+    }
+  }
+  return { positions, color: MARKER_COLOR };
+}
