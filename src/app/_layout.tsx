@@ -1,1 +1,2 @@
+export { ErrorBoundary } from '../screens/root/ErrorBoundary';
 export { RootLayout as default } from '../screens/root/RootLayout';

@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+
+import { setLocationTagging } from '../../core/settings/setLocationTagging';
+import { useToolkit } from '../../ui/AppRuntime';
+import { Banner, ErrorBanner } from '../../ui/Banner';
+import { useAction } from '../../ui/data/useAction';
+import { RowSection } from '../../ui/Section';
+import { SwitchRow } from './SwitchRow';
+import { useSettings } from './useSettings';
+
+export function PrivacySection(): ReactNode {
+  const toolkit = useToolkit();
+  const { locationTagging, uploadOptIn } = useSettings();
+  const setTagging = useAction((isOn: boolean) => setLocationTagging(toolkit, isOn));
+  const setUpload = useAction((isOn: boolean) => toolkit.settings.setValue('uploadOptIn', isOn));
+  const openAppSettings = useAction(() => toolkit.openAppSettings());
+  const hasLogServer = toolkit.logSink !== null;
+  return (
+    <>
+      <RowSection title="Privacy">
+        <SwitchRow
+          title="Location tagging"
+          subtitle="Saves where each new item was made. Exports include it."
+          isOn={locationTagging}
+          onChange={setTagging.run}
+        />
+        <SwitchRow
+          title="Upload diagnostics"
+          subtitle={
+            hasLogServer
+              ? 'Sends new logs and your phone model to the app’s team. No images, names or locations.'
+              : 'Unavailable, because this build of the app has no log server. Create a diagnostic dump to share logs.'
+          }
+          isOn={hasLogServer && uploadOptIn}
+          isDisabled={!hasLogServer}
+          onChange={setUpload.run}
+        />
+      </RowSection>
+      {setTagging.result === 'permission_denied' && (
+        <Banner
+          tone="warning"
+          title="No access to your location"
+          message="Items are saved without one. Allow location for this app, then turn tagging on again."
+          action={{ label: 'Open settings', onPress: openAppSettings.run }}
+        />
+      )}
+      <ErrorBanner error={setTagging.error ?? setUpload.error ?? openAppSettings.error} />
+    </>
+  );
+}
