@@ -1,0 +1,63 @@
+import { createNanoEvents } from 'nanoevents';
+
+import type { ArchiveExtension } from '../recording/ArchiveExtension';
+import type { FrameRow } from '../recording/frameRows';
+import type { ImuBatch } from '../tracking/ArDevice';
+import { CaptureRoute } from './CaptureRoute';
+import type { CaptureStats } from './CaptureStats';
+import { DefectDetector } from './DefectDetector';
+import { ImuPresence } from './ImuPresence';
+import { listFindings } from './listFindings';
+import { MappingEntries } from './MappingEntries';
+
+/**
+ * Adds the mapping entries and the statistics to a capture's archive. Frames, images and IMU
+ * samples update separate state, so the result does not depend on how they are interleaved, which
+ * differs between a live capture and recovery.
+ */
+export class CaptureExtension implements ArchiveExtension {
+  readonly events = createNanoEvents<{ keyframeStored(row: FrameRow): void }>();
+  readonly route = new CaptureRoute();
+
+  private readonly defectDetector = new DefectDetector();
+  private readonly imuPresence = new ImuPresence();
+  private readonly mappingEntries = new MappingEntries();
+
+  get keyframeCount(): number {
+    return this.mappingEntries.keyframeCount;
+  }
+
+  addFrame(row: FrameRow): void {
+    const classification = this.route.addFrame(row);
+    this.defectDetector.addFrame(row, classification, this.route.coverage.floorIndex);
+    this.imuPresence.addFrame(row);
+    this.mappingEntries.addFrame(row);
+  }
+
+  addImage(row: FrameRow): void {
+    this.mappingEntries.addKeyframe(row);
+    this.events.emit('keyframeStored', row);
+  }
+
+  addImuSamples(batch: ImuBatch): void {
+    this.imuPresence.addImuSamples(batch);
+  }
+
+  /** No event is needed: a pause shows as a change of `segmentIndex`. */
+  addEvent(): void {}
+
+  computeStats(): CaptureStats {
+    const { route, keyframeCount } = this;
+    const findings = listFindings({
+      route,
+      keyframeCount,
+      defects: this.defectDetector.defects,
+      missingImuDurationS: this.imuPresence.computeMissingDurationS(),
+    });
+    return { ...route.getFigures(), keyframeCount, findings };
+  }
+
+  async finish(): ReturnType<ArchiveExtension['finish']> {
+    return { entries: this.mappingEntries.listEntries(), captureStats: this.computeStats() };
+  }
+}

@@ -1,0 +1,108 @@
+import { computeDistanceM } from '../geometry/pose';
+import { findRuns } from '../plan/findRuns';
+import { getPlanPoint } from '../plan/Plan';
+import type { CaptureRoute } from './CaptureRoute';
+import { DEFECT_TYPES, isNear, type DefectList } from './DefectList';
+import type { Finding, FindingLocation } from './Finding';
+import type { SiteCoverage } from './SiteCoverage';
+
+const MAX_LOCATIONS_PER_FINDING = 5;
+/** Closer locations of one finding are reported as one. */
+const LOCATION_MERGE_RADIUS_M = 5;
+const MIN_ONE_DIRECTION_LENGTH_M = 5;
+const MAX_CLOSED_ROUTE_DISTANCE_M = 3;
+const MIN_KEYFRAME_COUNT = 10;
+const MIN_KEYFRAMES_PER_M = 1;
+
+interface Evidence {
+  route: CaptureRoute;
+  defects: DefectList;
+  keyframeCount: number;
+  missingImuDurationS: number;
+}
+
+/** The order of the result gives each finding its number on the plan. */
+export function listFindings(evidence: Evidence): Finding[] {
+  const { route, missingImuDurationS } = evidence;
+  return [
+    ...listDefectFindings(evidence),
+    findOneDirectionStretches(route.coverage),
+    findOpenRoute(route.coverage),
+    findMissingImuData(missingImuDurationS),
+  ].filter((finding) => finding !== null);
+}
+
+function listDefectFindings({ route, defects, keyframeCount }: Evidence): Finding[] {
+  const { pathLengthM } = route.getFigures();
+  const minKeyframeCount = Math.max(MIN_KEYFRAME_COUNT, pathLengthM * MIN_KEYFRAMES_PER_M);
+  return DEFECT_TYPES.flatMap((type): Finding[] => {
+    // A shortage over the whole route has no location.
+    if (type === 'too_few_keyframes' && keyframeCount < minKeyframeCount) {
+      return [{ type, ...summarizeLocations([]) }];
+    }
+    const locations = defects.listLocations(type);
+    return locations.length > 0 ? [{ type, ...summarizeLocations(mergeLocations(locations)) }] : [];
+  });
+}
+
+/** Tests the path itself, because the edge of a covered area is often seen in one direction only. */
+function findOneDirectionStretches({ waypoints, floors }: SiteCoverage): Finding | null {
+  const isOneDirection = (index: number): boolean => {
+    const { floorIndex, position } = waypoints[index];
+    return floors.get(floorIndex)?.grid.getLevelAt(position) === 'one_direction';
+  };
+  const stretches = findRuns(waypoints.length, (index) => {
+    const isFloorChange =
+      index > 0 && waypoints[index - 1].floorIndex !== waypoints[index].floorIndex;
+    return !isFloorChange && isOneDirection(index);
+  })
+    .map(({ startIndex, length }) => ({
+      middle: waypoints[startIndex + Math.floor(length / 2)],
+      lengthM: waypoints[startIndex + length - 1].pathLengthM - waypoints[startIndex].pathLengthM,
+    }))
+    .filter((stretch) => stretch.lengthM >= MIN_ONE_DIRECTION_LENGTH_M)
+    .sort((first, second) => second.lengthM - first.lengthM);
+  if (stretches.length === 0) return null;
+  return {
+    type: 'one_direction_only',
+    lengthM: Math.round(stretches.reduce((totalM, stretch) => totalM + stretch.lengthM, 0)),
+    ...summarizeLocations(stretches.map((stretch) => stretch.middle)),
+  };
+}
+
+function findOpenRoute({ startPose, latestPose }: SiteCoverage): Finding | null {
+  if (!startPose || !latestPose) return null;
+  const distanceM = computeDistanceM(startPose, latestPose);
+  if (distanceM <= MAX_CLOSED_ROUTE_DISTANCE_M) return null;
+  return {
+    type: 'route_not_closed',
+    distanceM: Math.round(distanceM),
+    ...summarizeLocations([{ floorIndex: 0, position: getPlanPoint(startPose) }]),
+  };
+}
+
+function findMissingImuData(durationS: number): Finding | null {
+  return durationS > 0 ? { type: 'missing_imu_data', durationS, ...summarizeLocations([]) } : null;
+}
+
+function mergeLocations(locations: FindingLocation[]): FindingLocation[] {
+  const merged: FindingLocation[] = [];
+  for (const location of locations) {
+    if (!merged.some((other) => isNear(other, location, LOCATION_MERGE_RADIUS_M))) {
+      merged.push(location);
+    }
+  }
+  return merged;
+}
+
+function summarizeLocations(
+  locations: FindingLocation[],
+): Pick<Finding, 'locations' | 'locationCount'> {
+  return {
+    locationCount: locations.length,
+    locations: locations.slice(0, MAX_LOCATIONS_PER_FINDING).map(({ floorIndex, position }) => ({
+      floorIndex,
+      position: [Number(position[0].toFixed(2)), Number(position[1].toFixed(2))],
+    })),
+  };
+}

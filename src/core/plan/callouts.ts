@@ -1,0 +1,84 @@
+import type { Size } from '../geometry/intrinsics';
+import { roundPixels, type Pixel } from './viewport';
+
+const MAX_CALLOUT_COUNT = 40;
+const MAX_TEXT_LENGTH = 14;
+const HEIGHT_PX = 18;
+const CHARACTER_WIDTH_PX = 7;
+const TEXT_PADDING_PX = 11;
+const LEADER_LENGTH_PX = 9;
+const MIN_GAP_PX = 2;
+
+/** Where a callout can stand relative to its anchor, in order of preference. */
+const DIRECTIONS: Pixel[] = [
+  { x: 1, y: -1 },
+  { x: -1, y: -1 },
+  { x: 1, y: 1 },
+  { x: -1, y: 1 },
+  { x: 0, y: -2.2 },
+  { x: 2.2, y: 0 },
+  { x: -2.2, y: 0 },
+  { x: 0, y: 2.2 },
+];
+
+interface CalloutRequest {
+  text: string;
+  anchor: Pixel;
+}
+
+interface Callout extends CalloutRequest, Size {
+  center: Pixel;
+}
+
+/** Puts each text in a box beside its anchor, inside `size` and, if possible, clear of the others. */
+export function layOutCallouts(requests: CalloutRequest[], size: Size): Callout[] {
+  const callouts: Callout[] = [];
+  for (const { text, anchor } of requests.slice(0, MAX_CALLOUT_COUNT)) {
+    const request = { text: truncateText(text), anchor };
+    const candidates = DIRECTIONS.map((direction) => createCallout(request, direction)).filter(
+      (candidate) => isInside(candidate, size),
+    );
+    const callout =
+      candidates.find((candidate) => !callouts.some((other) => isOverlapping(candidate, other))) ??
+      candidates.at(0);
+    if (callout) callouts.push(callout);
+  }
+  return callouts;
+}
+
+export function drawLeader({ anchor, center }: Callout): string {
+  return `M${anchor.x} ${anchor.y}L${center.x} ${center.y}`;
+}
+
+export function drawCalloutBox({ center, width, height }: Callout): string {
+  return `M${center.x} ${center.y}m${-width / 2} ${-height / 2}h${width}v${height}h${-width}z`;
+}
+
+function truncateText(text: string): string {
+  const characters = [...text];
+  if (characters.length <= MAX_TEXT_LENGTH) return text;
+  return `${characters.slice(0, MAX_TEXT_LENGTH - 1).join('')}…`;
+}
+
+function createCallout({ text, anchor }: CalloutRequest, direction: Pixel): Callout {
+  const width = text.length * CHARACTER_WIDTH_PX + TEXT_PADDING_PX;
+  const center = {
+    x: roundPixels(anchor.x + direction.x * (LEADER_LENGTH_PX + width / 2)),
+    y: roundPixels(anchor.y + direction.y * (LEADER_LENGTH_PX + HEIGHT_PX / 2)),
+  };
+  return { text, anchor, center, width, height: HEIGHT_PX };
+}
+
+function isInside({ center, width, height }: Callout, size: Size): boolean {
+  return (
+    Math.abs(center.x - size.width / 2) <= (size.width - width) / 2 &&
+    Math.abs(center.y - size.height / 2) <= (size.height - height) / 2
+  );
+}
+
+function isOverlapping(first: Callout, second: Callout): boolean {
+  return (
+    Math.abs(first.center.x - second.center.x) < (first.width + second.width) / 2 + MIN_GAP_PX &&
+    Math.abs(first.center.y - second.center.y) < HEIGHT_PX + MIN_GAP_PX
+  );
+}
