@@ -1,0 +1,37 @@
+import { createNanoEvents } from 'nanoevents';
+
+import { startNetworkMonitor } from './networkMonitor';
+
+function createNetwork(initialState) {
+  const events = createNanoEvents();
+  return {
+    getNetworkStateAsync: async () => initialState,
+    addNetworkStateListener: (listener) => events.on('state', listener),
+    emitState: (state) => events.emit('state', state),
+  };
+}
+
+test('is offline when the app launches without a connection', async () => {
+  const monitor = await startNetworkMonitor(createNetwork({ isConnected: false }));
+  expect(monitor.isOnline()).toBe(false);
+});
+
+test('is online on a network that does not reach the internet', async () => {
+  const network = createNetwork({ isConnected: true, isInternetReachable: false });
+  expect((await startNetworkMonitor(network)).isOnline()).toBe(true);
+});
+
+test('prefers a change during launch to the initial state', async () => {
+  const network = createNetwork({ isConnected: false });
+  const monitorPromise = startNetworkMonitor(network);
+  network.emitState({ isConnected: true });
+  expect((await monitorPromise).isOnline()).toBe(true);
+});
+
+test('notifies a listener only when the connection changes', async () => {
+  const network = createNetwork({ isConnected: true });
+  const notifications = [];
+  (await startNetworkMonitor(network)).addListener((isOnline) => notifications.push(isOnline));
+  for (const isConnected of [true, false, false, true]) network.emitState({ isConnected });
+  expect(notifications).toEqual([false, true]);
+});
