@@ -1,0 +1,130 @@
+import { ArchiveFormatError } from '../archive/ArchiveFormatError';
+import { ZipIndex } from '../archive/ZipIndex';
+import type { ArchiveServices } from '../archive/ZipWriter';
+import { CaptureExtension } from '../capture/CaptureExtension';
+import type { Item } from '../library/Item';
+import { TimeSlice } from '../TimeSlice';
+import type { ImuBatch } from '../tracking/ArDevice';
+import { parseEvent, type RecordingEvent } from './events';
+import type { RecordingContent } from './finalizeArchive';
+import { checkFrameOrder, parseFrameRow } from './frameRows';
+import { MAX_UNSYNCED_BYTES, scanImageEntries, type ImageEntry } from './imageEntries';
+import { parseImuRow } from './imuRows';
+import { createJournalSource, getJournalPath, replayJournal, type JournalName } from './journals';
+import { RecordingHeaderSchema, type RecordingHeader } from './manifest';
+import { parseJson } from './parsing';
+import { RecordingSummary } from './RecordingSummary';
+
+const IMU_BATCH_SIZE = 100;
+
+/** `replayJournal` for the journals of one item. */
+type JournalReader = (name: JournalName, handleLine: (line: string) => void) => Promise<number>;
+
+/**
+ * Rebuilds from the files what the recorder had in memory, without changing them. Each file counts
+ * up to its first record that is torn or has no frame row. Returns null if no frame was written.
+ */
+export async function recoverContent(
+  services: ArchiveServices,
+  item: Item,
+): Promise<RecordingContent | null> {
+  const { files } = services;
+  if ((await files.getFileSize(item.filePath)) === null) return null;
+  const timeSlice = new TimeSlice();
+  const readJournal: JournalReader = (name, handleLine) =>
+    replayJournal(createJournalSource(files, getJournalPath(item.id, name)), timeSlice, handleLine);
+
+  const { entries, imagesEndOffset } = await scanImageEntries(services, item.filePath, timeSlice);
+  const streams = await replayStreams(readJournal, entries);
+  const index = new ZipIndex();
+  for (const entry of entries) {
+    if (!streams || entry.timestampUs > streams.summary.lastFrameUs) break;
+    index.addEntry(entry.zipEntry);
+    await timeSlice.yieldIfExpired();
+  }
+  // No crash explains a larger loss, and finalization would delete images that a tool can extract.
+  const lostBytes = imagesEndOffset - index.endOffset;
+  if (lostBytes > MAX_UNSYNCED_BYTES) {
+    throw new ArchiveFormatError(`Recovery would discard ${lostBytes} bytes of images`);
+  }
+  return streams && { ...streams, index };
+}
+
+async function replayStreams(
+  readJournal: JournalReader,
+  entries: ImageEntry[],
+): Promise<Omit<RecordingContent, 'index'> | null> {
+  const headers: RecordingHeader[] = [];
+  await readJournal('header', (line) => headers.push(parseJson(RecordingHeaderSchema, line)));
+  if (headers.length === 0) return null;
+  const [header] = headers;
+  const extension = header.type === 'map_capture' ? new CaptureExtension() : undefined;
+  const summary = new RecordingSummary(header, extension);
+
+  const frames = await replayFrames(readJournal, summary, entries);
+  if (summary.frameCount === 0) return null;
+  const journalSizesBytes = {
+    frames,
+    accelerometer: await replayImuSamples(readJournal, summary, 'accelerometer'),
+    gyroscope: await replayImuSamples(readJournal, summary, 'gyroscope'),
+    events: (await readEvents(readJournal, summary.lastFrameUs)).sizeBytes,
+  };
+  return { summary, journalSizesBytes };
+}
+
+/** Passes the frames to `summary`, with the events and the images between them. */
+async function replayFrames(
+  readJournal: JournalReader,
+  summary: RecordingSummary,
+  entries: ImageEntry[],
+): Promise<number> {
+  const { events } = await readEvents(readJournal, Infinity);
+  let eventIndex = 0;
+  let entryIndex = 0;
+  const addEventsWhile = (isDue: (event: RecordingEvent) => boolean): void => {
+    while (eventIndex < events.length && isDue(events[eventIndex])) {
+      summary.addEvent(events[eventIndex++]);
+    }
+  };
+  return readJournal('frames', (line) => {
+    const row = parseFrameRow(line.split(','), summary.header.camera);
+    checkFrameOrder(row, summary.frameCount > 0 ? summary.lastFrameUs : null);
+    addEventsWhile((event) => event.type === 'resume' && event.timestampUs <= row.timestampUs);
+    summary.addFrame(row);
+    while (entryIndex < entries.length && entries[entryIndex].timestampUs <= row.timestampUs) {
+      if (entries[entryIndex++].isCameraImage) summary.addImage(row);
+    }
+    addEventsWhile((event) => event.timestampUs <= row.timestampUs);
+  });
+}
+
+async function readEvents(
+  readJournal: JournalReader,
+  lastFrameUs: number,
+): Promise<{ events: RecordingEvent[]; sizeBytes: number }> {
+  const events: RecordingEvent[] = [];
+  const sizeBytes = await readJournal('events', (line) => {
+    const event = parseEvent(line);
+    if (!event || event.timestampUs > lastFrameUs) {
+      throw new ArchiveFormatError('The event is unknown or has no frame row');
+    }
+    events.push(event);
+  });
+  return { events, sizeBytes };
+}
+
+async function replayImuSamples(
+  readJournal: JournalReader,
+  summary: RecordingSummary,
+  sensor: keyof ImuBatch,
+): Promise<number> {
+  let batch: ImuBatch = { accelerometer: [], gyroscope: [] };
+  const sizeBytes = await readJournal(sensor, (line) => {
+    batch[sensor].push(parseImuRow(line.split(',')));
+    if (batch[sensor].length < IMU_BATCH_SIZE) return;
+    summary.addImuSamples(batch);
+    batch = { accelerometer: [], gyroscope: [] };
+  });
+  summary.addImuSamples(batch);
+  return sizeBytes;
+}
