@@ -2,7 +2,6 @@ import { v4 as createUuid } from 'uuid';
 
 import type { Deviation } from '../localization/drift';
 import type { LocalizationAttempt } from '../localization/MapLocalizer';
-import { PROVIDERS } from '../localization/providers/registry';
 import type { MapTarget } from '../profiles/Profile';
 import type { Toolkit } from '../Toolkit';
 import type { ArFrame } from '../tracking/ArDevice';
@@ -72,7 +71,7 @@ export class SessionWriter {
       id,
       profileId: target.profile.id,
       mapRefId: target.map.id,
-      providerName: PROVIDERS[target.profile.provider].label,
+      provider: target.profile.provider,
       endpoint: target.profile.endpoint,
       mapId: target.map.mapId,
       mapName: target.map.displayName,

@@ -1,5 +1,6 @@
 import type { Pose } from '../geometry/pose';
 import type { Deviation } from '../localization/drift';
+import type { ProviderId } from '../localization/providers/registry';
 import type { TrackingState } from '../tracking/trackingState';
 
 export const CHECKPOINT_TIMEOUT_MS = 10_000;
@@ -28,7 +29,7 @@ export interface VerifySession extends SessionProgress {
   id: string;
   profileId: string;
   mapRefId: string;
-  providerName: string;
+  provider: ProviderId;
   endpoint: string;
   mapId: string;
   mapName: string;

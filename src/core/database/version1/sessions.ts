@@ -5,7 +5,7 @@ export const SESSION_TABLES = `
     id TEXT PRIMARY KEY,
     profileId TEXT NOT NULL,
     mapRefId TEXT NOT NULL,
-    providerName TEXT NOT NULL,
+    provider TEXT NOT NULL,
     endpoint TEXT NOT NULL,
     mapId TEXT NOT NULL,
     mapName TEXT NOT NULL,
