@@ -5,10 +5,12 @@ import { assertSuccessStatus, RequestError } from '../network/RequestError';
 import { sendHttpsRequest, type HttpsRequest } from '../network/sendHttpsRequest';
 import { decodeUtf8 } from '../text/utf8';
 import type { LogSink } from './LogSink';
-import { DeletionResponseSchema, LOGS_PATH, UploadResponseSchema } from './uploadProtocol';
-
-/** These statuses are about the batch. Every other one can change when the server is repaired. */
-const REFUSED_BATCH_STATUSES = [400, 413];
+import {
+  DeletionResponseSchema,
+  ErrorResponseSchema,
+  LOGS_PATH,
+  UploadResponseSchema,
+} from './uploadProtocol';
 
 type HttpsResponse = Awaited<ReturnType<typeof sendHttpsRequest>>;
 
@@ -25,7 +27,7 @@ export function createHttpsLogSink(serverUrl: string): LogSink {
   return {
     async sendEntries(installationToken, entries) {
       const response = await sendRequest('POST', installationToken, { entries });
-      if (REFUSED_BATCH_STATUSES.includes(response.status)) return 'refused';
+      if (isRefusal(response)) return 'refused';
       assertAcknowledgement(UploadResponseSchema, response);
       return 'stored';
     },
@@ -35,10 +37,19 @@ export function createHttpsLogSink(serverUrl: string): LogSink {
   };
 }
 
+/** A misconfigured proxy answers every request with 400, which must not empty the queue. */
+function isRefusal(response: HttpsResponse): boolean {
+  const { status } = response;
+  return status === 413 || (status === 400 && hasJsonBody(ErrorResponseSchema, response));
+}
+
 /** The status is not enough: a captive portal or a proxy's default page also answers with 200. */
 function assertAcknowledgement(schema: v.GenericSchema, response: HttpsResponse): void {
   assertSuccessStatus(response.status);
-  const bodySchema = v.pipe(v.string(), v.parseJson(), schema);
-  if (v.is(bodySchema, decodeUtf8(response.bodyBytes))) return;
+  if (hasJsonBody(schema, response)) return;
   throw new RequestError('invalid_response', 'The answer is not from the log server.');
+}
+
+function hasJsonBody(schema: v.GenericSchema, { bodyBytes }: HttpsResponse): boolean {
+  return v.is(v.pipe(v.string(), v.parseJson(), schema), decodeUtf8(bodyBytes));
 }

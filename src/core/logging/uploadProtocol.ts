@@ -14,6 +14,7 @@ export const LogBatchSchema = v.object({
 /** `receivedCount` includes the entries that the server already had. */
 export const UploadResponseSchema = v.object({ receivedCount: v.number() });
 export const DeletionResponseSchema = v.object({ deletedCount: v.number() });
+export const ErrorResponseSchema = v.object({ message: v.string() });
 
 export type UploadResponse = v.InferOutput<typeof UploadResponseSchema>;
 export type DeletionResponse = v.InferOutput<typeof DeletionResponseSchema>;
