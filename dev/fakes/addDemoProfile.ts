@@ -19,9 +19,7 @@ const DEMO_MAP = {
 
 /** Stores a tested profile that `FakeLocalizationService` accepts. */
 export function addDemoProfile(toolkit: ProfileStores): Promise<Profile> {
-  return writeProfile(
-    toolkit,
-    { ...DEMO_CONNECTION, name: 'Demo', maps: [DEMO_MAP] },
+  return writeProfile(toolkit, { ...DEMO_CONNECTION, name: 'Demo', maps: [DEMO_MAP] }, [
     { connection: DEMO_CONNECTION, result: 'ok', testedAt: new Date().toISOString() },
-  );
+  ]);
 }

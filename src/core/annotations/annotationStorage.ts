@@ -155,3 +155,10 @@ async function countAnnotations(transaction: SqlExecutor, mapRefId: string): Pro
   );
   return count;
 }
+
+function assertFileSize(sizeBytes: number): void {
+  if (sizeBytes <= MAX_ANNOTATION_FILE_BYTES) return;
+  throw new UserFacingError(
+    `The annotations file is larger than ${formatBytes(MAX_ANNOTATION_FILE_BYTES)}.`,
+  );
+}

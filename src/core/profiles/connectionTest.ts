@@ -1,7 +1,7 @@
 import { isUnauthorizedError, type ServiceConnection } from '../localization/LocalizationService';
 import { runWithTimeout } from '../network/runWithTimeout';
 import type { Toolkit } from '../Toolkit';
-import type { TestResult } from './Profile';
+import type { Profile, TestResult } from './Profile';
 import { getConnection, getProfile, setTestResult, type ProfileStores } from './profileStorage';
 
 /** A result holds only for the `connection` that produced it. */

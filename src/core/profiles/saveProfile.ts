@@ -11,9 +11,9 @@ import { writeProfile } from './writeProfile';
 export async function saveProfile(
   toolkit: ProfileStores,
   input: ProfileInput,
-  latestTest: ConnectionTest | null = null,
+  tests: ConnectionTest[] = [],
 ): Promise<Profile> {
   const { success, output, issues } = v.safeParse(ProfileSchema, input);
   if (!success) throw new UserFacingError(issues[0].message);
-  return writeProfile(toolkit, output, latestTest);
+  return writeProfile(toolkit, output, tests);
 }

@@ -10,18 +10,18 @@ import { getProfile, type ProfileStores } from './profileStorage';
 type MapInput = ValidProfileInput['maps'][number];
 
 /**
- * Creates or updates a profile. It is `untested` unless `latestTest`, or else its stored test, was
- * made with the connection in `input`.
+ * Creates or updates a profile. It is `untested` unless one of `tests`, newest first, or else its
+ * stored test was made with the connection in `input`.
  */
 export async function writeProfile(
   toolkit: ProfileStores,
   input: ValidProfileInput,
-  latestTest: ConnectionTest | null,
+  tests: ConnectionTest[],
 ): Promise<Profile> {
   const { id = createUuid(), name, provider, endpoint, appKey, appSecret, maps } = input;
   const storedProfile = input.id === undefined ? null : await getProfile(toolkit, id);
   const storedTest = storedProfile && (await getStoredConnectionTest(toolkit, storedProfile));
-  const test = findConnectionTest([latestTest, storedTest], input);
+  const test = findConnectionTest([...tests, storedTest], input);
   const { testedAt, result } = test ?? { testedAt: null, result: 'untested' };
 
   await toolkit.database.runTransaction(async (transaction) => {

@@ -10,11 +10,12 @@ import {
   invertPose,
   type Pose,
 } from '../../geometry/pose';
-import type {
-  GeodeticPosition,
-  LocalizationQuery,
-  LocalizationResponse,
-  ServiceConnection,
+import {
+  LocalizationError,
+  type GeodeticPosition,
+  type LocalizationQuery,
+  type LocalizationResponse,
+  type ServiceConnection,
 } from '../LocalizationService';
 import { convertToPose, CoordinateSchema, PositionSchema, RotationSchema } from '../poseSchemas';
 import { parseResponse, requestJson, type JsonResponse } from './jsonResponse';
@@ -22,6 +23,7 @@ import type { Provider, ProviderAdapter } from './Provider';
 import { createImageRejectedError, createUnknownMapError } from './providerErrors';
 
 const MEDIA_TYPE = 'application/vnd.oscp+json;version=2.0';
+const OPENVPS_PATH = '/localize/geopose';
 const SENSOR_ID = 'camera0';
 
 /** ENU is east, north, up. The map frame is east, up, south. */
@@ -31,6 +33,7 @@ const FLU_FROM_CAMERA = createPose([0, 0, 0], [0.5, -0.5, -0.5, 0.5]);
 /** Converts between OpenCV axes and the app's, in either direction. */
 const HALF_TURN_ABOUT_X = createPose([0, 0, 0], [1, 0, 0, 0]);
 
+const StatusSchema = v.object({ STATUS: v.optional(v.string()) });
 const ErrorSchema = v.object({ ERROR: v.string() });
 const GeoPoseSchema = v.object({
   geopose: v.object({
@@ -64,7 +67,7 @@ export const geopose: Provider = {
   fields: {
     endpoint: {
       label: 'Endpoint',
-      hint: 'The full localization address. For OpenVPS it ends in /localize/geopose.',
+      hint: `The full localization address. For OpenVPS it ends in ${OPENVPS_PATH}.`,
     },
     mapId: {
       label: 'Map ID',
@@ -83,7 +86,11 @@ function createAdapter({ endpoint }: ServiceConnection): ProviderAdapter {
 
     // The protocol has no credentials, so this request only checks the endpoint.
     async getToken(signal) {
-      parseResponse(v.object({}), await requestJson({ method: 'GET', url: endpoint, signal }));
+      const response = await requestJson({ method: 'GET', url: endpoint, signal });
+      // The root of an OpenVPS server also responds with 200, and names the path to use.
+      if (parseResponse(StatusSchema, response).STATUS?.includes(OPENVPS_PATH)) {
+        throw new LocalizationError('wrong_endpoint', `Add ${OPENVPS_PATH} to the endpoint.`);
+      }
       return { value: '', expiresAtMs: null };
     },
 

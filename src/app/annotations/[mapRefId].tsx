@@ -1,0 +1,1 @@
+export { AnnotationsScreen as default } from '../../screens/annotations/AnnotationsScreen';

@@ -1,0 +1,162 @@
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { useState, type ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import type { AnnotationSource, StoredAnnotation } from '../../core/annotations/Annotation';
+import {
+  deleteAnnotation,
+  deleteAnnotationsFromSource,
+} from '../../core/annotations/annotationStorage';
+import type { MapRef } from '../../core/profiles/Profile';
+import { formatCount } from '../../core/text/format';
+import { useToolkit } from '../../ui/AppRuntime';
+import { Button } from '../../ui/Button';
+import { useAction } from '../../ui/data/useAction';
+import { Dialog } from '../../ui/Dialog';
+import { EmptyState } from '../../ui/EmptyState';
+import { IconButton } from '../../ui/IconButton';
+import { ListRow } from '../../ui/ListRow';
+import { RowSection } from '../../ui/Section';
+import { Text } from '../../ui/Text';
+import { SPACING } from '../../ui/theme';
+import { ValueRow } from '../../ui/ValueRow';
+
+const SOURCE_LABELS: Record<AnnotationSource, string> = {
+  device: 'Placed in Verify',
+  file: 'Imported',
+  url: 'From the URL',
+};
+
+interface Props {
+  map: MapRef;
+  annotations: StoredAnnotation[];
+}
+
+/** A deletion that waits for the user's confirmation. */
+interface Deletion {
+  question: string;
+  perform: () => Promise<void>;
+}
+
+export function AnnotationList({ map, annotations }: Props): ReactNode {
+  const toolkit = useToolkit();
+  const [deletion, setDeletion] = useState<Deletion | null>(null);
+  const importedCount = annotations.filter(({ source }) => source === 'file').length;
+
+  function confirmDeletion({ id, label }: StoredAnnotation): void {
+    setDeletion({
+      question: `Delete “${label}”?`,
+      perform: () => deleteAnnotation(toolkit, map.id, id),
+    });
+  }
+
+  function confirmDeletionOfImported(): void {
+    setDeletion({
+      question: `Delete ${formatCount(importedCount, 'imported annotation')}?`,
+      perform: () => deleteAnnotationsFromSource(toolkit, map.id, 'file'),
+    });
+  }
+
+  return (
+    <>
+      <FlatList
+        data={annotations}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => (
+          <AnnotationRow annotation={item} onDelete={() => confirmDeletion(item)} />
+        )}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <MapSummary map={map} annotations={annotations} />
+            {importedCount > 1 && (
+              <Button
+                variant="danger"
+                label="Delete all imported"
+                onPress={confirmDeletionOfImported}
+              />
+            )}
+          </View>
+        }
+        ListEmptyComponent={
+          <EmptyState
+            icon={MapPin}
+            title="No annotations yet"
+            message={
+              map.annotationsUrl === null
+                ? 'Import a JSON file, or place one in Verify once you are localized.'
+                : 'Refresh to download them from this map’s URL, or import a JSON file.'
+            }
+          />
+        }
+        contentContainerStyle={styles.content}
+      />
+      {deletion && <DeletionDialog deletion={deletion} onClose={() => setDeletion(null)} />}
+    </>
+  );
+}
+
+function MapSummary({ map, annotations }: Props): ReactNode {
+  const { displayName, annotationsUrl, origin } = map;
+  return (
+    <RowSection>
+      <ValueRow label="Map" value={displayName} />
+      <ValueRow label="Annotations" value={String(annotations.length)} />
+      {annotationsUrl !== null && (
+        <ValueRow label="Downloads from" value={new URL(annotationsUrl).host} />
+      )}
+      {origin && (
+        <ValueRow
+          label="Origin"
+          value={`${origin.latitudeDeg.toFixed(8)}°, ${origin.longitudeDeg.toFixed(8)}°, ${origin.heightM.toFixed(3)} m`}
+        />
+      )}
+    </RowSection>
+  );
+}
+
+function AnnotationRow(props: { annotation: StoredAnnotation; onDelete: () => void }): ReactNode {
+  const { label, position, source } = props.annotation;
+  const coordinates = [position.x, position.y, position.z].map((valueM) => valueM.toFixed(2));
+  // The next download would restore an annotation that came from the URL.
+  const isDeletable = source !== 'url';
+  return (
+    <RowSection>
+      <ListRow
+        title={label}
+        subtitle={SOURCE_LABELS[source]}
+        trailing={
+          isDeletable && (
+            <IconButton
+              label={`Delete ${label}`}
+              icon={Trash2}
+              color="danger"
+              onPress={props.onDelete}
+            />
+          )
+        }
+      >
+        <Text variant="code" color="secondary">{`${coordinates.join(', ')} m`}</Text>
+      </ListRow>
+    </RowSection>
+  );
+}
+
+function DeletionDialog(props: { deletion: Deletion; onClose: () => void }): ReactNode {
+  const deleteAction = useAction(props.deletion.perform, props.onClose);
+  return (
+    <Dialog
+      isDestructive
+      title={props.deletion.question}
+      confirmLabel="Delete"
+      action={deleteAction}
+      onConfirm={deleteAction.run}
+      onCancel={props.onClose}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, padding: SPACING.lg },
+  header: { marginBottom: SPACING.lg, gap: SPACING.sm },
+});

@@ -1,0 +1,113 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import { router } from 'expo-router';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { ProfileSchema, type ProfileInput } from '../../core/profiles/profileSchema';
+import { deleteProfile } from '../../core/profiles/profileStorage';
+import { saveProfile } from '../../core/profiles/saveProfile';
+import { useToolkit } from '../../ui/AppRuntime';
+import { ErrorBanner } from '../../ui/Banner';
+import { Button } from '../../ui/Button';
+import { useAction } from '../../ui/data/useAction';
+import { Dialog } from '../../ui/Dialog';
+import { IconButton } from '../../ui/IconButton';
+import { LeaveGuard } from '../../ui/LeaveGuard';
+import { Screen } from '../../ui/Screen';
+import { FormTextField } from '../../ui/TextField';
+import { ConnectionFields } from './ConnectionFields';
+import { ConnectionTestPanel } from './ConnectionTestPanel';
+import { MapListFields } from './MapListFields';
+import type { InitialProfileForm } from './profileFormValues';
+
+export function ProfileForm({ values, storedTest }: InitialProfileForm): ReactNode {
+  const toolkit = useToolkit();
+  const form = useForm({
+    defaultValues: values,
+    resolver: valibotResolver(ProfileSchema),
+    mode: 'onTouched',
+  });
+  const [tests, setTests] = useState(storedTest ? [storedTest] : []);
+  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+  const [isFinished, setIsFinished] = useState(false);
+  const saveAction = useAction(
+    (input: ProfileInput) => saveProfile(toolkit, input, tests),
+    () => setIsFinished(true),
+  );
+
+  // Navigation waits for the render that turns LeaveGuard off.
+  useEffect(() => {
+    if (isFinished) router.back();
+  }, [isFinished]);
+
+  const profileId = values.id;
+  return (
+    <Screen
+      title={profileId ? 'Edit profile' : 'New profile'}
+      headerRight={
+        profileId !== undefined && (
+          <IconButton
+            label="Delete profile"
+            icon={Trash2}
+            color="onHeader"
+            onPress={() => setIsConfirmingDeletion(true)}
+          />
+        )
+      }
+      footer={
+        <>
+          <ErrorBanner error={saveAction.error} />
+          <Button
+            label="Save"
+            onPress={form.handleSubmit(saveAction.run)}
+            isBusy={saveAction.isPending || isFinished}
+          />
+        </>
+      }
+    >
+      <FormTextField control={form.control} name="name" label="Profile name" />
+      <ConnectionFields form={form} />
+      <ConnectionTestPanel
+        form={form}
+        tests={tests}
+        onTest={(test) => setTests((earlierTests) => [test, ...earlierTests])}
+      />
+      <MapListFields form={form} />
+      <LeaveGuard hasChanges={form.formState.isDirty && !isFinished} />
+      {profileId !== undefined && isConfirmingDeletion && !isFinished && (
+        <DeleteProfileDialog
+          profileId={profileId}
+          onCancel={() => setIsConfirmingDeletion(false)}
+          onDeleted={() => setIsFinished(true)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+interface DeleteProfileDialogProps {
+  profileId: string;
+  onCancel: () => void;
+  onDeleted: () => void;
+}
+
+function DeleteProfileDialog({
+  profileId,
+  onCancel,
+  onDeleted,
+}: DeleteProfileDialogProps): ReactNode {
+  const toolkit = useToolkit();
+  const deleteAction = useAction(() => deleteProfile(toolkit, profileId), onDeleted);
+  return (
+    <Dialog
+      isDestructive
+      title="Delete this profile?"
+      message="Its credentials, maps and annotations are removed from this phone. Past sessions and recordings stay."
+      confirmLabel="Delete"
+      action={deleteAction}
+      onConfirm={deleteAction.run}
+      onCancel={onCancel}
+    />
+  );
+}
