@@ -1,7 +1,11 @@
 import type { Database } from './database/Database';
 import { openDatabase } from './database/openDatabase';
-import type { Logger } from './logging/Logger';
+import { Library } from './library/Library';
+import { AppLog } from './logging/AppLog';
+import { Thumbnails } from './playback/Thumbnails';
 import type { Services } from './Services';
+import { clearSecretsAfterReinstall } from './settings/clearSecretsAfterReinstall';
+import { resumeDataDeletion } from './settings/deleteAllData';
 import { SettingsStore } from './settings/SettingsStore';
 import { ArSession } from './tracking/ArSession';
 
@@ -9,15 +13,22 @@ import { ArSession } from './tracking/ArSession';
 export interface Toolkit extends Services {
   database: Database;
   settings: SettingsStore;
-  logger: Logger;
+  logger: AppLog;
+  library: Library;
+  thumbnails: Thumbnails;
   arSession: ArSession;
 }
 
 /** Runs at launch: opens the stored data and recovers what a crash interrupted. */
 export async function openToolkit(services: Services): Promise<Toolkit> {
   const database = await openDatabase(services.sqlConnection);
+  await clearSecretsAfterReinstall({ ...services, database });
   const settings = await SettingsStore.load(database);
-  const logger: Logger = { logEvent: () => undefined, logError: console.error };
+  const logger = await AppLog.open({ ...services, database, settings });
+  const library = await Library.open({ ...services, database, settings, logger });
+  const thumbnails = new Thumbnails(services);
   const arSession = new ArSession(services.arDevice, services.appLifecycle, logger);
-  return { ...services, database, settings, logger, arSession };
+  const toolkit = { ...services, database, settings, logger, library, thumbnails, arSession };
+  await resumeDataDeletion(toolkit);
+  return toolkit;
 }

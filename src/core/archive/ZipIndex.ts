@@ -1,4 +1,4 @@
-import { concatenateBytes } from './chunks';
+import { concatBytes } from '../concatBytes';
 import { encodeCentralHeader, type ZipEntry } from './zipHeaders';
 import {
   END_RECORD,
@@ -32,7 +32,7 @@ export class ZipIndex {
     const header = encodeCentralHeader(entry);
     this.recentHeaders.push(header);
     if (this.recentHeaders.length === HEADERS_PER_BLOCK) {
-      this.blocks.push(concatenateBytes(this.recentHeaders));
+      this.blocks.push(concatBytes(this.recentHeaders));
       this.recentHeaders = [];
     }
     this.entryCount++;
@@ -61,7 +61,7 @@ export class ZipIndex {
       directorySize: this.directorySizeBytes,
       directoryOffset,
     });
-    return [...this.blocks, concatenateBytes([...this.recentHeaders, ...zip64Records, endRecord])];
+    return [...this.blocks, concatBytes([...this.recentHeaders, ...zip64Records, endRecord])];
   }
 
   private encodeZip64Records(): Uint8Array[] {

@@ -1,7 +1,8 @@
+import { concatBytes } from '../concatBytes';
 import type { ReadableFile } from '../files/FileSystem';
 import { ArchiveFormatError } from './ArchiveFormatError';
 import { readCentralDirectory, type DirectoryEntry } from './centralDirectory';
-import { concatenateBytes, createFileSource, type ChunkSource } from './chunks';
+import { createFileSource, type ChunkSource } from './chunks';
 import { combineCrc32, type Crc32Function } from './crc32';
 import { readLocalHeader } from './zipHeaders';
 
@@ -33,7 +34,7 @@ export class ZipReader {
     const chunks: Uint8Array[] = [];
     const source = this.createEntrySource(name);
     await source(async (chunk) => void chunks.push(chunk));
-    return concatenateBytes(chunks);
+    return concatBytes(chunks);
   }
 
   /** The source rejects after the last chunk if the CRC-32 does not match. */

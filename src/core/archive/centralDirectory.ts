@@ -1,7 +1,8 @@
+import { concatBytes } from '../concatBytes';
 import type { ReadableFile } from '../files/FileSystem';
 import { TimeSlice } from '../TimeSlice';
 import { ArchiveFormatError } from './ArchiveFormatError';
-import { concatenateBytes, createFileSource, readRange } from './chunks';
+import { createFileSource, readRange } from './chunks';
 import { decodeEntryName } from './zipHeaders';
 import {
   CENTRAL_HEADER,
@@ -48,7 +49,7 @@ export async function readCentralDirectory(
   const timeSlice = new TimeSlice();
   let remainder: Uint8Array = new Uint8Array();
   await source(async (chunk) => {
-    const bytes = concatenateBytes([remainder, chunk]);
+    const bytes = concatBytes([remainder, chunk]);
     let offset = 0;
     for (let record = decodeRecord(bytes, 0); record; record = decodeRecord(bytes, offset)) {
       entries.set(record.name, record.entry);

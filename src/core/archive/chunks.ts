@@ -1,3 +1,4 @@
+import { concatBytes } from '../concatBytes';
 import type { ReadableFile } from '../files/FileSystem';
 import { decodeUtf8 } from '../text/utf8';
 import type { TimeSlice } from '../TimeSlice';
@@ -10,16 +11,6 @@ const LINE_FEED = 0x0a;
 
 /** Bytes that need not fit in memory. Each call passes all of them to `handleChunk`, in order. */
 export type ChunkSource = (handleChunk: (chunk: Uint8Array) => Promise<void>) => Promise<void>;
-
-export function concatenateBytes(chunks: readonly Uint8Array[]): Uint8Array {
-  const bytes = new Uint8Array(chunks.reduce((sizeBytes, chunk) => sizeBytes + chunk.length, 0));
-  let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return bytes;
-}
 
 export function createMemorySource(chunks: readonly Uint8Array[]): ChunkSource {
   return async (handleChunk) => {
@@ -63,7 +54,7 @@ export async function readTextBlocks(
 ): Promise<void> {
   let remainder: Uint8Array = new Uint8Array();
   await source(async (chunk) => {
-    remainder = concatenateBytes([remainder, chunk]);
+    remainder = concatBytes([remainder, chunk]);
     for (let end = findBlockEnd(remainder); end > 0; end = findBlockEnd(remainder)) {
       handleBlock(decodeUtf8(remainder.subarray(0, end)));
       remainder = remainder.subarray(end);

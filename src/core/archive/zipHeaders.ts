@@ -1,6 +1,6 @@
+import { concatBytes } from '../concatBytes';
 import type { ReadableFile } from '../files/FileSystem';
 import { encodeUtf8 } from '../text/utf8';
-import { concatenateBytes } from './chunks';
 import {
   CENTRAL_HEADER,
   EXTRA_HEADER,
@@ -43,7 +43,7 @@ export function decodeEntryName(bytes: Uint8Array): string {
 
 export function encodeLocalHeader(entry: ZipEntry): Uint8Array {
   const header = LOCAL_HEADER.encode(createHeaderFields(SIGNATURES.localHeader, entry));
-  return concatenateBytes([header, encodeUtf8(entry.name)]);
+  return concatBytes([header, encodeUtf8(entry.name)]);
 }
 
 export function encodeCentralHeader(entry: ZipEntry): Uint8Array {
@@ -54,7 +54,7 @@ export function encodeCentralHeader(entry: ZipEntry): Uint8Array {
     extraLength: extra.length,
     headerOffset: Math.min(entry.headerOffset, MAX_UINT32),
   });
-  return concatenateBytes([header, encodeUtf8(entry.name), extra]);
+  return concatBytes([header, encodeUtf8(entry.name), extra]);
 }
 
 /** Returns null if no local header starts at `headerOffset`. The entry's data may be incomplete. */
@@ -94,7 +94,7 @@ function needsZip64(entry: ZipEntry): boolean {
 }
 
 function encodeZip64Extra(headerOffset: number): Uint8Array {
-  return concatenateBytes([
+  return concatBytes([
     EXTRA_HEADER.encode({ id: ZIP64_EXTRA_ID, dataLength: ZIP64_EXTRA_VALUE.sizeBytes }),
     ZIP64_EXTRA_VALUE.encode({ value: headerOffset }),
   ]);

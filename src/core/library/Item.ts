@@ -1,9 +1,17 @@
 import type { CaptureStats } from '../capture/CaptureStats';
-import type { RecordingType, StopReason } from '../recording/manifest';
+import type { ImageRotationDeg } from '../geometry/imageRotation';
+import type { StopReason } from '../recording/manifest';
 import type { StreamGap } from '../recording/streamGaps';
 import type { GeoLocation } from './LocationProvider';
 
-export type ItemType = RecordingType | 'diagnostic_dump';
+export const ITEM_TYPES = [
+  'sim_recording',
+  'map_capture',
+  'diagnostic_recording',
+  'diagnostic_dump',
+] as const;
+
+export type ItemType = (typeof ITEM_TYPES)[number];
 
 export interface Item {
   id: string;
@@ -21,6 +29,8 @@ export interface Item {
   sessionId: string | null;
   /** Null for a dump and for a recording that has not stopped. */
   stopReason: StopReason | null;
+  /** Makes the first camera image upright. Null until an archive with an image is saved. */
+  thumbnailRotationDeg: ImageRotationDeg | null;
 }
 
 /** The parts of the manifest that are stored with the item too. */

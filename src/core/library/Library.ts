@@ -7,6 +7,7 @@ import type { RecordingType, StopReason } from '../recording/manifest';
 import { TimeSlice } from '../TimeSlice';
 import { createDump, type DumpContent } from './createDump';
 import type { Item, ItemFindings } from './Item';
+import { moveArchive } from './itemFiles';
 import { ItemNameSchema } from './itemName';
 import {
   commitArchive,
@@ -26,16 +27,26 @@ export class Library {
   private readonly locks = new Set<{ itemId: string }>();
   private readonly runningExports = new Map<string, Promise<void>>();
 
-  private constructor(private readonly services: LibraryServices) {}
+  private constructor(
+    private readonly services: LibraryServices,
+    private readonly interruptedItemIds: string[],
+  ) {}
 
   /** Runs launch recovery. An item that cannot be recovered blocks no other. */
   static async open(services: LibraryServices): Promise<Library> {
-    for (const itemId of await itemStorage.listItemIds(services.database, 'pending')) {
+    const interruptedItemIds = await itemStorage.listItemIds(services.database, 'pending');
+    for (const itemId of interruptedItemIds) {
       await recoverItem(services, itemId).catch((error) =>
         services.logger.logError('item_recovery_failed', error, { itemId }),
       );
     }
-    return new Library(services);
+    return new Library(services, interruptedItemIds);
+  }
+
+  /** The recordings that this launch has recovered, or has failed to recover. */
+  async listRecoveredItems(): Promise<Item[]> {
+    const items = await Promise.all(this.interruptedItemIds.map((id) => this.getItem(id)));
+    return items.filter((item) => item !== null).filter((item) => item.stopReason === 'recovered');
   }
 
   listItems(query: itemStorage.ItemQuery): Promise<Item[]> {
@@ -164,7 +175,10 @@ export class Library {
       if (lockCount > 1) throw new UserFacingError('Stop the recording before you export it.');
       await recoverItem(this.services, id);
     }
-    return requireItem(this.services, id);
+    const item = await requireItem(this.services, id);
+    // A power loss can undo a move that the database has already recorded.
+    await moveArchive(this.services.files, id, item.filePath);
+    return item;
   }
 
   private async needsFinalization(id: string): Promise<boolean> {

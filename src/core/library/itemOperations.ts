@@ -1,5 +1,6 @@
 import type { ArchiveServices } from '../archive/ZipWriter';
 import { UserFacingError } from '../errors';
+import { getThumbnailPath } from '../playback/Thumbnails';
 import type { OriginServices } from '../recording/manifest';
 import type { Toolkit } from '../Toolkit';
 import type { Item } from './Item';
@@ -19,7 +20,10 @@ const MAX_LOCATION_DELAY_MS = 5 * 60_000;
 
 export type LibraryServices = ArchiveServices &
   OriginServices &
-  Pick<Toolkit, 'database' | 'settings' | 'logger' | 'locationProvider' | 'shareSheet'>;
+  Pick<
+    Toolkit,
+    'database' | 'settings' | 'logger' | 'locationProvider' | 'shareSheet' | 'cacheFiles'
+  >;
 
 /** Inserts an item under its default name, before it has any file. */
 export async function createItem(
@@ -39,6 +43,7 @@ export async function createItem(
     filePath: getArchivePath(fields.id, name),
     location: null,
     stopReason: null,
+    thumbnailRotationDeg: null,
   };
   await insertItem(database, item, pendingOperation);
   tagLocation(services, item.id).catch((error) => logger.logError('location_failed', error));
@@ -89,6 +94,7 @@ export async function reconcileItem(
 export async function deleteItem(services: LibraryServices, id: string): Promise<void> {
   await tryUpdateItem(services, id, { pendingOperation: 'delete' });
   await services.files.deletePath(getItemDirectory(id));
+  await services.cacheFiles.deletePath(getThumbnailPath(id));
   await deleteItemRecord(services.database, id);
 }
 

@@ -133,7 +133,7 @@ async function selectItems(
 ): Promise<Item[]> {
   const rows = await database.query<ItemRow>(
     `SELECT id, type, name, createdAt, durationS, sizeBytes, filePath, state, locationJson,
-       sessionId, stopReason
+       sessionId, stopReason, thumbnailRotationDeg
      FROM items ${clauses}`,
     parameters,
   );

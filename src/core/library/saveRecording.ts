@@ -76,6 +76,7 @@ async function finalizeItem(
     state: 'saved',
     stopReason,
     durationS: content.summary.getDurationS(),
+    thumbnailRotationDeg: content.summary.firstImageRotationDeg,
     findings: { captureStats: captureStats ?? null, streamGaps: streamGaps ?? [] },
     pendingOperation: 'reconcile',
   });

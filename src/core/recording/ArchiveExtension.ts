@@ -1,6 +1,5 @@
 import type { CaptureStats } from '../capture/CaptureStats';
 import type { ImuBatch } from '../tracking/ArDevice';
-import type { RecordingEvent } from './events';
 import type { FrameRow } from './frameRows';
 
 /**
@@ -13,8 +12,6 @@ export interface ArchiveExtension {
   addImage(row: FrameRow): void;
   /** Recovery delivers the samples after all frames, one sensor after the other. */
   addImuSamples(batch: ImuBatch): void;
-  /** `pause` follows the frame with its timestamp, and `resume` precedes the frame with its own. */
-  addEvent(event: RecordingEvent): void;
   /** Can be called more than once. */
   finish(): Promise<{
     entries: { name: string; chunks: Uint8Array[] }[];

@@ -1,6 +1,6 @@
+import { computeUprightRotationDeg, type ImageRotationDeg } from '../geometry/imageRotation';
 import type { ImuBatch } from '../tracking/ArDevice';
 import type { ArchiveExtension } from './ArchiveExtension';
-import type { RecordingEvent } from './events';
 import type { FrameRow } from './frameRows';
 import { IMU_SENSORS } from './imuRows';
 import type { RecordingHeader } from './manifest';
@@ -16,6 +16,8 @@ export class RecordingSummary {
   /** The frames that should have an image and have none so far. */
   missingImageCount = 0;
   lastFrameUs = 0;
+  /** The rotation that makes the first image upright. */
+  firstImageRotationDeg: ImageRotationDeg | null = null;
 
   private readonly pauses: Pause[] = [];
   private readonly gapDetectors: Record<StreamGap['stream'], GapDetector>;
@@ -44,6 +46,10 @@ export class RecordingSummary {
 
   addImage(row: FrameRow): void {
     this.imageCount++;
+    this.firstImageRotationDeg ??= computeUprightRotationDeg(
+      row.worldFromCamera,
+      this.header.camera.imageRotationDeg,
+    );
     if (row.timestampUs >= this.imagesExpectedFromUs) {
       this.missingImageCount--;
       this.gapDetectors.images.addTimestamp(row.timestampUs);
@@ -59,11 +65,9 @@ export class RecordingSummary {
     this.extension?.addImuSamples(batch);
   }
 
-  addEvent(event: RecordingEvent): void {
-    if (event.type === 'resume') {
-      this.pauses.push({ startUs: this.lastFrameUs, endUs: event.timestampUs });
-    }
-    this.extension?.addEvent(event);
+  /** Call before `addFrame` of the first frame after a pause. */
+  addResume(timestampUs: number): void {
+    this.pauses.push({ startUs: this.lastFrameUs, endUs: timestampUs });
   }
 
   /** Excludes paused time. */

@@ -3,7 +3,7 @@ import type { ArFrame, CapturedImage, ImuBatch } from '../tracking/ArDevice';
 import { SegmentCounter } from '../tracking/segments';
 import { formatImageEntryName, formatQueryEntryName } from './entryNames';
 import type { RecordingEvent } from './events';
-import type { FrameRow } from './frameRows';
+import { normalizeFrame, type FrameRow } from './frameRows';
 import { IMU_SENSORS } from './imuRows';
 import type { RecordingFiles } from './RecordingFiles';
 import type { RecordingSummary } from './RecordingSummary';
@@ -43,13 +43,14 @@ export class RecordingWriter {
   ) {}
 
   addFrame(deviceFrame: ArFrame): void {
-    const frame = removeNonFiniteValues(deviceFrame);
+    const frame = normalizeFrame(deviceFrame);
     if (!frame) return;
     const summary = this.summary ?? this.startClock(frame);
     const timestampUs = this.convertTimestamp(frame.timestampUs);
     if (summary.frameCount > 0 && timestampUs <= summary.lastFrameUs) return;
     if (this.runStartUs === null && summary.frameCount > 0) {
       this.writeEvent({ timestampUs, type: 'resume' });
+      summary.addResume(timestampUs);
     }
     this.runStartUs ??= timestampUs;
 
@@ -126,7 +127,6 @@ export class RecordingWriter {
 
   private writeEvent(event: RecordingEvent): void {
     this.files.journals.events.addRecord(event);
-    this.summary?.addEvent(event);
   }
 
   private writeImuSamples(sessionBatch: ImuBatch, startUs: number, endUs: number): void {
@@ -142,15 +142,4 @@ export class RecordingWriter {
     }
     this.summary?.addImuSamples(batch);
   }
-}
-
-/** One `NaN` cell would make `frames.csv` unreadable. Returns null for an unusable frame. */
-function removeNonFiniteValues(frame: ArFrame): ArFrame | null {
-  const { fx, fy, cx, cy } = frame.intrinsics;
-  if (!Number.isFinite(frame.timestampUs + fx + fy + cx + cy)) return null;
-  const exposureUs = Number.isFinite(frame.exposureUs) ? frame.exposureUs : null;
-  if (frame.worldFromCamera?.some((value) => !Number.isFinite(value))) {
-    return { ...frame, exposureUs, worldFromCamera: null, trackingStatus: 'unavailable' };
-  }
-  return { ...frame, exposureUs };
 }

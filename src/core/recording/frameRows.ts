@@ -12,6 +12,30 @@ export const FRAME_HEADER =
   'timestamp_us,segment_index,tracking_status,tx,ty,tz,qx,qy,qz,qw,fx,fy,cx,cy,exposure_us';
 
 const EMPTY_POSE_CELLS = ',,,,,,';
+const POSE_DECIMALS = 6;
+const INTRINSICS_DECIMALS = 3;
+
+/**
+ * The frame with the values that its row stores, so that recording and recovery compute the same
+ * statistics. No cell can be `NaN`: such a pose is removed, and such intrinsics give null.
+ */
+export function normalizeFrame(frame: ArFrame): ArFrame | null {
+  const { timestampUs, intrinsics, worldFromCamera, exposureUs } = frame;
+  const [fx, fy, cx, cy] = [intrinsics.fx, intrinsics.fy, intrinsics.cx, intrinsics.cy].map(
+    (value) => roundToDecimals(value, INTRINSICS_DECIMALS),
+  );
+  if (![timestampUs, fx, fy, cx, cy].every(Number.isFinite)) return null;
+  const poseValues = worldFromCamera?.map((value) => roundToDecimals(value, POSE_DECIMALS));
+  const pose = poseValues?.every(Number.isFinite) ? convertToPose(poseValues) : null;
+  const lacksRequiredPose = !pose && frame.trackingStatus === 'normal';
+  return {
+    timestampUs,
+    trackingStatus: lacksRequiredPose ? 'unavailable' : frame.trackingStatus,
+    worldFromCamera: pose,
+    intrinsics: { width: intrinsics.width, height: intrinsics.height, fx, fy, cx, cy },
+    exposureUs: exposureUs !== null && Number.isFinite(exposureUs) ? Math.round(exposureUs) : null,
+  };
+}
 
 export function formatFrameRow(row: FrameRow): string {
   const { fx, fy, cx, cy } = row.intrinsics;
@@ -19,8 +43,8 @@ export function formatFrameRow(row: FrameRow): string {
     row.timestampUs,
     row.segmentIndex,
     row.trackingStatus,
-    row.worldFromCamera?.map((value) => value.toFixed(6)).join(',') ?? EMPTY_POSE_CELLS,
-    [fx, fy, cx, cy].map((value) => value.toFixed(3)).join(','),
+    row.worldFromCamera?.map((value) => value.toFixed(POSE_DECIMALS)).join(',') ?? EMPTY_POSE_CELLS,
+    [fx, fy, cx, cy].map((value) => value.toFixed(INTRINSICS_DECIMALS)).join(','),
     row.exposureUs?.toFixed(0) ?? '',
   ].join(',');
 }
@@ -53,7 +77,14 @@ export function checkFrameOrder(row: FrameRow, previousTimestampUs: number | nul
 }
 
 function parsePose(cells: string[]): Pose | null {
-  if (cells.every((cell) => cell === '')) return null;
-  const [tx, ty, tz, qx, qy, qz, qw] = cells.map(parseNumberCell);
+  return cells.every((cell) => cell === '') ? null : convertToPose(cells.map(parseNumberCell));
+}
+
+function convertToPose([tx, ty, tz, qx, qy, qz, qw]: number[]): Pose {
   return [tx, ty, tz, qx, qy, qz, qw];
+}
+
+function roundToDecimals(value: number, decimalCount: number): number {
+  const scale = 10 ** decimalCount;
+  return Math.round(value * scale) / scale;
 }

@@ -5,8 +5,11 @@ import type { ReadableFile } from '../files/FileSystem';
 import type { TimeSlice } from '../TimeSlice';
 import { ENTRY_NAMES, parseImageEntryName, parseQueryEntryName } from './entryNames';
 
-/** A power loss can damage only the bytes written since the last sync, which are far fewer. */
-export const MAX_UNSYNCED_BYTES = 100e6;
+/**
+ * A power loss can damage only the bytes written since the last sync: at most a few seconds of
+ * images, and what the finalization of the longest recording appends.
+ */
+export const MAX_UNSYNCED_BYTES = 250e6;
 
 export interface ImageEntry {
   zipEntry: LocalZipEntry;

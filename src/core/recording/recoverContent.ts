@@ -72,29 +72,25 @@ async function replayStreams(
   return { summary, journalSizesBytes };
 }
 
-/** Passes the frames to `summary`, with the events and the images between them. */
+/** Passes the frames to `summary`, with the pauses and the images between them. */
 async function replayFrames(
   readJournal: JournalReader,
   summary: RecordingSummary,
   entries: ImageEntry[],
 ): Promise<number> {
   const { events } = await readEvents(readJournal, Infinity);
-  let eventIndex = 0;
+  const resumeTimestampsUs = new Set(
+    events.filter((event) => event.type === 'resume').map((event) => event.timestampUs),
+  );
   let entryIndex = 0;
-  const addEventsWhile = (isDue: (event: RecordingEvent) => boolean): void => {
-    while (eventIndex < events.length && isDue(events[eventIndex])) {
-      summary.addEvent(events[eventIndex++]);
-    }
-  };
   return readJournal('frames', (line) => {
     const row = parseFrameRow(line.split(','), summary.header.camera);
     checkFrameOrder(row, summary.frameCount > 0 ? summary.lastFrameUs : null);
-    addEventsWhile((event) => event.type === 'resume' && event.timestampUs <= row.timestampUs);
+    if (resumeTimestampsUs.has(row.timestampUs)) summary.addResume(row.timestampUs);
     summary.addFrame(row);
     while (entryIndex < entries.length && entries[entryIndex].timestampUs <= row.timestampUs) {
       if (entries[entryIndex++].isCameraImage) summary.addImage(row);
     }
-    addEventsWhile((event) => event.timestampUs <= row.timestampUs);
   });
 }
 

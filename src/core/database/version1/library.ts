@@ -12,6 +12,7 @@ export const LIBRARY_TABLES = `
     locationJson TEXT,
     sessionId TEXT,
     stopReason TEXT,
+    thumbnailRotationDeg INTEGER,
     pendingOperation TEXT,
     findingsJson TEXT,
     UNIQUE (foldedName, type)

@@ -1,0 +1,106 @@
+import type { Annotation } from '../annotations/Annotation';
+import { ArchiveFormatError } from '../archive/ArchiveFormatError';
+import { FileCache } from '../files/FileCache';
+import { computeUprightRotationDeg, type ImageRotationDeg } from '../geometry/imageRotation';
+import type { Size } from '../geometry/intrinsics';
+import { composePoses } from '../geometry/pose';
+import { createViewCamera } from '../geometry/projection';
+import type { FrameRow } from '../recording/frameRows';
+import { RecordingReader } from '../recording/RecordingReader';
+import type { Services } from '../Services';
+import { isTracked } from '../tracking/segments';
+import {
+  projectLabels,
+  selectLabelledAnnotations,
+  type PositionedLabel,
+} from '../verify/annotationLabels';
+import { findLastIndexAtOrBefore } from './findLastIndexAtOrBefore';
+import { createTimeline, type Timeline } from './Timeline';
+
+const CACHE_DIRECTORY = 'playback';
+const MAX_CACHED_IMAGE_COUNT = 16;
+
+export interface PlaybackImage {
+  imageIndex: number;
+  /** The stored image, in sensor orientation. */
+  uri: string;
+  uprightRotationDeg: ImageRotationDeg;
+  frame: FrameRow;
+}
+
+/** A saved recording or capture, opened for viewing. */
+export class Playback {
+  private constructor(
+    private readonly reader: RecordingReader,
+    private readonly imageCache: FileCache,
+    private readonly annotations: Annotation[],
+    /** The frames that have an image. */
+    readonly imageFrames: FrameRow[],
+    readonly timeline: Timeline,
+  ) {}
+
+  static async open(
+    services: Pick<Services, 'files' | 'cacheFiles' | 'computeCrc32'>,
+    archivePath: string,
+  ): Promise<Playback> {
+    const reader = await RecordingReader.open(services, archivePath);
+    try {
+      const frames = await reader.readFrames();
+      return new Playback(
+        reader,
+        new FileCache(services.cacheFiles, CACHE_DIRECTORY, MAX_CACHED_IMAGE_COUNT),
+        await reader.readAnnotations(),
+        selectFrames(frames, reader.imageTimestampsUs),
+        await createTimeline(frames, await reader.readEvents()),
+      );
+    } catch (error) {
+      await reader.close();
+      throw error;
+    }
+  }
+
+  /** The last image at or before `timestampUs`, or else the first. */
+  findImageIndex(timestampUs: number): number {
+    return Math.max(0, findLastIndexAtOrBefore(this.imageFrames, timestampUs));
+  }
+
+  async loadImage(imageIndex: number): Promise<PlaybackImage> {
+    const { id, camera } = this.reader.manifest;
+    const frame = this.imageFrames[imageIndex];
+    // Image views cache by URI, so no two images may share a path.
+    const path = `${CACHE_DIRECTORY}/${id}-${frame.timestampUs}.jpg`;
+    const uri = await this.imageCache.getUri(path, async () => {
+      const jpegBytes = await this.reader.readImage(frame.timestampUs);
+      if (!jpegBytes) throw new ArchiveFormatError(`No image at timestampUs ${frame.timestampUs}`);
+      return jpegBytes;
+    });
+    const uprightRotationDeg = computeUprightRotationDeg(
+      frame.worldFromCamera,
+      camera.imageRotationDeg,
+    );
+    return { imageIndex, uri, uprightRotationDeg, frame };
+  }
+
+  /** Positions the annotations over the upright image, by the latest fix before it. */
+  listLabels({ frame, uprightRotationDeg }: PlaybackImage, viewSize: Size): PositionedLabel[] {
+    const { fixes } = this.timeline;
+    const fix = fixes[findLastIndexAtOrBefore(fixes, frame.timestampUs)];
+    if (!fix || !frame.worldFromCamera || !isTracked(frame)) return [];
+    const mapFromCamera = composePoses(fix.mapFromWorld, frame.worldFromCamera);
+    const camera = createViewCamera(mapFromCamera, frame.intrinsics, uprightRotationDeg, viewSize);
+    return projectLabels(selectLabelledAnnotations(this.annotations, camera), camera);
+  }
+
+  async close(): Promise<void> {
+    await this.imageCache.clear().finally(() => this.reader.close());
+  }
+}
+
+/** Both lists are ordered by time. */
+function selectFrames(frames: FrameRow[], timestampsUs: readonly number[]): FrameRow[] {
+  let index = 0;
+  return frames.filter((frame) => {
+    while (timestampsUs[index] < frame.timestampUs) index++;
+    return timestampsUs[index] === frame.timestampUs;
+  });
+}
