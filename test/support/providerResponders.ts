@@ -1,6 +1,6 @@
 import type { Pose } from '../../src/core/geometry/pose';
 import type { ProviderId } from '../../src/core/localization/providers/registry';
-import type { Responder } from './httpsServer';
+import type { Responder, TestResponse } from './httpsServer';
 
 export const TEST_APP_KEY = 'client-7d41';
 export const TEST_APP_SECRET = 'secret-c0a81f3e';
@@ -96,5 +96,13 @@ export function createProfileInput(provider: ProviderId, serverUrl = 'https://se
     endpoint: serverUrl + path,
     ...credentials,
     maps: [{ mapId, displayName: 'Lobby', annotationsUrl: null as string | null }],
+  };
+}
+
+/** Issues tokens as the provider does, and answers every localization query with `response`. */
+export function createQueryResponder(provider: ProviderId, response: TestResponse): Responder {
+  return (request) => {
+    const isQuery = request.method === 'POST' && /query|localize/.test(request.path);
+    return isQuery ? response : PROVIDER_RESPONDERS[provider](request);
   };
 }

@@ -8,13 +8,17 @@ export const MAX_ANNOTATION_FILE_BYTES = 5e6;
 
 const MAX_TEXT_LENGTH = 200;
 
-/** A label that the user types. */
-export const AnnotationLabelSchema = v.pipe(
+const TextSchema = v.pipe(
   v.string(),
   v.trim(),
   v.normalize('NFC'),
-  v.nonEmpty('Enter a name.'),
-  v.maxLength(MAX_TEXT_LENGTH, `Use at most ${MAX_TEXT_LENGTH} characters.`),
+  v.nonEmpty(),
+  v.maxLength(MAX_TEXT_LENGTH),
+);
+
+/** A label that the user types. */
+export const AnnotationLabelSchema = v.message(TextSchema, ({ type }) =>
+  type === 'max_length' ? `Use at most ${MAX_TEXT_LENGTH} characters.` : 'Enter a name.',
 );
 
 /** Exporters write IDs and room numbers as JSON numbers. */
@@ -22,7 +26,7 @@ const FileTextSchema = v.message(
   v.pipe(
     v.union([v.string(), v.pipe(v.number(), v.safeInteger())]),
     v.transform(String),
-    AnnotationLabelSchema,
+    TextSchema,
   ),
   `must be text of 1 to ${MAX_TEXT_LENGTH} characters`,
 );

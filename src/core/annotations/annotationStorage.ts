@@ -128,13 +128,15 @@ async function writeAnnotations(
   source: AnnotationSource,
   annotations: Annotation[],
 ): Promise<void> {
+  // A download runs unattended, so it must not overwrite what the user imported or placed.
+  const conflictResolution = source === 'url' ? 'IGNORE' : 'REPLACE';
   const timeSlice = new TimeSlice();
   for (let offset = 0; offset < annotations.length; offset += INSERT_BATCH_SIZE) {
     const batch = annotations
       .slice(offset, offset + INSERT_BATCH_SIZE)
       .map((annotation): StoredAnnotation => ({ ...annotation, source }));
     await transaction.execute(
-      `REPLACE INTO annotations (mapRefId, id, source, annotationJson)
+      `INSERT OR ${conflictResolution} INTO annotations (mapRefId, id, source, annotationJson)
        SELECT ?, value ->> 'id', value ->> 'source', value FROM json_each(?)`,
       [mapRefId, JSON.stringify(batch)],
     );

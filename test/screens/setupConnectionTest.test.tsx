@@ -1,0 +1,104 @@
+import { fireEvent, screen } from 'expo-router/testing-library';
+
+import { FAKE_APP_SECRET, FakeLocalizationService } from '../../dev/fakes/FakeLocalizationService';
+import { createUnauthorizedError } from '../../src/core/localization/LocalizationService';
+import { RequestError } from '../../src/core/network/RequestError';
+import { listProfiles } from '../../src/core/profiles/profileStorage';
+import type { Toolkit } from '../../src/core/Toolkit';
+import { fillProfileForm, openDemoProfileForm, openNewProfileForm } from '../support/profileForm';
+import { enterText, pressControl } from '../support/renderApp';
+
+async function getStoredResult(toolkit: Toolkit) {
+  return (await listProfiles(toolkit))[0].lastTestResult;
+}
+
+async function testWithError(error: Error) {
+  jest.spyOn(FakeLocalizationService.prototype, 'getToken').mockRejectedValueOnce(error);
+  await pressControl('Test connection');
+}
+
+test('shows OK and the time of the test', async () => {
+  await openNewProfileForm();
+  await fillProfileForm();
+  jest.setSystemTime(new Date(2040, 0, 7, 14, 5));
+  await pressControl('Test connection');
+  expect(screen.getByRole('alert', { name: /^OK/ })).toHaveTextContent(
+    /Last tested 7 Jan 2040, 14:05/,
+  );
+});
+
+test('shows the rejection of a wrong secret', async () => {
+  await openNewProfileForm();
+  await fillProfileForm({ 'Client secret': 'wrong' });
+  await pressControl('Test connection');
+  expect(screen.getByText('The service rejected these credentials.')).toBeOnTheScreen();
+});
+
+test.each([
+  ['ok', FAKE_APP_SECRET],
+  ['ok', ` ${FAKE_APP_SECRET}\n`],
+  ['failed', 'wrong'],
+])('saves the result %s for the secret %j', async (expectedResult, secret) => {
+  const { toolkit } = await openNewProfileForm();
+  await fillProfileForm({ 'Client secret': secret });
+  await pressControl('Test connection');
+  await pressControl('Save');
+  expect(await getStoredResult(toolkit)).toBe(expectedResult);
+});
+
+test('needs neither a profile name nor a map', async () => {
+  await openNewProfileForm();
+  await fillProfileForm({ 'Profile name': '', 'Map ID': '' });
+  await pressControl('Test connection');
+  expect(screen.getByText('OK')).toBeOnTheScreen();
+});
+
+test('names a missing credential until it is entered', async () => {
+  await openNewProfileForm();
+  await pressControl('Test connection');
+  await enterText('Client ID', 'client');
+  expect(screen.getByText(/is required/)).toHaveTextContent('Client secret is required.');
+});
+
+test('withdraws OK when a tested value is edited', async () => {
+  await openDemoProfileForm();
+  expect(screen.getByText('OK')).toBeOnTheScreen();
+  await enterText('Client secret', 'other');
+  expect(screen.getByText('Not tested')).toBeOnTheScreen();
+});
+
+test('does not apply a result to a secret that was typed during the test', async () => {
+  const { toolkit } = await openNewProfileForm();
+  await fillProfileForm();
+  fireEvent.press(screen.getByRole('button', { name: 'Test connection' }));
+  await enterText('Client secret', 'other');
+  await pressControl('Save');
+  expect(await getStoredResult(toolkit)).toBe('untested');
+});
+
+test('stores the result for unedited values without Save', async () => {
+  const { toolkit } = await openDemoProfileForm();
+  await testWithError(createUnauthorizedError());
+  expect(await getStoredResult(toolkit)).toBe('failed');
+});
+
+test('does not mark the stored profile failed for an unsaved secret', async () => {
+  const { toolkit } = await openDemoProfileForm();
+  await enterText('Client secret', 'wrong');
+  await pressControl('Test connection');
+  expect(await getStoredResult(toolkit)).toBe('ok');
+});
+
+test('shows a network error and keeps the stored result', async () => {
+  const { toolkit } = await openDemoProfileForm();
+  await testWithError(new RequestError('network', 'No connection.'));
+  expect(screen.getByText('No connection.')).toBeOnTheScreen();
+  expect(await getStoredResult(toolkit)).toBe('ok');
+});
+
+test('withdraws a network error when the endpoint is edited', async () => {
+  await openDemoProfileForm();
+  await testWithError(new RequestError('network', 'No connection.'));
+  await enterText('Endpoint', 'https://other.invalid');
+  expect(screen.queryByText('No connection.')).toBeNull();
+});
