@@ -37,7 +37,7 @@ export class SiteCoverage {
   addPose(pose: Pose, pathLengthM: number): void {
     this.startPose ??= pose;
     this.latestPose = pose;
-    const { grid, path } = this.selectFloor(pose[1] - this.startPose[1]);
+    const { grid, path } = this.selectFloor(this.computeFloorIndex(pose, this.floorIndex));
     path.addPosition(pose, this.pathIndex);
     grid.markVisited(pose);
     if (!this.coveredPose || isCoverageStep(this.coveredPose, pose)) {
@@ -60,6 +60,14 @@ export class SiteCoverage {
     this.coveredPose = null;
   }
 
+  /** The floor of a camera at `pose` that was last on `previousFloorIndex`. */
+  computeFloorIndex(pose: Pose, previousFloorIndex: number): number {
+    const floorHeightM = (this.startPose ?? pose)[1] + previousFloorIndex * FLOOR_HEIGHT_M;
+    const offsetM = pose[1] - floorHeightM;
+    if (Math.abs(offsetM) <= FLOOR_CHANGE_HEIGHT_M) return previousFloorIndex;
+    return previousFloorIndex + Math.round(offsetM / FLOOR_HEIGHT_M);
+  }
+
   computeCoveragePct(): number {
     const visitedCount = this.sumGrids((grid) => grid.visitedCellCount);
     const frontierCount = this.sumGrids((grid) => grid.frontierCellCount);
@@ -70,16 +78,13 @@ export class SiteCoverage {
     return this.sumGrids((grid) => grid.coveredAreaM2);
   }
 
-  private selectFloor(heightM: number): Floor {
-    const heightAboveFloorM = heightM - this.floorIndex * FLOOR_HEIGHT_M;
-    if (Math.abs(heightAboveFloorM) > FLOOR_CHANGE_HEIGHT_M) {
-      this.floorIndex += Math.round(heightAboveFloorM / FLOOR_HEIGHT_M);
-      this.endPath();
-    }
-    let floor = this.floors.get(this.floorIndex);
+  private selectFloor(floorIndex: number): Floor {
+    if (floorIndex !== this.floorIndex) this.endPath();
+    this.floorIndex = floorIndex;
+    let floor = this.floors.get(floorIndex);
     if (!floor) {
       floor = { grid: new CoverageGrid(), path: new PlanPath() };
-      this.floors.set(this.floorIndex, floor);
+      this.floors.set(floorIndex, floor);
     }
     return floor;
   }

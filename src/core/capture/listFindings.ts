@@ -9,9 +9,10 @@ import type { SiteCoverage } from './SiteCoverage';
 const MAX_LOCATIONS_PER_FINDING = 5;
 /** Closer locations of one finding are reported as one. */
 const LOCATION_MERGE_RADIUS_M = 5;
-const MIN_ONE_DIRECTION_LENGTH_M = 5;
+/** In a straight line, because a phone that is waved on one spot also accumulates path length. */
+const MIN_STRETCH_EXTENT_M = 4;
 const MAX_CLOSED_ROUTE_DISTANCE_M = 3;
-const MIN_KEYFRAME_COUNT = 10;
+const MIN_KEYFRAME_COUNT = 8;
 const MIN_KEYFRAMES_PER_M = 1;
 
 interface Evidence {
@@ -51,16 +52,18 @@ function findOneDirectionStretches({ waypoints, floors }: SiteCoverage): Finding
     const { floorIndex, position } = waypoints[index];
     return floors.get(floorIndex)?.grid.getLevelAt(position) === 'one_direction';
   };
-  const stretches = findRuns(waypoints.length, (index) => {
-    const isFloorChange =
-      index > 0 && waypoints[index - 1].floorIndex !== waypoints[index].floorIndex;
-    return !isFloorChange && isOneDirection(index);
-  })
-    .map(({ startIndex, length }) => ({
-      middle: waypoints[startIndex + Math.floor(length / 2)],
-      lengthM: waypoints[startIndex + length - 1].pathLengthM - waypoints[startIndex].pathLengthM,
+  const isOnSameFloor = (index: number): boolean =>
+    index === 0 || waypoints[index - 1].floorIndex === waypoints[index].floorIndex;
+  const stretches = findRuns(
+    waypoints.length,
+    (index) => isOnSameFloor(index) && isOneDirection(index),
+  )
+    .map(({ startIndex, length }) => waypoints.slice(startIndex, startIndex + length))
+    .filter((run) => run.some((waypoint) => !isNear(run[0], waypoint, MIN_STRETCH_EXTENT_M)))
+    .map((run) => ({
+      middle: run[Math.floor(run.length / 2)],
+      lengthM: run[run.length - 1].pathLengthM - run[0].pathLengthM,
     }))
-    .filter((stretch) => stretch.lengthM >= MIN_ONE_DIRECTION_LENGTH_M)
     .sort((first, second) => second.lengthM - first.lengthM);
   if (stretches.length === 0) return null;
   return {

@@ -8,12 +8,12 @@ export const PLAN_MARKER_KINDS = [
   'localized',
   'not_found',
   'error',
+  'finding',
   'start',
   'drift',
   'changed',
   'marker',
   'checkpoint',
-  'finding',
 ] as const;
 
 export type PlanMarkerKind = (typeof PLAN_MARKER_KINDS)[number];

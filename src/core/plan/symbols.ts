@@ -5,7 +5,7 @@ import { roundPixels, type Pixel } from './viewport';
 const DOT = 'm-4 0a4 4 0 1 0 8 0a4 4 0 1 0-8 0z';
 const BULLSEYE = 'm-6 0a6 6 0 1 0 12 0a6 6 0 1 0-12 0zm5 0a1 1 0 1 0 2 0a1 1 0 1 0-2 0z';
 const TRIANGLE = 'm0-5.5l5.5 9.5h-11z';
-const INVERTED_TRIANGLE = 'm0 6.5l6.5-11h-13z';
+const INVERTED_TRIANGLE = 'm0 7l6-10.5h-12z';
 const CROSS = 'm-4-4l8 8m0-8l-8 8';
 const DIAMOND = 'm0-8l7 8l-7 8l-7-8z';
 const HEXAGON = 'm-10 0l5-8.5h10l5 8.5l-5 8.5h-10z';

@@ -1,0 +1,1 @@
+export { CaptureSummaryScreen as default } from '../../screens/capture/CaptureSummaryScreen';

@@ -1,0 +1,77 @@
+import { useQuery } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { CaptureStats } from '../../core/capture/CaptureStats';
+import { readSiteCoverage } from '../../core/capture/readSiteCoverage';
+import type { Pose } from '../../core/geometry/pose';
+import type { Item } from '../../core/library/Item';
+import { formatDuration } from '../../core/text/format';
+import { useToolkit } from '../../ui/AppRuntime';
+import { QueryView } from '../../ui/data/QueryView';
+import { useStoredData } from '../../ui/data/useStoredData';
+import { FigureGrid, type Figure } from '../../ui/FigureGrid';
+import { SPACING } from '../../ui/theme';
+import { formatArea, QUALITY_FIGURES } from './captureFigures';
+import { FindingList } from './FindingList';
+import { FindingsBanner } from './FindingsBanner';
+import { FloorPlan } from './FloorPlan';
+
+const PLAN_HEIGHT = 280;
+
+interface Props {
+  item: Item;
+  /** The pose of the image that playback shows. */
+  camera?: Pose | null;
+}
+
+/** The figures, the plan and the findings of a saved capture. */
+export function CaptureReview({ item, camera = null }: Props): ReactNode {
+  const toolkit = useToolkit();
+  const statsQuery = useStoredData(['captureStats', item.id], async () => {
+    return (await toolkit.library.getItemFindings(item.id)).captureStats;
+  });
+  // An archive never changes, and reading all its frames again after every action would be slow.
+  const coverageQuery = useQuery({
+    queryKey: ['siteCoverage', item.id],
+    queryFn: () => readSiteCoverage(toolkit, item.filePath),
+    staleTime: 'static',
+  });
+  return (
+    <QueryView query={statsQuery}>
+      {(stats) =>
+        stats && (
+          <View style={styles.container}>
+            <FindingsBanner findingCount={stats.findings.length} />
+            <FigureGrid figures={listFigures(item, stats)} columnCount={3} />
+            <QueryView query={coverageQuery}>
+              {(coverage) => (
+                <FloorPlan
+                  coverage={coverage}
+                  findings={stats.findings}
+                  camera={camera}
+                  defaultFloorIndex={camera ? coverage.computeFloorIndex(camera, 0) : 0}
+                  height={PLAN_HEIGHT}
+                />
+              )}
+            </QueryView>
+            <FindingList findings={stats.findings} />
+          </View>
+        )
+      }
+    </QueryView>
+  );
+}
+
+function listFigures(item: Item, stats: CaptureStats): Figure[] {
+  return [
+    QUALITY_FIGURES[stats.quality],
+    { label: 'Duration', value: formatDuration(item.durationS) },
+    { label: 'Keyframes', value: `${stats.keyframeCount}` },
+    { label: 'Path length', value: `${stats.pathLengthM.toFixed(1)} m` },
+    { label: 'Coverage', value: `${Math.round(stats.coveragePct)} %` },
+    { label: 'Covered area', value: formatArea(stats.coveredAreaM2) },
+  ];
+}
+
+const styles = StyleSheet.create({ container: { gap: SPACING.lg } });

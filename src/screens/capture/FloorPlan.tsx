@@ -1,0 +1,74 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { createCapturePlan } from '../../core/capture/createCapturePlan';
+import type { Finding } from '../../core/capture/Finding';
+import type { SiteCoverage } from '../../core/capture/SiteCoverage';
+import type { Pose } from '../../core/geometry/pose';
+import { IconButton } from '../../ui/IconButton';
+import { PlanLegend } from '../../ui/plan/PlanLegend';
+import { PlanView } from '../../ui/plan/PlanView';
+import { Text } from '../../ui/Text';
+import { SPACING } from '../../ui/theme';
+import { formatArea, formatFloor } from './captureFigures';
+
+interface Props {
+  coverage: SiteCoverage;
+  findings: Finding[];
+  camera: Pose | null;
+  /** The floor that is shown until the user picks one. */
+  defaultFloorIndex: number;
+  height: number;
+}
+
+/** The plan of a whole floor with its legend and, if there are several floors, a floor picker. */
+export function FloorPlan({
+  coverage,
+  findings,
+  camera,
+  defaultFloorIndex,
+  height,
+}: Props): ReactNode {
+  const [pickedFloorIndex, setPickedFloorIndex] = useState<number | null>(null);
+  const floorIndex = pickedFloorIndex ?? defaultFloorIndex;
+  const floorIndices = [...coverage.floors.keys()];
+  const lowerIndices = floorIndices.filter((index) => index < floorIndex);
+  const higherIndices = floorIndices.filter((index) => index > floorIndex);
+  const area = formatArea(coverage.floors.get(floorIndex)?.grid.coveredAreaM2 ?? 0);
+  const plan = createCapturePlan(coverage, { floorIndex, findings, camera });
+  return (
+    <View style={styles.container}>
+      {floorIndices.length > 1 && (
+        <View style={styles.picker}>
+          <Text variant="strong" aria-live="polite" style={styles.floorName}>
+            {formatFloor(floorIndex)} · {area}
+          </Text>
+          <IconButton
+            hasBackground
+            label="Floor below"
+            icon={ChevronDown}
+            isDisabled={lowerIndices.length === 0}
+            onPress={() => setPickedFloorIndex(Math.max(...lowerIndices))}
+          />
+          <IconButton
+            hasBackground
+            label="Floor above"
+            icon={ChevronUp}
+            isDisabled={higherIndices.length === 0}
+            onPress={() => setPickedFloorIndex(Math.min(...higherIndices))}
+          />
+        </View>
+      )}
+      <PlanView plan={plan} height={height} accessibilityLabel={`Floor plan, ${area} covered`} />
+      <PlanLegend plan={plan} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: SPACING.sm },
+  picker: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  floorName: { flex: 1 },
+});

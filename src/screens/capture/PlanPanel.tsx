@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+
+import type { CaptureSnapshot } from '../../core/capture/CaptureSession';
+import { SPACING, useColors } from '../../ui/theme';
+import { FindingList } from './FindingList';
+import { FindingsBanner } from './FindingsBanner';
+import { FloorPlan } from './FloorPlan';
+
+const PLAN_HEIGHT_FRACTION = 0.36;
+/** Leaves the first finding in view. */
+const PAUSED_PLAN_HEIGHT_FRACTION = 0.27;
+
+/** The expanded plan over the camera. While the capture is paused it also has the findings. */
+export function PlanPanel({ snapshot }: { snapshot: CaptureSnapshot }): ReactNode {
+  const { coverage, findings, camera } = snapshot;
+  const colors = useColors();
+  const heightFraction = findings ? PAUSED_PLAN_HEIGHT_FRACTION : PLAN_HEIGHT_FRACTION;
+  const planHeight = Math.round(useWindowDimensions().height * heightFraction);
+  return (
+    <ScrollView
+      style={[styles.panel, { backgroundColor: colors.surface, borderColor: colors.outline }]}
+      contentContainerStyle={styles.content}
+    >
+      {findings && <FindingsBanner findingCount={findings.length} />}
+      <FloorPlan
+        coverage={coverage}
+        findings={findings ?? []}
+        camera={camera}
+        defaultFloorIndex={coverage.floorIndex}
+        height={planHeight}
+      />
+      {findings && <FindingList findings={findings} />}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { flexGrow: 0, marginTop: 'auto', borderWidth: 1 },
+  content: { padding: SPACING.sm, gap: SPACING.sm },
+});
