@@ -12,6 +12,10 @@ export class PathSampler {
 
   constructor(private readonly runIndex: number) {}
 
+  addPause(): void {
+    this.segmentCounter.addPause();
+  }
+
   /** Takes every frame of the run. Returns null for a frame that adds no point. */
   sampleFrame(frame: ArFrame): PathPoint | null {
     const segmentIndex = this.segmentCounter.addFrame(frame);

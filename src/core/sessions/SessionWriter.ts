@@ -150,6 +150,11 @@ export class SessionWriter {
     return checkpoint;
   }
 
+  /** No line joins the next frame to the path. A tracking loss or a jump needs no call. */
+  addPathBreak(): void {
+    this.pathSampler.addPause();
+  }
+
   /** The world frame and the frame clock start again with the next frame. */
   addCameraRestart(): void {
     if (this.lastTimestampUs === null) return;

@@ -87,3 +87,11 @@ export interface PathPoint extends RunEntry {
   yM: number;
   zM: number;
 }
+
+/** Everything that is stored about a session. The lists are in time order. */
+export interface SessionData {
+  session: VerifySession;
+  requests: LocalizationRequest[];
+  checkpoints: Checkpoint[];
+  pathPoints: PathPoint[];
+}

@@ -1,0 +1,65 @@
+import { quantile } from 'simple-statistics';
+
+import { isDrift, type Deviation } from '../../localization/drift';
+import type { LocalizationRequest, SessionData } from '../VerifySession';
+
+const CONSISTENCY_THRESHOLDS: Deviation[] = [
+  { translationM: 0.25, rotationDeg: 2 },
+  { translationM: 0.5, rotationDeg: 5 },
+  { translationM: 5, rotationDeg: 10 },
+];
+
+/** A figure is null if the session has no data for it. Fractions are from 0 to 1. */
+export interface ReportFigures {
+  timeToFirstFixMs: number | null;
+  localizedTimeFraction: number | null;
+  latencyP50Ms: number | null;
+  latencyP95Ms: number | null;
+  /** The fixes that an earlier fix predicts. Consistency and drift are measured on these. */
+  comparedFixCount: number;
+  consistency: { threshold: Deviation; fraction: number | null }[];
+  driftCount: number | null;
+  errorCounts: { errorCode: string; count: number }[];
+}
+
+export function computeFigures({ session, requests }: SessionData): ReportFigures {
+  const answeredRequests = requests.filter((request) => request.result !== 'error');
+  const latenciesMs = answeredRequests.map((request) => request.latencyMs);
+  const hasAnswers = answeredRequests.length > 0;
+  const firstFix = requests.find((request) => request.result === 'localized');
+  const deviations = requests.map((request) => request.deviation).filter((value) => value !== null);
+  return {
+    timeToFirstFixMs: firstFix ? firstFix.elapsedMs + firstFix.latencyMs : null,
+    localizedTimeFraction: hasAnswers
+      ? computeFraction(session.localizedDurationMs, session.durationMs)
+      : null,
+    latencyP50Ms: hasAnswers ? quantile(latenciesMs, 0.5) : null,
+    latencyP95Ms: hasAnswers ? quantile(latenciesMs, 0.95) : null,
+    comparedFixCount: deviations.length,
+    consistency: CONSISTENCY_THRESHOLDS.map((threshold) => {
+      const withinCount = deviations.filter((deviation) => isWithin(deviation, threshold)).length;
+      return { threshold, fraction: computeFraction(withinCount, deviations.length) };
+    }),
+    driftCount: deviations.length > 0 ? deviations.filter(isDrift).length : null,
+    errorCounts: countErrorsByCode(requests),
+  };
+}
+
+function computeFraction(part: number, total: number): number | null {
+  return total > 0 ? part / total : null;
+}
+
+function isWithin(deviation: Deviation, threshold: Deviation): boolean {
+  return (
+    deviation.translationM <= threshold.translationM &&
+    deviation.rotationDeg <= threshold.rotationDeg
+  );
+}
+
+function countErrorsByCode(requests: LocalizationRequest[]): ReportFigures['errorCounts'] {
+  const counts = new Map<string, number>();
+  for (const { errorCode } of requests) {
+    if (errorCode !== null) counts.set(errorCode, (counts.get(errorCode) ?? 0) + 1);
+  }
+  return Array.from(counts, ([errorCode, count]) => ({ errorCode, count }));
+}

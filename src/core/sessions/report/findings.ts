@@ -1,0 +1,111 @@
+import { computeDistanceM } from '../../geometry/pose';
+import { isDrift, type Deviation } from '../../localization/drift';
+import { formatCount } from '../../text/format';
+import type { Checkpoint, LocalizationRequest, SessionData } from '../VerifySession';
+import { formatElapsedTime, formatTimeRange } from './formatValues';
+import { getMiddleItem, groupConsecutive, selectLargest } from './lists';
+
+/** Per kind. More would hide the plan under their callouts. */
+const MAX_LISTED_COUNT = 8;
+const MAX_NEARBY_DISTANCE_M = 3;
+/** The angle of the loosest consistency threshold. */
+const MAX_ROTATION_DEVIATION_DEG = 10;
+
+type Location = Pick<Checkpoint, 'runIndex' | 'elapsedMs' | 'worldFromCamera'>;
+
+/** A position at which the site did not work. */
+export interface Finding {
+  kind: 'not_found' | 'drift' | 'checkpoint';
+  title: string;
+  detail: string;
+  location: Location;
+}
+
+export interface Findings {
+  /** The worst of each kind, in time order. The plan numbers them from 1. */
+  listed: Finding[];
+  totalCount: number;
+  /** Sequences of `not_found` results without a fix between them. */
+  gapCount: number;
+  /** Fixes that contradict the previous fix in position or in orientation. */
+  jumpCount: number;
+  failedCheckpointCount: number;
+}
+
+type ComparedFix = LocalizationRequest & { deviation: Deviation };
+
+export function selectFindings({ requests, checkpoints }: SessionData): Findings {
+  const gaps = groupConsecutive(
+    requests.filter((request) => request.result !== 'error'),
+    (previous, next) => previous.result === next.result && previous.runIndex === next.runIndex,
+  ).filter((group) => group[0].result === 'not_found');
+  const jumps = requests.filter(isJump);
+  const failedCheckpoints = checkpoints.filter((checkpoint) => checkpoint.result === 'failed');
+
+  const longestGaps = selectLargest(gaps, MAX_LISTED_COUNT, (gap) => gap.length);
+  const largestJumps = selectLargest(jumps, MAX_LISTED_COUNT, (fix) => fix.deviation.translationM);
+  const listed = [
+    ...longestGaps.map((gap) => createGapFinding(gap, checkpoints)),
+    ...largestJumps.map((fix) => createJumpFinding(fix, checkpoints)),
+    ...failedCheckpoints.slice(0, MAX_LISTED_COUNT).map(createCheckpointFinding),
+  ];
+  return {
+    listed: listed.sort((first, second) => first.location.elapsedMs - second.location.elapsedMs),
+    totalCount: gaps.length + jumps.length + failedCheckpoints.length,
+    gapCount: gaps.length,
+    jumpCount: jumps.length,
+    failedCheckpointCount: failedCheckpoints.length,
+  };
+}
+
+export function isJump(request: LocalizationRequest): request is ComparedFix {
+  const { deviation } = request;
+  if (!deviation) return false;
+  return isDrift(deviation) || deviation.rotationDeg > MAX_ROTATION_DEVIATION_DEG;
+}
+
+function createGapFinding(gap: LocalizationRequest[], checkpoints: Checkpoint[]): Finding {
+  const location = getMiddleItem(gap);
+  return {
+    kind: 'not_found',
+    title: `Not found${describeNearbyCheckpoint(location, checkpoints)}`,
+    detail: `${formatTimeRange(gap)}, ${formatCount(gap.length, 'request')}`,
+    location,
+  };
+}
+
+function createJumpFinding(fix: ComparedFix, checkpoints: Checkpoint[]): Finding {
+  const { deviation } = fix;
+  const jump = isDrift(deviation)
+    ? `Drift of ${deviation.translationM.toFixed(2)} m`
+    : `Orientation jump of ${Math.round(deviation.rotationDeg)}°`;
+  return {
+    kind: 'drift',
+    title: jump + describeNearbyCheckpoint(fix, checkpoints),
+    detail: `At ${formatElapsedTime(fix.elapsedMs)}`,
+    location: fix,
+  };
+}
+
+function createCheckpointFinding(checkpoint: Checkpoint): Finding {
+  return {
+    kind: 'checkpoint',
+    title: `Checkpoint “${checkpoint.name}” failed`,
+    detail: `At ${formatElapsedTime(checkpoint.elapsedMs)}`,
+    location: checkpoint,
+  };
+}
+
+/** Checkpoint names are the only place names that a session has. Empty if none is near. */
+function describeNearbyCheckpoint(location: Location, checkpoints: Checkpoint[]): string {
+  let description = '';
+  let minDistanceM = MAX_NEARBY_DISTANCE_M;
+  for (const { name, runIndex, worldFromCamera } of checkpoints) {
+    if (runIndex !== location.runIndex || !worldFromCamera || !location.worldFromCamera) continue;
+    const distanceM = computeDistanceM(worldFromCamera, location.worldFromCamera);
+    if (distanceM > minDistanceM) continue;
+    minDistanceM = distanceM;
+    description = ` near “${name}”`;
+  }
+  return description;
+}

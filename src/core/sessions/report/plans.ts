@@ -1,0 +1,92 @@
+import {
+  getPosition,
+  IDENTITY_POSE,
+  transformPoint,
+  type Pose,
+  type Vector3,
+} from '../../geometry/pose';
+import { getPlanPoint, type Plan, type PlanMarker } from '../../plan/Plan';
+import { PlanPath } from '../../plan/PlanPath';
+import { TimeSlice } from '../../TimeSlice';
+import type { PathPoint, SessionData } from '../VerifySession';
+import { alignRuns } from './alignRuns';
+import { isJump, type Finding } from './findings';
+import { visitItems } from './lists';
+
+export interface ReportPlan {
+  plan: Plan;
+  /** The runs that it shows. */
+  runIndices: number[];
+}
+
+/** The runs that have a fix share one plan. Every other run that sent a request has its own. */
+export async function createReportPlans(
+  { requests, checkpoints, pathPoints }: SessionData,
+  findings: Finding[],
+): Promise<ReportPlan[]> {
+  const planFromWorldByRun = alignRuns(requests);
+  const alignedBuilder = new PlanBuilder(planFromWorldByRun);
+  const builderByRun = new Map<number, PlanBuilder>();
+  for (const runIndex of new Set(requests.map((request) => request.runIndex))) {
+    const builder = planFromWorldByRun.has(runIndex)
+      ? alignedBuilder
+      : new PlanBuilder(new Map([[runIndex, IDENTITY_POSE]]));
+    builderByRun.set(runIndex, builder);
+  }
+  const addMarker = (
+    kind: PlanMarker['kind'],
+    location: Finding['location'],
+    label?: string,
+  ): void => builderByRun.get(location.runIndex)?.addMarker(kind, location, label);
+
+  const timeSlice = new TimeSlice();
+  await visitItems(pathPoints, timeSlice, (point) => {
+    builderByRun.get(point.runIndex)?.addPathPoint(point);
+  });
+  await visitItems(requests, timeSlice, (request) => {
+    addMarker(request.result, request);
+    if (isJump(request)) addMarker('drift', request);
+  });
+  findings.forEach(({ kind, location }, index) => addMarker(kind, location, String(index + 1)));
+  checkpoints.forEach((checkpoint) => addMarker('checkpoint', checkpoint, checkpoint.name));
+  return Array.from(new Set(builderByRun.values()), (builder) => builder.getPlan());
+}
+
+class PlanBuilder {
+  private readonly path = new PlanPath();
+  private readonly markers: PlanMarker[] = [];
+  private lastPoint: PathPoint | null = null;
+  private pathIndex = 0;
+
+  constructor(private readonly planFromWorldByRun: Map<number, Pose>) {}
+
+  addPathPoint(point: PathPoint): void {
+    const { lastPoint } = this;
+    const pose = this.transformToPlan(point.runIndex, [point.xM, point.yM, point.zM]);
+    if (!lastPoint) this.markers.push({ kind: 'start', position: getPlanPoint(pose) });
+    if (lastPoint?.runIndex !== point.runIndex || lastPoint.segmentIndex !== point.segmentIndex) {
+      this.pathIndex++;
+    }
+    this.path.addPosition(pose, this.pathIndex);
+    this.lastPoint = point;
+  }
+
+  addMarker(kind: PlanMarker['kind'], location: Finding['location'], label?: string): void {
+    if (!location.worldFromCamera) return;
+    const pose = this.transformToPlan(location.runIndex, getPosition(location.worldFromCamera));
+    this.markers.push({ kind, position: getPlanPoint(pose), label });
+  }
+
+  getPlan(): ReportPlan {
+    return {
+      plan: { paths: this.path.getPaths(), markers: this.markers },
+      runIndices: [...this.planFromWorldByRun.keys()],
+    };
+  }
+
+  /** A plan shows no orientation, so the result has none. */
+  private transformToPlan(runIndex: number, positionInWorld: Vector3): Pose {
+    const planFromWorld = this.planFromWorldByRun.get(runIndex) ?? IDENTITY_POSE;
+    return [...transformPoint(planFromWorld, positionInWorld), 0, 0, 0, 1];
+  }
+}

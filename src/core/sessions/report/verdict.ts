@@ -1,0 +1,79 @@
+import { formatCount } from '../../text/format';
+import type { SessionEndReason, VerifySession } from '../VerifySession';
+import { formatPercentage } from './formatValues';
+import type { SessionReport } from './SessionReport';
+
+export interface Statement {
+  tone: 'primary' | 'success' | 'warning' | 'danger';
+  title: string;
+  message: string;
+}
+
+const INCOMPLETE_CAUSES: Record<Exclude<SessionEndReason, 'completed'>, string> = {
+  cancelled: 'The test was cancelled.',
+  unauthorized: 'The test stopped because the service rejected the credentials.',
+  repeated_errors: 'The test stopped after repeated errors.',
+  internal_error: 'The test stopped because the recording could not be read.',
+};
+
+/** Answers "does this site work?". Errors count neither for nor against the map. */
+export function describeVerdict(report: SessionReport): Statement {
+  const { localizedCount, notFoundCount, errorCount } = report.session;
+  if (localizedCount + notFoundCount === 0) {
+    const message =
+      errorCount === 0
+        ? 'No request was answered. Verify needs a connection and normal tracking.'
+        : 'Every request ended in an error, so this says nothing about the map.';
+    return { tone: 'primary', title: 'No result', message };
+  }
+  const answeredRequests = formatCount(localizedCount + notFoundCount, 'answered request');
+  const localizedTime = formatPercentage(report.figures.localizedTimeFraction);
+  const sentences = [
+    `${localizedCount} of ${answeredRequests} gave a fix.`,
+    localizedCount > 0 && `The phone was localized ${localizedTime} of the time.`,
+    localizedCount > 0 && describeFindingCounts(report),
+  ];
+  return { ...gradeSession(report), message: sentences.filter(Boolean).join(' ') };
+}
+
+/** What a reader must know before relying on the verdict. */
+export function listCaveats({ isSimulated, endReason }: VerifySession): Statement[] {
+  const caveats: Statement[] = [];
+  if (isSimulated) {
+    const message = 'The camera or the service was simulated. This is no evidence of a real site.';
+    caveats.push({ tone: 'warning', title: 'Simulated', message });
+  }
+  if (endReason !== 'completed') {
+    const cause = endReason ? INCOMPLETE_CAUSES[endReason] : 'The session did not end normally.';
+    const message = `${cause} This report covers only the part before that.`;
+    caveats.push({ tone: 'warning', title: 'Incomplete', message });
+  }
+  return caveats;
+}
+
+function gradeSession({ session, figures, findings }: SessionReport): Omit<Statement, 'message'> {
+  const { localizedCount, notFoundCount, errorCount } = session;
+  if (localizedCount === 0) return { tone: 'danger', title: 'Did not localize' };
+  // Verify sends five times as many requests while it has no fix, so counts alone would be unfair.
+  if (notFoundCount > localizedCount && (figures.localizedTimeFraction ?? 0) < 0.5) {
+    return { tone: 'danger', title: 'Mostly did not localize' };
+  }
+  if (findings.totalCount > 0) {
+    const title = `Localized, with ${formatCount(findings.totalCount, 'problem')}`;
+    return { tone: 'warning', title };
+  }
+  if (figures.comparedFixCount === 0 || errorCount > localizedCount) {
+    return { tone: 'primary', title: 'Localized, but too little data to judge' };
+  }
+  return { tone: 'success', title: 'Localized wherever it was tested' };
+}
+
+function describeFindingCounts({ findings }: SessionReport): string {
+  const { gapCount, jumpCount, failedCheckpointCount } = findings;
+  const counts = [
+    gapCount > 0 && `not found on ${formatCount(gapCount, 'part')} of the walk`,
+    jumpCount > 0 && formatCount(jumpCount, 'pose jump'),
+    failedCheckpointCount > 0 && formatCount(failedCheckpointCount, 'failed checkpoint'),
+  ].filter(Boolean);
+  return counts.length > 0 ? `Problems: ${counts.join(', ')}.` : '';
+}

@@ -1,0 +1,112 @@
+import { UserFacingError } from '../../errors';
+import { computeBackoffMs } from '../../localization/backoff';
+import { MapLocalizer } from '../../localization/MapLocalizer';
+import { getMapTarget } from '../../profiles/profileStorage';
+import type { Toolkit } from '../../Toolkit';
+import { SessionWriter } from '../SessionWriter';
+import type { RequestResult, SessionEndReason } from '../VerifySession';
+import { processRecording, type RecordingInput } from './RecordingInput';
+import { SessionReplay } from './SessionReplay';
+
+/** By then every back-off step has been tried, and each further image would wait 30 s to fail. */
+const MAX_CONSECUTIVE_ERROR_COUNT = 6;
+const POLL_INTERVAL_MS = 100;
+
+export interface RecordingTestProgress {
+  resultCounts: Record<RequestResult, number>;
+  isOffline: boolean;
+  /** The error of the last request, while the test backs off from it. */
+  backoffMessage: string | null;
+}
+
+/** Sends a recording's images to a map, one at a time, and stores the answers as a session. */
+export class RecordingTest {
+  private abortController = new AbortController();
+  private resultCounts = { localized: 0, not_found: 0, error: 0 };
+  private backoffMessage: string | null = null;
+
+  constructor(
+    private readonly toolkit: Toolkit,
+    private readonly itemId: string,
+  ) {}
+
+  /** Resolves to the ID of the session, also if the test is cancelled or stops early. */
+  async run(mapRefId: string): Promise<string> {
+    if (!this.toolkit.network.isOnline()) {
+      throw new UserFacingError('No connection – localization unavailable');
+    }
+    this.abortController = new AbortController();
+    this.resultCounts = { localized: 0, not_found: 0, error: 0 };
+    return processRecording(this.toolkit, this.itemId, (input) => this.runSession(input, mapRefId));
+  }
+
+  cancel(): void {
+    this.abortController.abort();
+  }
+
+  getSnapshot(): RecordingTestProgress {
+    const { resultCounts, backoffMessage } = this;
+    return { resultCounts, backoffMessage, isOffline: !this.toolkit.network.isOnline() };
+  }
+
+  private async runSession(input: RecordingInput, mapRefId: string): Promise<string> {
+    const { toolkit } = this;
+    const { device, simulated: isSimulated } = input.reader.manifest;
+    const source = { itemId: input.item.id, itemName: input.item.name, device, isSimulated };
+    const target = await getMapTarget(toolkit, mapRefId);
+    const localizer = await MapLocalizer.create(toolkit, target);
+    const writer = await SessionWriter.create(toolkit, { target, source });
+    let endReason: SessionEndReason = 'internal_error';
+    try {
+      endReason = await this.sendImages(input, localizer, new SessionReplay(writer, input.frames));
+    } finally {
+      await writer.finish(endReason);
+    }
+    return writer.sessionId;
+  }
+
+  private async sendImages(
+    { reader, queryFrames }: RecordingInput,
+    localizer: MapLocalizer,
+    replay: SessionReplay,
+  ): Promise<SessionEndReason> {
+    const { signal } = this.abortController;
+    const { imageRotationDeg } = reader.manifest.camera;
+    let consecutiveErrorCount = 0;
+    let errorMessage: string | null = null;
+    for (const frame of queryFrames) {
+      if (consecutiveErrorCount === MAX_CONSECUTIVE_ERROR_COUNT) return 'repeated_errors';
+      if (consecutiveErrorCount > 0) await this.waitForBackoff(consecutiveErrorCount, errorMessage);
+      await this.waitUntil(() => this.toolkit.network.isOnline());
+      const jpegBytes = await reader.readImage(frame.timestampUs);
+      if (!jpegBytes) throw new Error(`No image at timestampUs ${frame.timestampUs}`);
+      if (signal.aborted) return 'cancelled';
+      const attempt = await localizer.localizeImage({ frame, jpegBytes }, imageRotationDeg, signal);
+      const { result, errorCode } = attempt;
+      if (errorCode === 'cancelled') return 'cancelled';
+
+      await replay.addFramesUntil(frame.timestampUs);
+      replay.addAttempt(attempt, frame);
+      this.resultCounts = { ...this.resultCounts, [result]: this.resultCounts[result] + 1 };
+      if (errorCode === 'unauthorized') return 'unauthorized';
+      consecutiveErrorCount = result === 'error' ? consecutiveErrorCount + 1 : 0;
+      errorMessage = attempt.errorMessage;
+    }
+    await replay.addFramesUntil(Infinity);
+    return 'completed';
+  }
+
+  private async waitForBackoff(errorCount: number, errorMessage: string | null): Promise<void> {
+    const endMs = Date.now() + computeBackoffMs(errorCount);
+    this.backoffMessage = errorMessage;
+    await this.waitUntil(() => Date.now() >= endMs);
+    this.backoffMessage = null;
+  }
+
+  /** Also resolves on cancellation. */
+  private async waitUntil(isReady: () => boolean): Promise<void> {
+    while (!isReady() && !this.abortController.signal.aborted) {
+      await new Promise((resolve) => setTimeout(resolve, POLL_INTERVAL_MS));
+    }
+  }
+}

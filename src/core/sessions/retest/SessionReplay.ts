@@ -1,0 +1,76 @@
+import {
+  computeDeviation,
+  computeMapFromWorld,
+  isDrift,
+  type Deviation,
+} from '../../localization/drift';
+import type { LocalizationAttempt } from '../../localization/MapLocalizer';
+import type { FrameRow } from '../../recording/frameRows';
+import { TimeSlice } from '../../TimeSlice';
+import { isTracked } from '../../tracking/segments';
+import {
+  INITIAL_LOCALIZATION_STATUS,
+  reduceLocalizationStatus,
+  type LocalizationEvent,
+} from '../../verify/localizationStatus';
+import type { SessionWriter } from '../SessionWriter';
+import type { QueryFrame } from './RecordingInput';
+
+const FRAMES_PER_TIME_CHECK = 100;
+
+/** Writes a recording's frames and the answers to its images as a session, with Verify's states. */
+export class SessionReplay {
+  private readonly timeSlice = new TimeSlice();
+  private status = INITIAL_LOCALIZATION_STATUS;
+  private frameIndex = 0;
+  private segmentIndex = 0;
+
+  constructor(
+    private readonly writer: SessionWriter,
+    private readonly frames: FrameRow[],
+  ) {}
+
+  /** Includes the frame at `timestampUs`. */
+  async addFramesUntil(timestampUs: number): Promise<void> {
+    const { frames } = this;
+    while (this.frameIndex < frames.length && frames[this.frameIndex].timestampUs <= timestampUs) {
+      this.addFrame(frames[this.frameIndex++]);
+      if (this.frameIndex % FRAMES_PER_TIME_CHECK === 0) await this.timeSlice.yieldIfExpired();
+    }
+  }
+
+  /** The answer takes effect at its query frame, so that latency does not affect a comparison. */
+  addAttempt(attempt: LocalizationAttempt, queryFrame: QueryFrame): void {
+    const { mapFromCamera } = attempt;
+    let deviation: Deviation | null = null;
+    if (mapFromCamera) {
+      const fix = { worldFromCamera: queryFrame.worldFromCamera, mapFromCamera };
+      const receivedAtMs = queryFrame.timestampUs / 1000;
+      deviation = this.status.fix && computeDeviation(this.status.fix.mapFromWorld, fix);
+      this.dispatchEvent({
+        type: 'fix_received',
+        fix: { mapFromWorld: computeMapFromWorld(fix), receivedAtMs },
+        isDrift: deviation !== null && isDrift(deviation),
+      });
+    } else {
+      this.dispatchEvent({ type: 'request_failed' });
+    }
+    this.writer.addFrame(queryFrame, { localizationState: this.status.state });
+    this.writer.addRequest(attempt, queryFrame, deviation);
+  }
+
+  private addFrame(frame: FrameRow): void {
+    // Poses are continuous only within a segment, so a fix predicts nothing beyond its own.
+    if (frame.segmentIndex !== this.segmentIndex) {
+      this.dispatchEvent({ type: 'fix_discarded' });
+      this.writer.addPathBreak();
+    }
+    if (!isTracked(frame)) this.dispatchEvent({ type: 'tracking_interrupted' });
+    this.segmentIndex = frame.segmentIndex;
+    this.writer.addFrame(frame, { localizationState: this.status.state });
+  }
+
+  private dispatchEvent(event: LocalizationEvent): void {
+    this.status = reduceLocalizationStatus(this.status, event);
+  }
+}

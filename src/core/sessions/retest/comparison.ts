@@ -1,0 +1,119 @@
+import { UserFacingError } from '../../errors';
+import { getPlanPoint, type Plan, type PlanMarker } from '../../plan/Plan';
+import { formatCount } from '../../text/format';
+import type { Toolkit } from '../../Toolkit';
+import { formatTimeRange } from '../report/formatValues';
+import { getMiddleItem, groupConsecutive, selectLargest } from '../report/lists';
+import { createReport, loadSessionData, type SessionReport } from '../report/SessionReport';
+import type { Statement } from '../report/verdict';
+import type { LocalizationRequest } from '../VerifySession';
+
+const MAX_LISTED_CHANGE_COUNT = 20;
+
+/** Two tests of one recording, called A and B. */
+export interface Comparison {
+  reports: [a: SessionReport, b: SessionReport];
+  /** Each test's results, with the changed positions marked and numbered. */
+  plans: [a: Plan, b: Plan];
+  verdict: Statement;
+  /** The longest sequences of images whose result changed in one direction, in time order. */
+  listedChanges: { title: string; detail: string }[];
+  changeCount: number;
+}
+
+/** An image that both tests got an answer for. */
+interface RequestPair extends Pick<LocalizationRequest, 'elapsedMs' | 'worldFromCamera'> {
+  /** The only test that localized the image. Null if the results are equal. */
+  localizedOnlyIn: 'A' | 'B' | null;
+}
+
+export async function loadComparison(
+  toolkit: Pick<Toolkit, 'database'>,
+  sessionIdA: string,
+  sessionIdB: string,
+): Promise<Comparison> {
+  const dataA = await loadSessionData(toolkit, sessionIdA);
+  const dataB = await loadSessionData(toolkit, sessionIdB);
+  const { sourceItemId } = dataA.session;
+  if (sourceItemId === null || sourceItemId !== dataB.session.sourceItemId) {
+    throw new UserFacingError('Only two tests of the same recording can be compared.');
+  }
+  const reportA = await createReport(dataA);
+  const reportB = await createReport(dataB);
+  const pairs = pairRequests(dataA.requests, dataB.requests);
+  const changes = groupConsecutive(
+    pairs,
+    (previous, next) => previous.localizedOnlyIn === next.localizedOnlyIn,
+  ).filter((group) => group[0].localizedOnlyIn !== null);
+  const longestChanges = selectLargest(changes, MAX_LISTED_CHANGE_COUNT, (change) => change.length);
+  const changeMarkers = [
+    ...longestChanges.flatMap((change, index) => markPair(getMiddleItem(change), `${index + 1}`)),
+    ...changes.flat().flatMap((pair) => markPair(pair)),
+  ];
+  const imageCount = Math.max(dataA.requests.length, dataB.requests.length);
+  return {
+    reports: [reportA, reportB],
+    plans: [createChangePlan(reportA, changeMarkers), createChangePlan(reportB, changeMarkers)],
+    verdict: describePairs(pairs, imageCount - pairs.length),
+    listedChanges: longestChanges.map((change) => ({
+      title: `Only ${change[0].localizedOnlyIn} localized`,
+      detail: `${formatTimeRange(change)}, ${formatCount(change.length, 'image')}`,
+    })),
+    changeCount: changes.length,
+  };
+}
+
+/** An error is no result, so an image that has one in either test has no pair. */
+function pairRequests(
+  requestsA: LocalizationRequest[],
+  requestsB: LocalizationRequest[],
+): RequestPair[] {
+  const resultsA = new Map(requestsA.map((request) => [request.frameTimestampUs, request.result]));
+  const pairs: RequestPair[] = [];
+  for (const { frameTimestampUs, result: resultB, elapsedMs, worldFromCamera } of requestsB) {
+    const resultA = resultsA.get(frameTimestampUs);
+    if (resultA === undefined || resultA === 'error' || resultB === 'error') continue;
+    const localizedTest = resultA === 'localized' ? 'A' : 'B';
+    const localizedOnlyIn = resultA === resultB ? null : localizedTest;
+    pairs.push({ elapsedMs, worldFromCamera, localizedOnlyIn });
+  }
+  return pairs;
+}
+
+function markPair({ worldFromCamera }: RequestPair, label?: string): PlanMarker[] {
+  if (!worldFromCamera) return [];
+  return [{ kind: 'changed', position: getPlanPoint(worldFromCamera), label }];
+}
+
+/** A recording has one world frame, so its report has at most one plan. */
+function createChangePlan(report: SessionReport, changeMarkers: PlanMarker[]): Plan {
+  const { paths, markers } = report.plans.at(0)?.plan ?? { paths: [], markers: [] };
+  const unnumberedMarkers = markers.filter((marker) => marker.label === undefined);
+  return { paths, markers: [...changeMarkers, ...unnumberedMarkers] };
+}
+
+function describePairs(pairs: RequestPair[], unpairedCount: number): Statement {
+  if (pairs.length === 0) {
+    const message = 'No image was answered in both tests.';
+    return { tone: 'warning', title: 'Nothing to compare', message };
+  }
+  const onlyACount = pairs.filter((pair) => pair.localizedOnlyIn === 'A').length;
+  const onlyBCount = pairs.filter((pair) => pair.localizedOnlyIn === 'B').length;
+  const counts =
+    `Of ${formatCount(pairs.length, 'image')} answered in both tests, ` +
+    `${onlyACount} localized only in A and ${onlyBCount} only in B.`;
+  const exclusion = ` Not compared: ${formatCount(unpairedCount, 'image')} with an error or not sent in one test.`;
+  return {
+    tone: 'primary',
+    title: describeDifference(onlyACount, onlyBCount),
+    message: unpairedCount > 0 ? counts + exclusion : counts,
+  };
+}
+
+function describeDifference(onlyACount: number, onlyBCount: number): string {
+  if (onlyACount === onlyBCount) {
+    return onlyACount === 0 ? 'No result changed' : 'Equally many fixes, in different places';
+  }
+  const difference = formatCount(Math.abs(onlyBCount - onlyACount), 'more image');
+  return `${onlyBCount > onlyACount ? 'B' : 'A'} localized ${difference}`;
+}
