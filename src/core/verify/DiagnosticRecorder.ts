@@ -1,4 +1,5 @@
 import type { Annotation } from '../annotations/Annotation';
+import { UserFacingError } from '../errors';
 import { isDrift } from '../localization/drift';
 import type { RecordingEvent } from '../recording/events';
 import { PreTriggerBuffer } from '../recording/PreTriggerBuffer';
@@ -9,7 +10,7 @@ import type { CompletedRequest } from './LocalizationLoop';
 /** Passes Verify's events to the pre-trigger buffer and to the recording, if one is running. */
 export class DiagnosticRecorder {
   readonly recorder: Recorder;
-  readonly preTrigger: PreTriggerBuffer;
+  private readonly preTrigger: PreTriggerBuffer;
 
   constructor(
     toolkit: Toolkit,
@@ -18,6 +19,18 @@ export class DiagnosticRecorder {
   ) {
     this.recorder = new Recorder(toolkit);
     this.preTrigger = new PreTriggerBuffer(toolkit.arSession);
+  }
+
+  startBuffering(): void {
+    this.preTrigger.start();
+  }
+
+  /** Stops buffering, and saves a running recording. */
+  async stop(): Promise<void> {
+    this.preTrigger.stop();
+    if (this.recorder.getSnapshot().status === 'idle') return;
+    const item = await this.recorder.stop();
+    if (!item) throw new UserFacingError('The diagnostic recording couldn’t be saved.');
   }
 
   startRecording(annotations: Annotation[]): Promise<void> {

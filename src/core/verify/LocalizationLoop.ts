@@ -9,7 +9,7 @@ import {
 } from '../localization/drift';
 import type { LocalizationAttempt, MapLocalizer } from '../localization/MapLocalizer';
 import type { Toolkit } from '../Toolkit';
-import type { ArFrame } from '../tracking/ArDevice';
+import type { ArFrame, CapturedImage } from '../tracking/ArDevice';
 import type { FrameClock } from './FrameClock';
 import {
   INITIAL_LOCALIZATION_STATUS,
@@ -26,6 +26,12 @@ export interface CompletedRequest {
   queryFrame: ArFrame;
   /** From the previous fix's prediction. Null unless this fix replaced one. */
   deviation: Deviation | null;
+}
+
+interface LoopListener {
+  /** A frame serves one `captureImage` call, so a running recording needs this image too. */
+  onImageCaptured(image: CapturedImage): void;
+  onRequestCompleted(request: CompletedRequest): void;
 }
 
 interface PendingRequest {
@@ -47,8 +53,12 @@ export class LocalizationLoop {
     private readonly toolkit: Pick<Toolkit, 'arSession' | 'network' | 'logger'>,
     private readonly localizer: MapLocalizer,
     private readonly clock: FrameClock,
-    private readonly onRequestCompleted: (request: CompletedRequest) => void,
+    private readonly listener: LoopListener,
   ) {}
+
+  get isServiceAvailable(): boolean {
+    return this.toolkit.network.isOnline() && !this.status.areCredentialsRejected;
+  }
 
   get hasStaleRequest(): boolean {
     return this.pendingRequest?.isStale ?? false;
@@ -87,9 +97,7 @@ export class LocalizationLoop {
 
   private canQuery(frame: ArFrame): frame is ArFrame & { worldFromCamera: Pose } {
     const isTrackingNormal = frame.trackingStatus === 'normal' && frame.worldFromCamera !== null;
-    return (
-      isTrackingNormal && this.toolkit.network.isOnline() && !this.status.areCredentialsRejected
-    );
+    return isTrackingNormal && this.isServiceAvailable;
   }
 
   private async runRequest(portraitRotationDeg: ImageRotationDeg): Promise<void> {
@@ -101,7 +109,9 @@ export class LocalizationLoop {
     try {
       // The image belongs to a later frame than the one that started the request.
       const { frame, jpegBytes } = await this.toolkit.arSession.captureImage(QUERY_JPEG_QUALITY);
-      if (signal.aborted || request.isStale || !this.canQuery(frame)) return;
+      if (signal.aborted) return;
+      this.listener.onImageCaptured({ frame, jpegBytes });
+      if (request.isStale || !this.canQuery(frame)) return;
       this.scheduler.addRequest(startedAtMs);
       this.dispatch({ type: 'request_sent' });
       request.completion = this.localizer
@@ -137,7 +147,7 @@ export class LocalizationLoop {
     } else if (!isStale) {
       this.dispatch({ type: 'request_failed' });
     }
-    this.onRequestCompleted({ attempt, queryFrame, deviation });
+    this.listener.onRequestCompleted({ attempt, queryFrame, deviation });
   }
 
   private replaceFix(fix: LocalizationFix): Deviation | null {

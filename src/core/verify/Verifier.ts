@@ -54,9 +54,10 @@ export class Verifier {
     this.checkpoints = new CheckpointTimer(sessionWriter, this.notices);
     this.diagnostics = new DiagnosticRecorder(toolkit, this.sessionId, target.map.mapId);
     this.recorder = this.diagnostics.recorder;
-    this.loop = new LocalizationLoop(toolkit, localizer, this.clock, (request) =>
-      this.handleCompletedRequest(request),
-    );
+    this.loop = new LocalizationLoop(toolkit, localizer, this.clock, {
+      onImageCaptured: (image) => this.recorder.addImage(image),
+      onRequestCompleted: (request) => this.handleCompletedRequest(request),
+    });
   }
 
   static async create(toolkit: Toolkit, mapRefId: string): Promise<Verifier> {
@@ -75,7 +76,7 @@ export class Verifier {
       arSession.events.on('stop', () => this.handleCameraStop()),
       network.addListener((isOnline) => isOnline && void this.annotations.refresh()),
     ];
-    this.diagnostics.preTrigger.start();
+    this.diagnostics.startBuffering();
     if (network.isOnline()) void this.annotations.refresh();
   }
 
@@ -114,8 +115,7 @@ export class Verifier {
     this.subscriptions.forEach((unsubscribe) => unsubscribe());
     this.loop.abortRequest();
     this.overlay.hide();
-    this.diagnostics.preTrigger.stop();
-    await Promise.all([this.recorder.stop(), this.sessionWriter.finish()]);
+    await Promise.all([this.diagnostics.stop(), this.sessionWriter.finish()]);
   }
 
   /** Waits for the response to a request that has been sent, never for a query image. */
@@ -126,8 +126,10 @@ export class Verifier {
   getSnapshot(): VerifySnapshot {
     const { state, fix, areCredentialsRejected } = this.loop.status;
     const recording = this.recorder.getSnapshot();
+    const trackingState = getTrackingState(this.lastFrame?.trackingStatus ?? 'initializing');
+    const runningCheckpoint = this.checkpoints.running;
     return {
-      trackingState: getTrackingState(this.lastFrame?.trackingStatus ?? 'initializing'),
+      trackingState,
       framesPerSecond: this.clock.framesPerSecond,
       uptimeS: Math.floor(this.clock.nowMs / 1000),
       localizationState: state,
@@ -136,7 +138,9 @@ export class Verifier {
       areCredentialsRejected,
       requests: this.requests,
       requestErrorMessage: this.requestErrorMessage,
-      runningCheckpoint: this.checkpoints.running,
+      canStartCheckpoint:
+        this.loop.isServiceAvailable && trackingState !== 'not_tracking' && !runningCheckpoint,
+      runningCheckpoint,
       checkpointCount: this.checkpoints.completedCount,
       notice: this.notices.getNotice(),
       annotations: this.annotations.items,

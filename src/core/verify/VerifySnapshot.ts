@@ -1,5 +1,5 @@
 import type { StoredAnnotation } from '../annotations/Annotation';
-import type { Recorder } from '../recording/Recorder';
+import type { RecorderSnapshot } from '../recording/Recorder';
 import type { LocalizationRequest, LocalizationState } from '../sessions/VerifySession';
 import type { TrackingState } from '../tracking/trackingState';
 import type { RunningCheckpoint } from './CheckpointTimer';
@@ -21,6 +21,7 @@ export interface VerifySnapshot {
   /** Null unless the last request ended in an error. */
   requestErrorMessage: string | null;
 
+  canStartCheckpoint: boolean;
   runningCheckpoint: RunningCheckpoint | null;
   checkpointCount: number;
   notice: Notice | null;
@@ -28,6 +29,6 @@ export interface VerifySnapshot {
   annotations: StoredAnnotation[];
   annotationFetchError: Error | null;
 
-  recordingStatus: ReturnType<Recorder['getSnapshot']>['status'];
+  recordingStatus: RecorderSnapshot['status'];
   recordingDurationS: number;
 }

@@ -1,0 +1,1 @@
+export { VerifyPickerScreen as default } from '../../screens/verify/VerifyPickerScreen';

@@ -1,0 +1,67 @@
+import fc from 'fast-check';
+
+import { pointArbitrary, poseArbitrary } from '../../../test/support/arbitraries';
+import { expectNumbersClose } from '../../../test/support/expectGeometry';
+import { computeDistanceM, IDENTITY_POSE, invertPose } from '../geometry/pose';
+import { projectPoint } from '../geometry/projection';
+import { projectLabels, selectLabelledAnnotations } from './annotationLabels';
+import { LabelSelector } from './LabelSelector';
+
+// A wide angle, so that more than 30 of the generated points can be in view.
+const INTRINSICS = { width: 400, height: 800, fx: 100, fy: 120, cx: 150, cy: 500 };
+const CAMERA = { cameraFromWorld: IDENTITY_POSE, intrinsics: INTRINSICS };
+
+function createAnnotations(points) {
+  return points.map(([x, y, z], index) => ({
+    id: `${index}`,
+    label: `Label ${index}`,
+    position: { x, y, z },
+  }));
+}
+
+function isInView(camera, pointInMap) {
+  const point = projectPoint(camera, pointInMap);
+  return point !== null && point.x >= 0 && point.x <= 400 && point.y >= 0 && point.y <= 800;
+}
+
+test('selects the same annotations as projecting and sorting all of them', () => {
+  const pointsArbitrary = fc.array(pointArbitrary, { maxLength: 400, size: 'max' });
+  fc.assert(
+    fc.property(poseArbitrary, pointsArbitrary, (mapFromCamera, points) => {
+      const camera = { cameraFromWorld: invertPose(mapFromCamera), intrinsics: INTRINSICS };
+      const measureDistanceM = (point) => computeDistanceM(mapFromCamera, point);
+      const distantPoints = points.filter((point) => measureDistanceM(point) > 0.01);
+      const expectedDistancesM = distantPoints
+        .filter((point) => isInView(camera, point))
+        .map(measureDistanceM)
+        .sort((first, second) => first - second)
+        .slice(0, 30);
+
+      const selection = selectLabelledAnnotations(createAnnotations(distantPoints), camera);
+
+      expectNumbersClose(
+        selection.map(({ position }) => measureDistanceM(Object.values(position))),
+        expectedDistancesM,
+      );
+    }),
+    { numRuns: 30 },
+  );
+});
+
+test('positions a label at the projection of its annotation', () => {
+  expect(projectLabels(createAnnotations([[1, 1, -2]]), CAMERA)).toEqual([
+    { id: '0', text: 'Label 0', x: 200, y: 440 },
+  ]);
+});
+
+test('omits the label of an annotation that is now behind the camera', () => {
+  expect(projectLabels(createAnnotations([[0, 0, 2]]), CAMERA)).toEqual([]);
+});
+
+test('keeps a selection for half a second', () => {
+  const selector = new LabelSelector(createAnnotations([[0, 0, -2]]));
+  const reversedCamera = { ...CAMERA, cameraFromWorld: [0, 0, 0, 0, 1, 0, 0] };
+  selector.updateSelection(CAMERA, 0);
+  expect(selector.updateSelection(reversedCamera, 499_999)).toHaveLength(1);
+  expect(selector.updateSelection(reversedCamera, 500_000)).toHaveLength(0);
+});

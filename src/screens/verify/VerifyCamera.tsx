@@ -1,0 +1,120 @@
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+
+import type { Pose } from '../../core/geometry/pose';
+import type { Verifier } from '../../core/verify/Verifier';
+import { ErrorBanner } from '../../ui/Banner';
+import { Button } from '../../ui/Button';
+import { CameraScreen } from '../../ui/camera/CameraScreen';
+import { TRACKING_FIGURES } from '../../ui/camera/StatusStrip';
+import { useRecorderResult } from '../../ui/camera/useRecorderResult';
+import { Columns } from '../../ui/Columns';
+import { useAction } from '../../ui/data/useAction';
+import { useLiveState } from '../../ui/data/useLiveState';
+import { AnnotationsDrawer } from './AnnotationsDrawer';
+import { CheckpointProgress } from './CheckpointProgress';
+import { EndVerifyGuard } from './EndVerifyGuard';
+import { InfoDrawer } from './InfoDrawer';
+import { LabelLayer } from './LabelLayer';
+import { createLocalizationFigure } from './localizationFigure';
+import { NameDialog } from './NameDialog';
+import { NoticeBanner } from './NoticeBanner';
+import { ProblemBanners } from './ProblemBanners';
+import { RecordingButton } from './RecordingButton';
+import { Toolbar, type DrawerName } from './Toolbar';
+
+export function VerifyCamera({ verifier }: { verifier: Verifier }): ReactNode {
+  const snapshot = useLiveState(verifier);
+  const { runningCheckpoint, notice } = snapshot;
+  const [openDrawer, setOpenDrawer] = useState<DrawerName | null>(null);
+  const [isNamingCheckpoint, setIsNamingCheckpoint] = useState(false);
+  const [mapFromNewAnnotation, setMapFromNewAnnotation] = useState<Pose | null>(null);
+  const [isEnding, setIsEnding] = useState(false);
+  const startRecording = useAction(() => verifier.startRecording());
+  const recorderError = useRecorderResult(verifier.recorder, (item) => {
+    if (!isEnding) router.navigate(`/save/${item.id}`);
+  });
+
+  const controls = (
+    <>
+      {runningCheckpoint && <CheckpointProgress checkpoint={runningCheckpoint} />}
+      {notice && !runningCheckpoint && (
+        <NoticeBanner
+          notice={notice}
+          onRecord={snapshot.recordingStatus === 'idle' ? startRecording.run : null}
+        />
+      )}
+      {openDrawer === 'info' && <InfoDrawer target={verifier.target} snapshot={snapshot} />}
+      {openDrawer === 'annotations' && (
+        <AnnotationsDrawer
+          mapAnnotations={verifier.annotations}
+          snapshot={snapshot}
+          onAdd={() => setMapFromNewAnnotation(verifier.computeAnnotationPose())}
+        />
+      )}
+      <Toolbar
+        verifier={verifier}
+        openDrawer={openDrawer}
+        onDrawerChange={setOpenDrawer}
+        onEnd={() => setIsEnding(true)}
+      />
+      <Columns>
+        <RecordingButton
+          recorder={verifier.recorder}
+          snapshot={snapshot}
+          onStart={startRecording.run}
+        />
+        <Button
+          label="Test here"
+          isDisabled={!snapshot.canStartCheckpoint}
+          onPress={() => setIsNamingCheckpoint(true)}
+        />
+      </Columns>
+    </>
+  );
+
+  return (
+    <>
+      <CameraScreen
+        statuses={[TRACKING_FIGURES[snapshot.trackingState], createLocalizationFigure(snapshot)]}
+        overlay={
+          <LabelLayer overlay={verifier.overlay} hasCrosshair={openDrawer === 'annotations'} />
+        }
+        controls={controls}
+      >
+        <ErrorBanner error={startRecording.error ?? recorderError} />
+        <ProblemBanners
+          snapshot={snapshot}
+          onRetryAnnotations={() => void verifier.annotations.refresh()}
+        />
+      </CameraScreen>
+      {isNamingCheckpoint && (
+        <NameDialog
+          title="Test here"
+          message="Point the camera as a visitor would. The checkpoint passes if a new fix arrives within 10 s."
+          initialName={`Checkpoint ${snapshot.checkpointCount + 1}`}
+          confirmLabel="Start test"
+          isConfirmDisabled={!snapshot.canStartCheckpoint}
+          onSubmit={async (name) => verifier.startCheckpoint(name)}
+          onClose={() => setIsNamingCheckpoint(false)}
+        />
+      )}
+      {mapFromNewAnnotation && (
+        <NameDialog
+          title="Add annotation"
+          message="Its position is set, so you can lower the phone to type."
+          initialName=""
+          confirmLabel="Add"
+          onSubmit={(name) => verifier.addAnnotation(name, mapFromNewAnnotation)}
+          onClose={() => setMapFromNewAnnotation(null)}
+        />
+      )}
+      <EndVerifyGuard
+        verifier={verifier}
+        snapshot={snapshot}
+        isOpen={isEnding}
+        onOpenChange={setIsEnding}
+      />
+    </>
+  );
+}

@@ -1,0 +1,105 @@
+import { listCheckpoints } from '../../../src/core/sessions/sessionStorage';
+import { createWalkWithStatus } from '../../support/faultyWalks';
+import { startVerifier } from '../../support/startVerifier';
+
+/** Starts the checkpoint "Lobby" at 1 s, after the session's first request has been sent. */
+async function startCheckpoint(options = {}) {
+  const session = await startVerifier(options);
+  const { verifier, toolkit, advanceTo } = session;
+  await advanceTo(1);
+  verifier.startCheckpoint('Lobby');
+  const readCheckpointsAt = async (timeS) => {
+    await advanceTo(timeS);
+    return listCheckpoints(toolkit, verifier.sessionId);
+  };
+  return { ...session, readCheckpointsAt };
+}
+
+const answerNotFound = () => ({ result: 'not_found' });
+
+test('discards the current fix', async () => {
+  const { verifier } = await startCheckpoint();
+  expect(verifier.getSnapshot()).toMatchObject({ localizationState: 'requesting', fixAgeS: null });
+});
+
+test('passes with the time to the new fix', async () => {
+  const { readCheckpointsAt } = await startCheckpoint({ script: () => ({ latencyMs: 700 }) });
+  // The request starts at the next frame, and the frame after that supplies the image.
+  expect(await readCheckpointsAt(3)).toMatchObject([
+    { name: 'Lobby', result: 'passed', timeToFixMs: expect.closeTo(750, -2) },
+  ]);
+});
+
+test('is stored with the position at which it started', async () => {
+  const { readCheckpointsAt } = await startCheckpoint({ script: answerNotFound });
+  const [checkpoint] = await readCheckpointsAt(12);
+  expect(checkpoint.worldFromCamera[2]).toBeCloseTo(-0.5);
+});
+
+test('fails after 10 s without a fix', async () => {
+  const { readCheckpointsAt } = await startCheckpoint({ script: answerNotFound });
+  expect(await readCheckpointsAt(10.9)).toEqual([]);
+  expect(await readCheckpointsAt(11.1)).toMatchObject([{ result: 'failed', timeToFixMs: null }]);
+});
+
+test('does not pass on a fix that was requested before it started', async () => {
+  const { readCheckpointsAt } = await startCheckpoint({
+    script: (index) => (index === 0 ? { latencyMs: 2000 } : { result: 'not_found' }),
+  });
+  expect(await readCheckpointsAt(13)).toMatchObject([{ result: 'failed' }]);
+});
+
+test('does not count the wait for an earlier request', async () => {
+  const { readCheckpointsAt } = await startCheckpoint({
+    script: (index) => ({ latencyMs: index === 0 ? 9000 : 700 }),
+  });
+  expect(await readCheckpointsAt(10)).toMatchObject([{ timeToFixMs: expect.closeTo(750, -2) }]);
+});
+
+test('does not wait for a back-off', async () => {
+  const { verifier, advanceTo, service } = await startVerifier({
+    script: () => ({ result: 'http_503' }),
+  });
+  await advanceTo(35);
+  service.script = () => undefined;
+  verifier.startCheckpoint('Lobby');
+  await advanceTo(36);
+  expect(verifier.getSnapshot().notice.checkpoint.result).toBe('passed');
+});
+
+test('is inconclusive if the service only returns errors', async () => {
+  const { readCheckpointsAt } = await startCheckpoint({ script: () => ({ result: 'http_503' }) });
+  expect(await readCheckpointsAt(12)).toMatchObject([{ result: 'inconclusive' }]);
+});
+
+test('is inconclusive if tracking allows no request', async () => {
+  const { readCheckpointsAt } = await startCheckpoint({
+    source: createWalkWithStatus('insufficient_light', 1, 20),
+    script: answerNotFound,
+  });
+  expect(await readCheckpointsAt(12)).toMatchObject([{ result: 'inconclusive' }]);
+});
+
+describe.each([
+  ['offline', ({ services }) => services.network.setValue(false)],
+  ['camera_stopped', ({ restartCamera }) => restartCamera()],
+  ['credentials_rejected', ({ service }) => (service.script = () => ({ result: 'unauthorized' }))],
+])('interrupted with the reason %s', (reason, interruptCheckpoint) => {
+  test('is not stored', async () => {
+    const session = await startCheckpoint({ script: answerNotFound });
+    await session.advanceTo(2);
+    interruptCheckpoint(session);
+    expect(await session.readCheckpointsAt(20)).toEqual([]);
+  });
+
+  test('has a notice with the reason', async () => {
+    const session = await startCheckpoint({ script: answerNotFound });
+    interruptCheckpoint(session);
+    await session.advanceTo(2);
+    expect(session.verifier.getSnapshot().notice).toEqual({
+      type: 'checkpoint_interrupted',
+      name: 'Lobby',
+      reason,
+    });
+  });
+});

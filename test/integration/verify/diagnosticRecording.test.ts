@@ -1,0 +1,123 @@
+import { unzipSync } from 'fflate';
+
+import { FAKE_MAP_FROM_WORLD } from '../../../dev/fakes/FakeLocalizationService';
+import { composePoses } from '../../../src/core/geometry/pose';
+import { RecordingReader } from '../../../src/core/recording/RecordingReader';
+import { expectPosesClose } from '../../support/expectGeometry';
+import { createDriftingWalk } from '../../support/faultyWalks';
+import { startVerifier } from '../../support/startVerifier';
+
+async function startRecordingAt(startS, options = {}) {
+  const session = await startVerifier(options);
+  await session.advanceTo(startS);
+  await session.verifier.startRecording();
+  return session;
+}
+
+async function stopRecordingAt(stopS, { verifier, toolkit, services, advanceTo }) {
+  await advanceTo(stopS);
+  const item = await verifier.recorder.stop();
+  const reader = await RecordingReader.open(toolkit, item.filePath);
+  const events = await reader.readEvents();
+  return {
+    item,
+    reader,
+    entryNames: Object.keys(unzipSync(services.files.getBytes(item.filePath))),
+    listEvents: (type) => events.filter((event) => event.type === type),
+  };
+}
+
+test('belongs to its session', async () => {
+  const session = await startRecordingAt(1);
+  const { item } = await stopRecordingAt(2, session);
+  expect(item).toMatchObject({
+    type: 'diagnostic_recording',
+    sessionId: session.verifier.sessionId,
+  });
+});
+
+test('begins 30 s before it was started', async () => {
+  const { item } = await stopRecordingAt(42, await startRecordingAt(40));
+  expect(item.durationS).toBeCloseTo(32, 0);
+});
+
+describe('started in mid-session with a request in flight', () => {
+  // The recording covers 11 s to 45 s. The request of 40 s is answered at 43 s, and the request of
+  // 10 s at 13 s.
+  const recordAroundRequest = async () =>
+    stopRecordingAt(45, await startRecordingAt(41, { script: () => ({ latencyMs: 3000 }) }));
+
+  test('has the requests whose query frames it contains, on its own clock', async () => {
+    const { listEvents } = await recordAroundRequest();
+    const timesS = listEvents('localization').map((event) => Math.round(event.timestampUs / 1e6));
+    expect(timesS).toEqual([9, 19, 29]);
+  });
+
+  test('refers the pose of that request to the row of its query frame', async () => {
+    const { reader, listEvents } = await recordAroundRequest();
+    const { timestampUs, mapFromCamera } = listEvents('localization').at(-1);
+    const row = (await reader.readFrames()).find((frame) => frame.timestampUs === timestampUs);
+    expectPosesClose(mapFromCamera, composePoses(FAKE_MAP_FROM_WORLD, row.worldFromCamera));
+  });
+
+  test('has one query image for each request', async () => {
+    const { entryNames, listEvents } = await recordAroundRequest();
+    expect(entryNames.filter((name) => name.startsWith('queries/'))).toEqual(
+      listEvents('localization').map(
+        (event) => `queries/${String(event.timestampUs).padStart(12, '0')}.jpg`,
+      ),
+    );
+  });
+});
+
+test('contains a drift that happened before it was started', async () => {
+  const session = await startRecordingAt(25, { source: createDriftingWalk(0.8) });
+  const { listEvents } = await stopRecordingAt(26, session);
+  const driftedFix = listEvents('localization')[1];
+  expect(listEvents('drift')).toMatchObject([
+    { timestampUs: driftedFix.timestampUs, translationM: expect.closeTo(0.8) },
+  ]);
+});
+
+test('contains the markers from before and after its start', async () => {
+  const session = await startVerifier();
+  await session.advanceTo(2);
+  session.verifier.addMarker();
+  await session.verifier.startRecording();
+  await session.advanceTo(4);
+  session.verifier.addMarker();
+  const { listEvents } = await stopRecordingAt(5, session);
+  expect(listEvents('marker').map((event) => event.timestampUs)).toEqual([2e6, 4e6]);
+});
+
+test('contains the annotations, including one that is added meanwhile', async () => {
+  const session = await startRecordingAt(1);
+  await session.verifier.addAnnotation('Valve', session.verifier.computeAnnotationPose());
+  const { reader } = await stopRecordingAt(2, session);
+  expect(await reader.readAnnotations()).toMatchObject([
+    { label: 'Exit door' },
+    { label: 'Valve' },
+  ]);
+});
+
+test('contains the camera image of a query frame', async () => {
+  const { reader, listEvents } = await stopRecordingAt(12, await startRecordingAt(9));
+  expect(reader.imageTimestampsUs).toContain(listEvents('localization').at(-1).timestampUs);
+});
+
+test.each(['http_500', 'unauthorized'])('continues after the service error %s', async (result) => {
+  const session = await startRecordingAt(0.1, { script: () => ({ result }) });
+  const { reader } = await stopRecordingAt(5, session);
+  expect(reader.manifest).toMatchObject({ stopReason: 'user', durationUs: 5e6 });
+});
+
+test('is saved when the session ends', async () => {
+  const { verifier, toolkit } = await startRecordingAt(1);
+  await verifier.finish();
+  const items = await toolkit.library.listItems({
+    types: ['diagnostic_recording'],
+    limit: 10,
+    offset: 0,
+  });
+  expect(items).toMatchObject([{ state: 'saved', stopReason: 'user' }]);
+});
