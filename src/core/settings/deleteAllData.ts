@@ -10,7 +10,10 @@ export function isDeletionConfirmed(typedText: string): boolean {
 
 /** Resets the app to a fresh installation. It does not wait for the log server. */
 export async function deleteAllData(toolkit: Toolkit): Promise<void> {
-  await toolkit.database.execute('UPDATE installation SET isDeletingData = 1');
+  // A full disk refuses this write, which must not prevent the deletion that frees the disk.
+  await toolkit.database
+    .execute('UPDATE installation SET isDeletingData = 1')
+    .catch((error) => toolkit.logger.logError('deletion_flag_failed', error));
   try {
     await deleteStoredData(toolkit);
   } finally {
@@ -31,13 +34,14 @@ export async function resumeDataDeletion(toolkit: Toolkit): Promise<void> {
 /** Every step is safe to repeat. */
 async function deleteStoredData(toolkit: Toolkit): Promise<void> {
   const { database, cacheFiles, logger } = toolkit;
+  await toolkit.library.deleteAllItems();
+
   // The default settings stop the upload, so that no token is created after the next step.
   await toolkit.settings.restoreDefaults();
   await logger.deleteUploads();
 
   await database.execute('DELETE FROM profiles');
   await toolkit.secretStore.deleteAllSecrets();
-  await toolkit.library.deleteAllItems();
   await deleteAllSessions(toolkit);
   for (const name of await cacheFiles.listDirectory('')) await cacheFiles.deletePath(name);
   await logger.deleteFiles();

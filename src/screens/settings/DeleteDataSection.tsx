@@ -20,7 +20,9 @@ export function DeleteDataSection(): ReactNode {
   });
   return (
     <Section title="Your data">
-      {step === 'deleted' && <Banner tone="success" title="All data on this phone was deleted" />}
+      {step === 'deleted' && (
+        <Banner tone="success" title="Your data was deleted from this phone" />
+      )}
       {isServerDeletionPending && (
         <Banner
           tone="primary"
