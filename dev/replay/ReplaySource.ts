@@ -10,3 +10,11 @@ export interface ReplaySource {
   /** Resolves to null if the frame at `timestampUs` has no image. */
   readImage(timestampUs: number): Promise<Uint8Array | null>;
 }
+
+export const EMPTY_REPLAY_SOURCE: ReplaySource = {
+  camera: { width: 1280, height: 720, imageRotationDeg: 90 },
+  frames: [],
+  accelerometer: [],
+  gyroscope: [],
+  readImage: async () => null,
+};
