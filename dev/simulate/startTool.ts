@@ -6,7 +6,8 @@ import { PROVIDER_IDS } from '../../src/core/localization/providers/registry';
 import type { Profile } from '../../src/core/profiles/Profile';
 import { saveProfile } from '../../src/core/profiles/saveProfile';
 import { parseJson, parseWithLocation } from '../../src/core/recording/parsing';
-import { Recorder } from '../../src/core/recording/Recorder';
+import type { Recorder } from '../../src/core/recording/Recorder';
+import { RecordSession } from '../../src/core/recording/RecordSession';
 import { decodeUtf8 } from '../../src/core/text/utf8';
 import type { Toolkit } from '../../src/core/Toolkit';
 import { Verifier } from '../../src/core/verify/Verifier';
@@ -31,14 +32,10 @@ export interface RunningTool {
 /** Does what the tool's screen does when the user starts it. The AR session must be open. */
 export async function startTool(toolkit: Toolkit, command: ToolCommand): Promise<RunningTool> {
   if (command.name === 'verify') return startVerify(toolkit, command.profile);
-  if (command.name === 'capture') {
-    const session = new CaptureSession(toolkit);
-    await session.start();
-    return session;
-  }
-  const recorder = new Recorder(toolkit);
-  await recorder.start({ type: 'sim_recording', imageMode: 'every_frame' });
-  return { recorder, stop: () => recorder.stop() };
+  const session =
+    command.name === 'capture' ? new CaptureSession(toolkit) : new RecordSession(toolkit);
+  await session.start();
+  return session;
 }
 
 async function startVerify(toolkit: Toolkit, profilePath?: string): Promise<RunningTool> {

@@ -4,8 +4,15 @@ import { useState, type ReactNode } from 'react';
 
 import { Dialog } from './Dialog';
 
+interface Props {
+  hasChanges: boolean;
+  title?: string;
+  confirmLabel?: string;
+}
+
 /** Asks before a back button or a back gesture discards what the user has typed. */
-export function LeaveGuard({ hasChanges }: { hasChanges: boolean }): ReactNode {
+export function LeaveGuard(props: Props): ReactNode {
+  const { hasChanges, title = 'Discard your changes?', confirmLabel = 'Discard' } = props;
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action));
@@ -13,9 +20,9 @@ export function LeaveGuard({ hasChanges }: { hasChanges: boolean }): ReactNode {
   return (
     <Dialog
       isDestructive
-      title="Discard your changes?"
+      title={title}
       cancelLabel="Keep editing"
-      confirmLabel="Discard"
+      confirmLabel={confirmLabel}
       onCancel={() => setBlockedAction(null)}
       onConfirm={() => {
         setBlockedAction(null);

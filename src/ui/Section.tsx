@@ -32,12 +32,18 @@ export function Section({ title, note, children }: Props): ReactNode {
 
 /** A section whose children are the rows of a ruled table. */
 export function RowSection({ children, ...props }: Props): ReactNode {
-  const colors = useColors();
-  const rowStyle = [styles.row, { backgroundColor: colors.surface, borderColor: colors.rule }];
   return (
     <Section {...props}>
-      <View>{Children.map(children, (row) => row && <View style={rowStyle}>{row}</View>)}</View>
+      <View>{Children.map(children, (row) => row && <RuledRow>{row}</RuledRow>)}</View>
     </Section>
+  );
+}
+
+/** One row of a `RowSection`, or of a virtualized list with the same look. */
+export function RuledRow({ children }: { children: ReactNode }): ReactNode {
+  const { surface, rule } = useColors();
+  return (
+    <View style={[styles.row, { backgroundColor: surface, borderColor: rule }]}>{children}</View>
   );
 }
 

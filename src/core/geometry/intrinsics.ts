@@ -11,6 +11,12 @@ export interface Intrinsics extends Size {
   cy: number;
 }
 
+/** The largest size within `bounds` that has the aspect ratio of `size`. */
+export function scaleSizeToFit(size: Size, bounds: Size): Size {
+  const scale = Math.min(bounds.width / size.width, bounds.height / size.height);
+  return { width: size.width * scale, height: size.height * scale };
+}
+
 /** The intrinsics of the same image after it is resized to `size`. */
 export function resizeIntrinsics(intrinsics: Intrinsics, size: Size): Intrinsics {
   const scaleX = size.width / intrinsics.width;

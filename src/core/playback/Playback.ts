@@ -3,7 +3,7 @@ import { ArchiveFormatError } from '../archive/ArchiveFormatError';
 import { FileCache } from '../files/FileCache';
 import { computeUprightRotationDeg, type ImageRotationDeg } from '../geometry/imageRotation';
 import type { Size } from '../geometry/intrinsics';
-import { composePoses } from '../geometry/pose';
+import { composePoses, type Pose } from '../geometry/pose';
 import { createViewCamera } from '../geometry/projection';
 import type { FrameRow } from '../recording/frameRows';
 import { RecordingReader } from '../recording/RecordingReader';
@@ -21,7 +21,6 @@ const CACHE_DIRECTORY = 'playback';
 const MAX_CACHED_IMAGE_COUNT = 16;
 
 export interface PlaybackImage {
-  imageIndex: number;
   /** The stored image, in sensor orientation. */
   uri: string;
   uprightRotationDeg: ImageRotationDeg;
@@ -42,10 +41,11 @@ export class Playback {
   static async open(
     services: Pick<Services, 'files' | 'cacheFiles' | 'computeCrc32'>,
     archivePath: string,
+    signal?: AbortSignal,
   ): Promise<Playback> {
     const reader = await RecordingReader.open(services, archivePath);
     try {
-      const frames = await reader.readFrames();
+      const frames = await reader.readFrames(signal);
       return new Playback(
         reader,
         new FileCache(services.cacheFiles, CACHE_DIRECTORY, MAX_CACHED_IMAGE_COUNT),
@@ -65,7 +65,7 @@ export class Playback {
   }
 
   async loadImage(imageIndex: number): Promise<PlaybackImage> {
-    const { id, camera } = this.reader.manifest;
+    const { id } = this.reader.manifest;
     const frame = this.imageFrames[imageIndex];
     // Image views cache by URI, so no two images may share a path.
     const path = `${CACHE_DIRECTORY}/${id}-${frame.timestampUs}.jpg`;
@@ -74,11 +74,20 @@ export class Playback {
       if (!jpegBytes) throw new ArchiveFormatError(`No image at timestampUs ${frame.timestampUs}`);
       return jpegBytes;
     });
-    const uprightRotationDeg = computeUprightRotationDeg(
-      frame.worldFromCamera,
-      camera.imageRotationDeg,
-    );
-    return { imageIndex, uri, uprightRotationDeg, frame };
+    return { uri, uprightRotationDeg: this.computeRotationDeg(frame), frame };
+  }
+
+  /** Null if tracking was lost when the image was taken. */
+  getTrackedPose(imageIndex: number): Pose | null {
+    const frame = this.imageFrames[imageIndex];
+    return isTracked(frame) ? frame.worldFromCamera : null;
+  }
+
+  /** Width over height, at the middle of the recording: the phone may be turned at either end. */
+  computeUprightAspectRatio(): number {
+    const frame = this.imageFrames[Math.floor(this.imageFrames.length / 2)];
+    const { width, height } = rotateSize(frame.intrinsics, this.computeRotationDeg(frame));
+    return width / height;
   }
 
   /** Positions the annotations over the upright image, by the latest fix before it. */
@@ -93,6 +102,10 @@ export class Playback {
 
   async close(): Promise<void> {
     await this.imageCache.clear().finally(() => this.reader.close());
+  }
+
+  private computeRotationDeg({ worldFromCamera }: FrameRow): ImageRotationDeg {
+    return computeUprightRotationDeg(worldFromCamera, this.reader.manifest.camera.imageRotationDeg);
   }
 }
 

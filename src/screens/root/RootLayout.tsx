@@ -30,6 +30,7 @@ export function RootLayout(): ReactNode {
         }}
       >
         <Stack.Screen name="index" options={{ title: 'Home', headerShown: false }} />
+        <Stack.Screen name="library/index" options={{ title: 'Library' }} />
         <Stack.Screen name="verify/live" options={TOOL_OPTIONS} />
         <Stack.Screen name="record" options={TOOL_OPTIONS} />
         <Stack.Screen name="capture/index" options={TOOL_OPTIONS} />

@@ -1,0 +1,56 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+
+import type { Item } from '../../core/library/Item';
+import type { Playback } from '../../core/playback/Playback';
+import { Player } from '../../core/playback/Player';
+import { Banner } from '../../ui/Banner';
+import { PlanLegend } from '../../ui/plan/PlanLegend';
+import { useColors } from '../../ui/theme';
+import { EventList } from './EventList';
+import { PlayerControls } from './PlayerControls';
+import { PlayerView, PLAYER_HEIGHT } from './PlayerView';
+import { usePlayback } from './usePlayback';
+
+export function PlaybackSection({ item }: { item: Item }): ReactNode {
+  const colors = useColors();
+  const { playback, error } = usePlayback(item.filePath);
+  if (error)
+    return <Banner tone="danger" title="This item can’t be played" message={error.message} />;
+  if (!playback) {
+    return (
+      <ActivityIndicator
+        aria-label="Opening playback"
+        color={colors.primary}
+        style={{ height: PLAYER_HEIGHT }}
+      />
+    );
+  }
+  if (playback.imageFrames.length === 0)
+    return <Banner tone="warning" title="This item has no images" />;
+  return <PlayerPanel playback={playback} />;
+}
+
+function PlayerPanel({ playback }: { playback: Playback }): ReactNode {
+  const [player] = useState(() => new Player(playback));
+  useEffect(() => {
+    player.seekToImage(0);
+    return () => player.pause();
+  }, [player]);
+  const { plan, notableEvents } = playback.timeline;
+  return (
+    <>
+      <View>
+        <PlayerView player={player} />
+        <PlayerControls player={player} />
+      </View>
+      {plan.markers.length > 1 && <PlanLegend plan={plan} />}
+      {notableEvents.length > 0 && (
+        <EventList
+          events={notableEvents}
+          onSelect={(event) => player.seekToImage(playback.findImageIndex(event.timestampUs))}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,84 @@
+import Slider from '@react-native-community/slider';
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import StepBack from 'lucide-react-native/icons/step-back';
+import StepForward from 'lucide-react-native/icons/step-forward';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import type { Player } from '../../core/playback/Player';
+import { formatDuration } from '../../core/text/format';
+import { IconButton } from '../../ui/IconButton';
+import { Text } from '../../ui/Text';
+import { MIN_TOUCH_SIZE, SPACING, useColors } from '../../ui/theme';
+
+export function PlayerControls({ player }: { player: Player }): ReactNode {
+  const colors = useColors();
+  const imageIndex = useStore(player.store, (state) => state.imageIndex);
+  const isPlaying = useStore(player.store, (state) => state.isPlaying);
+  const { imageFrames } = player.playback;
+  return (
+    <View style={[styles.panel, { backgroundColor: colors.surface, borderColor: colors.rule }]}>
+      <Slider
+        aria-label="Position"
+        step={1}
+        value={imageIndex}
+        maximumValue={player.lastImageIndex}
+        onSlidingStart={() => player.pause()}
+        onValueChange={(value) => value !== imageIndex && player.seekToImage(Math.round(value))}
+        minimumTrackTintColor={colors.primary}
+        maximumTrackTintColor={colors.outline}
+        thumbTintColor={colors.primary}
+        style={styles.slider}
+      />
+      <View style={styles.row}>
+        <Text variant="code" style={styles.time}>
+          {formatDuration(imageFrames[imageIndex].timestampUs / 1e6)}
+        </Text>
+        <IconButton
+          label="Previous image"
+          icon={StepBack}
+          isDisabled={imageIndex === 0}
+          onPress={() => player.seekToImage(imageIndex - 1)}
+        />
+        <IconButton
+          hasBackground
+          label={isPlaying ? 'Pause' : 'Play'}
+          icon={isPlaying ? Pause : Play}
+          color="primary"
+          onPress={() => (isPlaying ? player.pause() : player.play())}
+        />
+        <IconButton
+          label="Next image"
+          icon={StepForward}
+          isDisabled={imageIndex === player.lastImageIndex}
+          onPress={() => player.seekToImage(imageIndex + 1)}
+        />
+        <Text
+          variant="code"
+          color="secondary"
+          aria-label={`Image ${imageIndex + 1} of ${imageFrames.length}`}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={styles.counter}
+        >
+          {imageIndex + 1}/{imageFrames.length}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    paddingHorizontal: SPACING.md,
+    paddingBottom: SPACING.sm,
+    borderWidth: 1,
+    marginTop: -1,
+  },
+  slider: { height: MIN_TOUCH_SIZE },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  time: { flex: 1 },
+  counter: { flex: 1, textAlign: 'right' },
+});

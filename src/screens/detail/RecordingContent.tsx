@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+
+import type { Item } from '../../core/library/Item';
+import { useToolkit } from '../../ui/AppRuntime';
+import { Banner } from '../../ui/Banner';
+import { QueryView } from '../../ui/data/QueryView';
+import { useStoredData } from '../../ui/data/useStoredData';
+import { StopNotice } from '../../ui/items/StopNotice';
+import { StreamGapNotice } from '../../ui/items/StreamGapNotice';
+import { CaptureReview } from '../capture/CaptureReview';
+import { RecordingTests } from '../retest/RecordingTests';
+import { PlaybackSection } from './PlaybackSection';
+
+export function RecordingContent({ item }: { item: Item }): ReactNode {
+  const { library } = useToolkit();
+  const query = useStoredData(['needsFinalization', item.id], () =>
+    library.needsFinalization(item.id),
+  );
+  return (
+    <QueryView query={query}>
+      {(needsFinalization) =>
+        needsFinalization ? (
+          <Banner
+            tone="danger"
+            title="This recording isn’t saved yet"
+            message="Its files are kept. Free up some storage, then export it, which saves it first."
+          />
+        ) : (
+          <>
+            <StopNotice stopReason={item.stopReason} />
+            <PlaybackSection item={item} />
+            {item.type === 'map_capture' ? (
+              <CaptureReview item={item} />
+            ) : (
+              <StreamGapNotice itemId={item.id} />
+            )}
+            {item.thumbnailRotationDeg !== null && <RecordingTests item={item} />}
+          </>
+        )
+      }
+    </QueryView>
+  );
+}

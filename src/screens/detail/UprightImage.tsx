@@ -1,0 +1,82 @@
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+
+import { rotateSize } from '../../core/geometry/imageRotation';
+import { scaleSizeToFit, type Size } from '../../core/geometry/intrinsics';
+import type { Playback, PlaybackImage } from '../../core/playback/Playback';
+import { AnnotationLabel } from '../../ui/AnnotationLabel';
+
+interface Props {
+  playback: Playback;
+  image: PlaybackImage;
+  bounds: Size;
+}
+
+interface LayerProps extends Props {
+  isVisible: boolean;
+  onDecoded: (uri: string) => void;
+}
+
+/**
+ * An image view is blank while it decodes a new file. So the next image loads in a hidden layer,
+ * and replaces the visible one, together with its labels, when it is ready.
+ */
+export function UprightImage({ image, ...layerProps }: Props): ReactNode {
+  // The visible image, and the hidden one if there is one.
+  const [layerImages, setLayerImages] = useState([image]);
+  if (layerImages.length === 1 && layerImages[0].uri !== image.uri) {
+    setLayerImages([layerImages[0], image]);
+  }
+  const handleDecoded = useCallback((uri: string) => {
+    setLayerImages((images) => (images[1]?.uri === uri ? [images[1]] : images));
+  }, []);
+  return layerImages.map((layerImage, index) => (
+    <ImageLayer
+      key={layerImage.uri}
+      image={layerImage}
+      isVisible={index === 0}
+      onDecoded={handleDecoded}
+      {...layerProps}
+    />
+  ));
+}
+
+function ImageLayer({ playback, image, bounds, isVisible, onDecoded }: LayerProps): ReactNode {
+  const { uri, frame, uprightRotationDeg } = image;
+  const { width, height } = scaleSizeToFit(
+    rotateSize(frame.intrinsics, uprightRotationDeg),
+    bounds,
+  );
+  const labels = useMemo(
+    () => playback.listLabels(image, { width, height }),
+    [playback, image, width, height],
+  );
+  const handleLoadEnd = useCallback(() => onDecoded(uri), [onDecoded, uri]);
+  const transform = [{ rotate: `${uprightRotationDeg}deg` }];
+  return (
+    <View
+      aria-hidden={!isVisible}
+      style={[styles.layer, { width, height, opacity: isVisible ? 1 : 0 }]}
+    >
+      <Image
+        testID="playback-image"
+        source={{ uri }}
+        fadeDuration={0}
+        onLoadEnd={handleLoadEnd}
+        style={{ ...rotateSize({ width, height }, uprightRotationDeg), transform }}
+      />
+      {labels.map((label) => (
+        <AnnotationLabel key={label.id} label={label} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: {
+    position: 'absolute',
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+  },
+});

@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+
+import type { RecordSnapshot } from '../../core/recording/RecordSession';
+import { Banner } from '../../ui/Banner';
+import { isStorageLow } from '../../ui/camera/storageFigure';
+
+export function RecordWarnings({ snapshot }: { snapshot: RecordSnapshot }): ReactNode {
+  const { trackingState, remainingMinutes, thermalState } = snapshot;
+  return (
+    <>
+      {trackingState === 'not_tracking' && (
+        <Banner tone="danger" title="Not tracking – move slowly and aim at details" />
+      )}
+      {isStorageLow(remainingMinutes) && (
+        <Banner
+          tone="warning"
+          title="Storage is almost full"
+          message="The recording will stop and save by itself."
+        />
+      )}
+      {(thermalState === 'serious' || thermalState === 'critical') && (
+        <Banner tone="warning" title="Phone too hot – finish soon and let it cool" />
+      )}
+    </>
+  );
+}
