@@ -1,37 +1,35 @@
 import { Mutex } from 'async-mutex';
 
-import type { Database, SqlValue } from '../database/Database';
-import { insertRow, type SessionTable } from './sessionRows';
+import type { Database } from '../database/Database';
+import { insertEntry, updateSessionProgress, type SessionEntry } from './sessionStorage';
 import type { SessionProgress } from './VerifySession';
 
-/** Holds a session's new rows until they are committed, so that a failed write loses none. */
+/** Holds a session's new entries until they are committed, so that a failed write loses none. */
 export class SessionWriteQueue {
   private readonly mutex = new Mutex();
-  private readonly pendingRows: { table: SessionTable; row: Record<string, SqlValue> }[] = [];
-  private nextSequenceNumber = 0;
+  private readonly pendingEntries: SessionEntry[] = [];
 
+  /** The owner keeps `progress` up to date with the entries that it adds. */
   constructor(
     private readonly database: Database,
     private readonly sessionId: string,
+    private readonly progress: Readonly<SessionProgress>,
   ) {}
 
-  addRow(table: SessionTable, columns: Record<string, SqlValue>): void {
-    const key = { sessionId: this.sessionId, sequenceNumber: this.nextSequenceNumber++ };
-    this.pendingRows.push({ table, row: { ...columns, ...key } });
+  addEntry(entry: SessionEntry): void {
+    this.pendingEntries.push(entry);
   }
 
-  /** Commits the pending rows and `progress` in one transaction. */
-  commitRows(progress: SessionProgress): Promise<void> {
-    const assignments = Object.keys(progress).map((column) => `${column} = ?`);
-    const parameters = [...Object.values(progress), this.sessionId];
+  /** Commits the pending entries and the progress in one transaction. */
+  commitEntries(): Promise<void> {
     return this.mutex.runExclusive(async () => {
-      const rows = [...this.pendingRows];
+      const entries = [...this.pendingEntries];
+      const progress = { ...this.progress };
       await this.database.runTransaction(async (transaction) => {
-        for (const { table, row } of rows) await insertRow(transaction, table, row);
-        const sql = `UPDATE sessions SET ${assignments.join()} WHERE id = ?`;
-        await transaction.execute(sql, parameters);
+        for (const entry of entries) await insertEntry(transaction, this.sessionId, entry);
+        await updateSessionProgress(transaction, this.sessionId, progress);
       });
-      this.pendingRows.splice(0, rows.length);
+      this.pendingEntries.splice(0, entries.length);
     });
   }
 }

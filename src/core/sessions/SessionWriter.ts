@@ -7,8 +7,7 @@ import type { Toolkit } from '../Toolkit';
 import type { ArFrame } from '../tracking/ArDevice';
 import { getTrackingState } from '../tracking/trackingState';
 import { PathSampler } from './PathSampler';
-import { encodeCheckpoint, encodeRequest, insertRow } from './sessionRows';
-import { deleteEmptySessions } from './sessionStorage';
+import { deleteEmptySessions, insertSession } from './sessionStorage';
 import { SessionWriteQueue } from './SessionWriteQueue';
 import {
   CHECKPOINT_TIMEOUT_MS,
@@ -29,7 +28,16 @@ const INITIAL_PROGRESS: SessionProgress = {
   localizationState: 'idle',
   durationMs: 0,
   localizedDurationMs: 0,
+  localizedCount: 0,
+  notFoundCount: 0,
+  errorCount: 0,
 };
+
+const COUNT_FIELD_BY_RESULT = {
+  localized: 'localizedCount',
+  not_found: 'notFoundCount',
+  error: 'errorCount',
+} as const;
 
 type Dependencies = Pick<Toolkit, 'database' | 'logger' | 'appInfo' | 'deviceInfo' | 'isSimulated'>;
 
@@ -50,7 +58,7 @@ export class SessionWriter {
   private readonly progress = { ...INITIAL_PROGRESS };
   private runIndex = 0;
   private pathSampler = new PathSampler(0);
-  /** Null until the first frame of a run. */
+  /** Null until the first frame of a run, and during a pause. */
   private lastTimestampUs: number | null = null;
   private lastCommitElapsedMs = 0;
   private lastNotFoundElapsedMs = -Infinity;
@@ -59,26 +67,28 @@ export class SessionWriter {
     private readonly dependencies: Dependencies,
     readonly sessionId: string,
   ) {
-    this.queue = new SessionWriteQueue(dependencies.database, sessionId);
+    this.queue = new SessionWriteQueue(dependencies.database, sessionId, this.progress);
   }
 
   static async create(dependencies: Dependencies, options: SessionOptions): Promise<SessionWriter> {
     const { target, source } = options;
     const id = createUuid();
     const device = source?.device ?? dependencies.deviceInfo;
+    // Reports are shared, and the query of a self-hosted endpoint can hold an access key.
+    const [endpoint] = target.profile.endpoint.split(/[?#]/);
     await deleteEmptySessions(dependencies);
-    await insertRow(dependencies.database, 'sessions', {
+    await insertSession(dependencies, {
       id,
       profileId: target.profile.id,
       mapRefId: target.map.id,
       provider: target.profile.provider,
-      endpoint: target.profile.endpoint,
+      endpoint,
       mapId: target.map.mapId,
       mapName: target.map.displayName,
       deviceModel: device.model,
       deviceOs: device.os,
       appVersion: dependencies.appInfo.version,
-      isSimulated: dependencies.isSimulated || source?.isSimulated ? 1 : 0,
+      isSimulated: dependencies.isSimulated || (source?.isSimulated ?? false),
       sourceItemId: source?.itemId ?? null,
       sourceItemName: source?.itemName ?? null,
       startedAt: new Date().toISOString(),
@@ -98,7 +108,7 @@ export class SessionWriter {
     this.lastTimestampUs = frame.timestampUs;
 
     const pathPoint = this.pathSampler.sampleFrame(frame);
-    if (pathPoint) this.queue.addRow('sessionPathPoints', { ...pathPoint });
+    if (pathPoint) this.queue.addEntry({ type: 'path_point', value: pathPoint });
     if (progress.durationMs - this.lastCommitElapsedMs >= COMMIT_INTERVAL_MS) this.startCommit();
   }
 
@@ -124,7 +134,8 @@ export class SessionWriter {
       deviation,
     };
     if (request.result === 'not_found') this.lastNotFoundElapsedMs = request.elapsedMs;
-    this.queue.addRow('sessionRequests', encodeRequest(request));
+    this.progress[COUNT_FIELD_BY_RESULT[request.result]]++;
+    this.queue.addEntry({ type: 'request', value: request });
     this.startCommit();
     return request;
   }
@@ -145,13 +156,14 @@ export class SessionWriter {
       timeToFixMs,
       result: timeToFixMs === null ? resultWithoutFix : 'passed',
     };
-    this.queue.addRow('sessionCheckpoints', encodeCheckpoint(checkpoint));
+    this.queue.addEntry({ type: 'checkpoint', value: checkpoint });
     this.startCommit();
     return checkpoint;
   }
 
-  /** No line joins the next frame to the path. A tracking loss or a jump needs no call. */
-  addPathBreak(): void {
+  /** The time until the next frame is not counted, and no line joins that frame to the path. */
+  addPause(): void {
+    this.lastTimestampUs = null;
     this.pathSampler.addPause();
   }
 
@@ -167,7 +179,7 @@ export class SessionWriter {
   finish(endReason: SessionEndReason = 'completed'): Promise<void> {
     this.progress.endedAt ??= new Date().toISOString();
     this.progress.endReason ??= endReason;
-    return this.queue.commitRows(this.progress);
+    return this.queue.commitEntries();
   }
 
   /** Negative for an earlier frame. */
@@ -178,7 +190,7 @@ export class SessionWriter {
   private startCommit(): void {
     const { sessionId } = this;
     this.lastCommitElapsedMs = this.progress.durationMs;
-    this.queue.commitRows(this.progress).catch((error: unknown) => {
+    this.queue.commitEntries().catch((error: unknown) => {
       this.dependencies.logger.logError('session_write_failed', error, { sessionId });
     });
   }

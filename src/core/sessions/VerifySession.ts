@@ -19,9 +19,12 @@ export interface SessionProgress {
   endReason: SessionEndReason | null;
   trackingState: TrackingState;
   localizationState: LocalizationState;
-  /** Camera time: it does not advance while the camera is stopped. */
+  /** Camera time: it does not advance while the camera is stopped or a recording is paused. */
   durationMs: number;
   localizedDurationMs: number;
+  localizedCount: number;
+  notFoundCount: number;
+  errorCount: number;
 }
 
 /** A walk with Verify or a test of a recording. Names are those at the start of the session. */
@@ -42,9 +45,6 @@ export interface VerifySession extends SessionProgress {
   sourceItemId: string | null;
   sourceItemName: string | null;
   startedAt: string;
-  localizedCount: number;
-  notFoundCount: number;
-  errorCount: number;
 }
 
 /** A run lasts from one camera start to the next. Each has its own world frame and frame clock. */

@@ -1,8 +1,18 @@
-import type { SqlValue } from '../database/Database';
+import type { SqlExecutor, SqlValue } from '../database/Database';
 import { TimeSlice } from '../TimeSlice';
 import type { Toolkit } from '../Toolkit';
-import { decodeCheckpoint, decodeRequest, type SessionTable } from './sessionRows';
-import type { Checkpoint, LocalizationRequest, PathPoint, VerifySession } from './VerifySession';
+import type {
+  Checkpoint,
+  LocalizationRequest,
+  PathPoint,
+  SessionProgress,
+  VerifySession,
+} from './VerifySession';
+
+export type SessionEntry =
+  | { type: 'request'; value: LocalizationRequest }
+  | { type: 'checkpoint'; value: Checkpoint }
+  | { type: 'path_point'; value: PathPoint };
 
 type Storage = Pick<Toolkit, 'database'>;
 type SessionRow = Omit<VerifySession, 'isSimulated'> & { isSimulated: number };
@@ -10,17 +20,39 @@ type SessionRow = Omit<VerifySession, 'isSimulated'> & { isSimulated: number };
 /** Few enough rows to be received and decoded within a time slice. */
 const PAGE_ROW_COUNT = 250;
 
-const SELECT_SESSIONS = `
-  SELECT *,
-    (SELECT COUNT(*) FROM sessionRequests WHERE sessionId = sessions.id AND result = 'localized')
-      AS localizedCount,
-    (SELECT COUNT(*) FROM sessionRequests WHERE sessionId = sessions.id AND result = 'not_found')
-      AS notFoundCount,
-    (SELECT COUNT(*) FROM sessionRequests WHERE sessionId = sessions.id AND result = 'error')
-      AS errorCount
-  FROM sessions`;
-const HAS_REQUESTS = 'EXISTS (SELECT 1 FROM sessionRequests WHERE sessionId = sessions.id)';
+const HAS_REQUESTS = '(localizedCount + notFoundCount + errorCount > 0)';
 const NEWEST_FIRST = 'ORDER BY startedAt DESC, rowid DESC';
+
+export function insertSession({ database }: Storage, session: VerifySession): Promise<void> {
+  const row: SessionRow = { ...session, isSimulated: Number(session.isSimulated) };
+  const columns = Object.keys(row);
+  const placeholders = columns.map(() => '?');
+  return database.execute(
+    `INSERT INTO sessions (${columns.join()}) VALUES (${placeholders.join()})`,
+    Object.values(row),
+  );
+}
+
+export function updateSessionProgress(
+  executor: SqlExecutor,
+  sessionId: string,
+  progress: SessionProgress,
+): Promise<void> {
+  const assignments = Object.keys(progress).map((column) => `${column} = ?`);
+  const parameters = [...Object.values(progress), sessionId];
+  return executor.execute(`UPDATE sessions SET ${assignments.join()} WHERE id = ?`, parameters);
+}
+
+export function insertEntry(
+  executor: SqlExecutor,
+  sessionId: string,
+  { type, value }: SessionEntry,
+): Promise<void> {
+  return executor.execute(
+    'INSERT INTO sessionEntries (sessionId, type, entryJson) VALUES (?, ?, ?)',
+    [sessionId, type, JSON.stringify(value)],
+  );
+}
 
 /** The sessions that sent a request, newest first. */
 export function listSessions(
@@ -47,15 +79,15 @@ export async function getSession(
 
 /** Oldest first. */
 export function listRequests(storage: Storage, sessionId: string): Promise<LocalizationRequest[]> {
-  return listEntries(storage, 'sessionRequests', sessionId, decodeRequest);
+  return listEntries(storage, sessionId, 'request');
 }
 
 export function listCheckpoints(storage: Storage, sessionId: string): Promise<Checkpoint[]> {
-  return listEntries(storage, 'sessionCheckpoints', sessionId, decodeCheckpoint);
+  return listEntries(storage, sessionId, 'checkpoint');
 }
 
 export function listPathPoints(storage: Storage, sessionId: string): Promise<PathPoint[]> {
-  return listEntries(storage, 'sessionPathPoints', sessionId, (row: PathPoint) => row);
+  return listEntries(storage, sessionId, 'path_point');
 }
 
 export function deleteSession({ database }: Storage, sessionId: string): Promise<void> {
@@ -76,28 +108,27 @@ async function querySessions(
   clauses: string,
   parameters: SqlValue[],
 ): Promise<VerifySession[]> {
-  const rows = await database.query<SessionRow>(`${SELECT_SESSIONS} ${clauses}`, parameters);
+  const rows = await database.query<SessionRow>(`SELECT * FROM sessions ${clauses}`, parameters);
   return rows.map((row) => ({ ...row, isSimulated: row.isSimulated === 1 }));
 }
 
-async function listEntries<Row, Entry>(
+async function listEntries<Value>(
   { database }: Storage,
-  table: SessionTable,
   sessionId: string,
-  decodeRow: (row: Row) => Entry,
-): Promise<Entry[]> {
+  type: SessionEntry['type'],
+): Promise<Value[]> {
   const timeSlice = new TimeSlice();
-  const entries: Entry[] = [];
-  let lastSequenceNumber = -1;
+  const values: Value[] = [];
+  let lastSequenceNumber = 0;
   while (true) {
-    const rows = await database.query<Row & { sequenceNumber: number }>(
-      `SELECT * FROM ${table} WHERE sessionId = ? AND sequenceNumber > ?
-       ORDER BY sequenceNumber LIMIT ?`,
-      [sessionId, lastSequenceNumber, PAGE_ROW_COUNT],
+    const rows = await database.query<{ sequenceNumber: number; entryJson: string }>(
+      `SELECT sequenceNumber, entryJson FROM sessionEntries
+       WHERE sessionId = ? AND type = ? AND sequenceNumber > ? ORDER BY sequenceNumber LIMIT ?`,
+      [sessionId, type, lastSequenceNumber, PAGE_ROW_COUNT],
     );
-    entries.push(...rows.map(decodeRow));
+    for (const { entryJson } of rows) values.push(JSON.parse(entryJson));
     await timeSlice.yieldIfExpired();
-    if (rows.length < PAGE_ROW_COUNT) return entries;
+    if (rows.length < PAGE_ROW_COUNT) return values;
     lastSequenceNumber = rows[rows.length - 1].sequenceNumber;
   }
 }

@@ -40,13 +40,10 @@ type Cell = string | number | boolean | null | undefined;
 type Row = Partial<Record<Column, Cell>>;
 
 /** One table: the summary, then a row per checkpoint, then a row per request. */
-export async function renderReportCsv(
-  report: SessionReport,
-  requests: LocalizationRequest[],
-): Promise<string> {
+export async function renderReportCsv(report: SessionReport): Promise<string> {
   const leadingRows = [...listSummaryRows(report), ...report.checkpoints.map(createCheckpointRow)];
   const lines = [COLUMNS.join(','), ...leadingRows.map(formatRow)];
-  await visitItems(requests, new TimeSlice(), (request) => {
+  await visitItems(report.requests, new TimeSlice(), (request) => {
     lines.push(formatRow(createRequestRow(request)));
   });
   return BYTE_ORDER_MARK + lines.join(LINE_END) + LINE_END;

@@ -14,11 +14,12 @@ body {
   font: 1rem/1.4 'IBM Plex Sans', system-ui, sans-serif; overflow-wrap: anywhere;
 }
 header, .plan {
-  background-image: linear-gradient(var(--grid) 1px, #0000 1px),
-    linear-gradient(90deg, var(--grid) 1px, #0000 1px);
+  --grid: color-mix(in srgb, currentColor 8%, transparent);
+  background-image: linear-gradient(var(--grid) 1px, transparent 1px),
+    linear-gradient(90deg, var(--grid) 1px, transparent 1px);
   background-size: 16px 16px;
 }
-header { --grid: #ffffff1a; padding: 1.5rem 1rem; background-color: var(--header); color: var(--onHeader); }
+header { padding: 1.5rem 1rem; background-color: var(--header); color: var(--onHeader); }
 h1 { font-size: 1.75rem; line-height: 1.25; }
 h2, .label, dt { font: 500 0.72rem/1.5 var(--mono); letter-spacing: 0.05em; text-transform: uppercase; }
 h2, dt, th, .note, .legend { color: var(--secondary); }
@@ -32,7 +33,7 @@ section, figure, tr, li, .statement { break-inside: avoid; }
 .statement strong { color: var(--tone); }
 .verdict { border-width: 2px; }
 .verdict strong { display: block; font-size: 1.375rem; }
-.plan { --grid: #5c73ab1a; width: 100%; border: 1px solid var(--rule); background-color: var(--surface); font-family: var(--mono); }
+.plan { width: 100%; border: 1px solid var(--rule); background-color: var(--surface); font-family: var(--mono); }
 path { stroke-linecap: round; stroke-linejoin: round; }
 .legend, .legend li { display: flex; flex-wrap: wrap; align-items: center; }
 .legend { column-gap: 0.75rem; }

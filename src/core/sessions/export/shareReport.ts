@@ -3,15 +3,11 @@ import dayjs from 'dayjs';
 import { encodeUtf8 } from '../../text/utf8';
 import type { Toolkit } from '../../Toolkit';
 import type { SessionReport } from '../report/SessionReport';
-import { deleteSession, listRequests } from '../sessionStorage';
+import { deleteSession } from '../sessionStorage';
 import type { VerifySession } from '../VerifySession';
 import { renderReportCsv } from './renderReportCsv';
 import { renderReportHtml, type HtmlOptions } from './renderReportHtml';
 
-/** Holds one numbered directory per shared file. */
-const REPORT_CACHE_DIRECTORY = 'reports';
-/** More than one, because a receiving app may read its file after the share sheet has closed. */
-const MAX_CACHED_FILE_COUNT = 4;
 /** In code points. It keeps a file name within 255 bytes. */
 const MAX_MAP_NAME_LENGTH = 48;
 
@@ -29,39 +25,33 @@ export async function shareReportAsCsv(
   toolkit: Dependencies,
   report: SessionReport,
 ): Promise<void> {
-  const requests = await listRequests(toolkit, report.session.id);
-  await shareText(toolkit, report.session, 'csv', await renderReportCsv(report, requests));
+  await shareText(toolkit, report.session, 'csv', await renderReportCsv(report));
 }
 
-/** Deletes the session, and the cached files, any of which may be a copy of its report. */
+/** Deletes the session and the files that were shared from it. */
 export async function deleteReport(toolkit: Dependencies, sessionId: string): Promise<void> {
-  await toolkit.cacheFiles.deletePath(REPORT_CACHE_DIRECTORY);
+  await toolkit.cacheFiles.deletePath(getCacheDirectory(sessionId));
   await deleteSession(toolkit, sessionId);
 }
 
+/** The file stays in the cache, because a receiving app may read it after the sheet has closed. */
 async function shareText(
   { cacheFiles, shareSheet }: Dependencies,
   session: VerifySession,
   extension: 'html' | 'csv',
   text: string,
 ): Promise<void> {
+  const directory = getCacheDirectory(session.id);
   const fileName = `${createFileStem(session)}.${extension}`;
-  const path = `${await createCacheDirectory(cacheFiles)}/${fileName}`;
+  const path = `${directory}/${fileName}`;
+  await cacheFiles.createDirectory(directory);
   await cacheFiles.writeFile(path, encodeUtf8(text));
   const uri = cacheFiles.getUri(path);
   await shareSheet.shareFile({ uri, fileName, mimeType: `text/${extension}` });
 }
 
-/** Deletes the oldest directories to make room for the new one. */
-async function createCacheDirectory(cacheFiles: Dependencies['cacheFiles']): Promise<string> {
-  const names = await cacheFiles.listDirectory(REPORT_CACHE_DIRECTORY);
-  const descendingNumbers = names.map(Number).sort((first, second) => second - first);
-  for (const number of descendingNumbers.slice(MAX_CACHED_FILE_COUNT - 1)) {
-    await cacheFiles.deletePath(`${REPORT_CACHE_DIRECTORY}/${number}`);
-  }
-  const directory = `${REPORT_CACHE_DIRECTORY}/${(descendingNumbers.at(0) ?? 0) + 1}`;
-  await cacheFiles.createDirectory(directory);
-  return directory;
+function getCacheDirectory(sessionId: string): string {
+  return `reports/${sessionId}`;
 }
 
 function createFileStem({ mapName, startedAt }: VerifySession): string {

@@ -9,8 +9,14 @@ export interface Statement {
   message: string;
 }
 
+export const SIMULATION_CAVEAT: Statement = {
+  tone: 'warning',
+  title: 'Simulated camera or service',
+  message: 'This is not evidence of a real site.',
+};
+
 const INCOMPLETE_CAUSES: Record<Exclude<SessionEndReason, 'completed'>, string> = {
-  cancelled: 'The test was cancelled.',
+  cancelled: 'The test was stopped before its last image.',
   unauthorized: 'The test stopped because the service rejected the credentials.',
   repeated_errors: 'The test stopped after repeated errors.',
   internal_error: 'The test stopped because the recording could not be read.',
@@ -38,11 +44,7 @@ export function describeVerdict(report: SessionReport): Statement {
 
 /** What a reader must know before relying on the verdict. */
 export function listCaveats({ isSimulated, endReason }: VerifySession): Statement[] {
-  const caveats: Statement[] = [];
-  if (isSimulated) {
-    const message = 'The camera or the service was simulated. This is no evidence of a real site.';
-    caveats.push({ tone: 'warning', title: 'Simulated', message });
-  }
+  const caveats = isSimulated ? [SIMULATION_CAVEAT] : [];
   if (endReason !== 'completed') {
     const cause = endReason ? INCOMPLETE_CAUSES[endReason] : 'The session did not end normally.';
     const message = `${cause} This report covers only the part before that.`;

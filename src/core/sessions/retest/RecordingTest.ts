@@ -1,16 +1,17 @@
-import { UserFacingError } from '../../errors';
 import { computeBackoffMs } from '../../localization/backoff';
-import { MapLocalizer } from '../../localization/MapLocalizer';
+import { MapLocalizer, type LocalizationAttempt } from '../../localization/MapLocalizer';
 import { getMapTarget } from '../../profiles/profileStorage';
+import type { RecordingReader } from '../../recording/RecordingReader';
 import type { Toolkit } from '../../Toolkit';
 import { SessionWriter } from '../SessionWriter';
 import type { RequestResult, SessionEndReason } from '../VerifySession';
-import { processRecording, type RecordingInput } from './RecordingInput';
+import { processRecording, type QueryFrame, type RecordingInput } from './RecordingInput';
 import { SessionReplay } from './SessionReplay';
 
 /** By then every back-off step has been tried, and each further image would wait 30 s to fail. */
 const MAX_CONSECUTIVE_ERROR_COUNT = 6;
 const POLL_INTERVAL_MS = 100;
+const NO_RESULTS = { localized: 0, not_found: 0, error: 0 };
 
 export interface RecordingTestProgress {
   resultCounts: Record<RequestResult, number>;
@@ -22,7 +23,7 @@ export interface RecordingTestProgress {
 /** Sends a recording's images to a map, one at a time, and stores the answers as a session. */
 export class RecordingTest {
   private abortController = new AbortController();
-  private resultCounts = { localized: 0, not_found: 0, error: 0 };
+  private resultCounts = NO_RESULTS;
   private backoffMessage: string | null = null;
 
   constructor(
@@ -30,14 +31,17 @@ export class RecordingTest {
     private readonly itemId: string,
   ) {}
 
-  /** Resolves to the ID of the session, also if the test is cancelled or stops early. */
+  /** Resolves to the ID of the session, also if the test is canceled or stops early. */
   async run(mapRefId: string): Promise<string> {
-    if (!this.toolkit.network.isOnline()) {
-      throw new UserFacingError('No connection – localization unavailable');
-    }
+    const { toolkit, itemId } = this;
     this.abortController = new AbortController();
-    this.resultCounts = { localized: 0, not_found: 0, error: 0 };
-    return processRecording(this.toolkit, this.itemId, (input) => this.runSession(input, mapRefId));
+    this.resultCounts = NO_RESULTS;
+    this.setKeepAwake(true);
+    try {
+      return await processRecording(toolkit, itemId, (input) => this.runSession(input, mapRefId));
+    } finally {
+      this.setKeepAwake(false);
+    }
   }
 
   cancel(): void {
@@ -70,18 +74,12 @@ export class RecordingTest {
     localizer: MapLocalizer,
     replay: SessionReplay,
   ): Promise<SessionEndReason> {
-    const { signal } = this.abortController;
-    const { imageRotationDeg } = reader.manifest.camera;
     let consecutiveErrorCount = 0;
     let errorMessage: string | null = null;
     for (const frame of queryFrames) {
       if (consecutiveErrorCount === MAX_CONSECUTIVE_ERROR_COUNT) return 'repeated_errors';
       if (consecutiveErrorCount > 0) await this.waitForBackoff(consecutiveErrorCount, errorMessage);
-      await this.waitUntil(() => this.toolkit.network.isOnline());
-      const jpegBytes = await reader.readImage(frame.timestampUs);
-      if (!jpegBytes) throw new Error(`No image at timestampUs ${frame.timestampUs}`);
-      if (signal.aborted) return 'cancelled';
-      const attempt = await localizer.localizeImage({ frame, jpegBytes }, imageRotationDeg, signal);
+      const attempt = await this.sendImage(reader, frame, localizer);
       const { result, errorCode } = attempt;
       if (errorCode === 'cancelled') return 'cancelled';
 
@@ -96,6 +94,24 @@ export class RecordingTest {
     return 'completed';
   }
 
+  /** Waits for a connection, and sends the image again if the connection's loss failed it. */
+  private async sendImage(
+    reader: RecordingReader,
+    frame: QueryFrame,
+    localizer: MapLocalizer,
+  ): Promise<LocalizationAttempt> {
+    const { network } = this.toolkit;
+    const { signal } = this.abortController;
+    const { imageRotationDeg } = reader.manifest.camera;
+    const jpegBytes = await reader.readImage(frame.timestampUs);
+    if (!jpegBytes) throw new Error(`No image at timestampUs ${frame.timestampUs}`);
+    while (true) {
+      await this.waitUntil(() => network.isOnline());
+      const attempt = await localizer.localizeImage({ frame, jpegBytes }, imageRotationDeg, signal);
+      if (attempt.result !== 'error' || network.isOnline() || signal.aborted) return attempt;
+    }
+  }
+
   private async waitForBackoff(errorCount: number, errorMessage: string | null): Promise<void> {
     const endMs = Date.now() + computeBackoffMs(errorCount);
     this.backoffMessage = errorMessage;
@@ -108,5 +124,12 @@ export class RecordingTest {
     while (!isReady() && !this.abortController.signal.aborted) {
       await new Promise((resolve) => setTimeout(resolve, POLL_INTERVAL_MS));
     }
+  }
+
+  private setKeepAwake(isEnabled: boolean): void {
+    const { toolkit } = this;
+    toolkit
+      .setKeepAwake(isEnabled)
+      .catch((error) => toolkit.logger.logError('keep_awake_failed', error));
   }
 }

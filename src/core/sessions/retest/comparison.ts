@@ -4,18 +4,21 @@ import { formatCount } from '../../text/format';
 import type { Toolkit } from '../../Toolkit';
 import { formatTimeRange } from '../report/formatValues';
 import { getMiddleItem, groupConsecutive, selectLargest } from '../report/lists';
-import { createReport, loadSessionData, type SessionReport } from '../report/SessionReport';
-import type { Statement } from '../report/verdict';
-import type { LocalizationRequest } from '../VerifySession';
+import { loadReport, type SessionReport } from '../report/SessionReport';
+import { SIMULATION_CAVEAT, type Statement } from '../report/verdict';
+import type { LocalizationRequest, VerifySession } from '../VerifySession';
 
 const MAX_LISTED_CHANGE_COUNT = 20;
 
-/** Two tests of one recording, called A and B. */
+export const TEST_NAMES = ['A', 'B'] as const;
+
+/** Two tests of one recording. */
 export interface Comparison {
   reports: [a: SessionReport, b: SessionReport];
   /** Each test's results, with the changed positions marked and numbered. */
   plans: [a: Plan, b: Plan];
   verdict: Statement;
+  caveats: Statement[];
   /** The longest sequences of images whose result changed in one direction, in time order. */
   listedChanges: { title: string; detail: string }[];
   changeCount: number;
@@ -32,15 +35,13 @@ export async function loadComparison(
   sessionIdA: string,
   sessionIdB: string,
 ): Promise<Comparison> {
-  const dataA = await loadSessionData(toolkit, sessionIdA);
-  const dataB = await loadSessionData(toolkit, sessionIdB);
-  const { sourceItemId } = dataA.session;
-  if (sourceItemId === null || sourceItemId !== dataB.session.sourceItemId) {
+  const reportA = await loadReport(toolkit, sessionIdA);
+  const reportB = await loadReport(toolkit, sessionIdB);
+  const { sourceItemId } = reportA.session;
+  if (sourceItemId === null || sourceItemId !== reportB.session.sourceItemId) {
     throw new UserFacingError('Only two tests of the same recording can be compared.');
   }
-  const reportA = await createReport(dataA);
-  const reportB = await createReport(dataB);
-  const pairs = pairRequests(dataA.requests, dataB.requests);
+  const pairs = pairRequests(reportA.requests, reportB.requests);
   const changes = groupConsecutive(
     pairs,
     (previous, next) => previous.localizedOnlyIn === next.localizedOnlyIn,
@@ -50,11 +51,12 @@ export async function loadComparison(
     ...longestChanges.flatMap((change, index) => markPair(getMiddleItem(change), `${index + 1}`)),
     ...changes.flat().flatMap((pair) => markPair(pair)),
   ];
-  const imageCount = Math.max(dataA.requests.length, dataB.requests.length);
+  const imageCount = Math.max(reportA.requests.length, reportB.requests.length);
   return {
     reports: [reportA, reportB],
     plans: [createChangePlan(reportA, changeMarkers), createChangePlan(reportB, changeMarkers)],
     verdict: describePairs(pairs, imageCount - pairs.length),
+    caveats: listComparisonCaveats([reportA.session, reportB.session]),
     listedChanges: longestChanges.map((change) => ({
       title: `Only ${change[0].localizedOnlyIn} localized`,
       detail: `${formatTimeRange(change)}, ${formatCount(change.length, 'image')}`,
@@ -90,6 +92,16 @@ function createChangePlan(report: SessionReport, changeMarkers: PlanMarker[]): P
   const { paths, markers } = report.plans.at(0)?.plan ?? { paths: [], markers: [] };
   const unnumberedMarkers = markers.filter((marker) => marker.label === undefined);
   return { paths, markers: [...changeMarkers, ...unnumberedMarkers] };
+}
+
+function listComparisonCaveats(sessions: VerifySession[]): Statement[] {
+  const caveats = sessions.some((session) => session.isSimulated) ? [SIMULATION_CAVEAT] : [];
+  sessions.forEach(({ endReason }, index) => {
+    if (endReason === 'completed') return;
+    const message = 'Its figures cover only a part of the recording.';
+    caveats.push({ tone: 'warning', title: `Test ${TEST_NAMES[index]} is incomplete`, message });
+  });
+  return caveats;
 }
 
 function describePairs(pairs: RequestPair[], unpairedCount: number): Statement {

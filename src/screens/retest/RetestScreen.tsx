@@ -1,0 +1,72 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import ImageOff from 'lucide-react-native/icons/image-off';
+import { useEffect, useState, type ReactNode } from 'react';
+
+import { countTestRequests } from '../../core/sessions/retest/RecordingInput';
+import { RecordingTest } from '../../core/sessions/retest/RecordingTest';
+import { useToolkit } from '../../ui/AppRuntime';
+import { Button } from '../../ui/Button';
+import { QueryView } from '../../ui/data/QueryView';
+import { useAction } from '../../ui/data/useAction';
+import { useLiveState } from '../../ui/data/useLiveState';
+import { EmptyState } from '../../ui/EmptyState';
+import { Screen } from '../../ui/Screen';
+import { useImmutableData } from '../sessions/useImmutableData';
+import { RetestForm } from './RetestForm';
+import { RetestProgress } from './RetestProgress';
+
+export function RetestScreen(): ReactNode {
+  const { itemId } = useLocalSearchParams<{ itemId: string }>();
+  const toolkit = useToolkit();
+  const query = useImmutableData(['testRequestCount', itemId], () =>
+    countTestRequests(toolkit, itemId),
+  );
+  if (query.data) return <Retest itemId={itemId} requestCount={query.data} />;
+  return (
+    <Screen title="Test against a map">
+      <QueryView query={query}>
+        {() => (
+          <EmptyState
+            icon={ImageOff}
+            title="No image to send"
+            message="This recording has no image that was taken with normal tracking."
+          >
+            <Button label="Back to the recording" onPress={router.back} />
+          </EmptyState>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
+
+function Retest({ itemId, requestCount }: { itemId: string; requestCount: number }): ReactNode {
+  const toolkit = useToolkit();
+  const [test] = useState(() => new RecordingTest(toolkit, itemId));
+  const progress = useLiveState(test);
+  const testRun = useAction((mapRefId: string) => test.run(mapRefId));
+  const sessionId = testRun.result;
+  useEffect(() => () => test.cancel(), [test]);
+  // An effect, because `RetestProgress` blocks navigation until it has rendered as ended.
+  useEffect(() => {
+    if (sessionId) router.replace(`/sessions/${sessionId}`);
+  }, [sessionId]);
+
+  if (testRun.isPending || sessionId) {
+    return (
+      <RetestProgress
+        progress={progress}
+        requestCount={requestCount}
+        isRunning={testRun.isPending}
+        onStop={() => test.cancel()}
+      />
+    );
+  }
+  return (
+    <RetestForm
+      requestCount={requestCount}
+      isOffline={progress.isOffline}
+      error={testRun.error}
+      onStart={testRun.run}
+    />
+  );
+}
