@@ -23,8 +23,8 @@ export class ZipIndex {
   /** The offset after the last entry's data. */
   endOffset = 0;
   directorySizeBytes = 0;
+  entryCount = 0;
 
-  private entryCount = 0;
   private blocks: Uint8Array[] = [];
   private recentHeaders: Uint8Array[] = [];
 

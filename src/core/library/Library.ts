@@ -6,8 +6,9 @@ import type { RecordingContent } from '../recording/finalizeArchive';
 import type { RecordingType, StopReason } from '../recording/manifest';
 import { TimeSlice } from '../TimeSlice';
 import { createDump, type DumpContent } from './createDump';
+import { exportArchive, shareItemFile } from './exportArchive';
 import type { Item, ItemFindings } from './Item';
-import { moveArchive } from './itemFiles';
+import { ITEMS_DIRECTORY, moveArchive } from './itemFiles';
 import { ItemNameSchema } from './itemName';
 import {
   commitArchive,
@@ -18,7 +19,7 @@ import {
   type LibraryServices,
 } from './itemOperations';
 import * as itemStorage from './itemStorage';
-import { recoverItem, saveRecording } from './saveRecording';
+import { DamagedRecordingError, recoverItem, saveRecording } from './saveRecording';
 
 /** The stored items: a database record and an archive each. */
 export class Library {
@@ -26,27 +27,26 @@ export class Library {
   private readonly mutex = new Mutex();
   private readonly locks = new Set<{ itemId: string }>();
   private readonly runningExports = new Map<string, Promise<void>>();
+  private readonly recoveredItemIds: string[] = [];
 
-  private constructor(
-    private readonly services: LibraryServices,
-    private readonly interruptedItemIds: string[],
-  ) {}
+  private constructor(private readonly services: LibraryServices) {}
 
   /** Runs launch recovery. An item that cannot be recovered blocks no other. */
   static async open(services: LibraryServices): Promise<Library> {
-    const interruptedItemIds = await itemStorage.listItemIds(services.database, 'pending');
-    for (const itemId of interruptedItemIds) {
+    const library = new Library(services);
+    for (const itemId of await itemStorage.listItemIds(services.database, 'pending')) {
+      if (await library.needsFinalization(itemId)) library.recoveredItemIds.push(itemId);
       await recoverItem(services, itemId).catch((error) =>
         services.logger.logError('item_recovery_failed', error, { itemId }),
       );
     }
-    return new Library(services, interruptedItemIds);
+    return library;
   }
 
   /** The recordings that this launch has recovered, or has failed to recover. */
   async listRecoveredItems(): Promise<Item[]> {
-    const items = await Promise.all(this.interruptedItemIds.map((id) => this.getItem(id)));
-    return items.filter((item) => item !== null).filter((item) => item.stopReason === 'recovered');
+    const items = await Promise.all(this.recoveredItemIds.map((id) => this.getItem(id)));
+    return items.filter((item) => item !== null);
   }
 
   listItems(query: itemStorage.ItemQuery): Promise<Item[]> {
@@ -129,6 +129,10 @@ export class Library {
 
   async deleteAllItems(): Promise<void> {
     await this.deleteItems(await itemStorage.listItemIds(this.services.database, 'all'));
+    // A power loss during a deletion can leave files that have no record.
+    await this.mutex.runExclusive(async () => {
+      if ((await this.countItems()) === 0) await this.services.files.deletePath(ITEMS_DIRECTORY);
+    });
   }
 
   /**
@@ -139,7 +143,7 @@ export class Library {
     let runningExport = this.runningExports.get(id);
     if (!runningExport) {
       const unlockItem = this.lockItem(id);
-      runningExport = this.shareArchive(id).finally(() => {
+      runningExport = this.runExport(id).finally(() => {
         this.runningExports.delete(id);
         unlockItem();
       });
@@ -148,23 +152,16 @@ export class Library {
     return runningExport;
   }
 
-  private async shareArchive(id: string): Promise<void> {
+  private async runExport(id: string): Promise<void> {
     const { services } = this;
-    const { filePath } = await this.mutex.runExclusive(() => this.getFinalizedItem(id));
-    await tryUpdateItem(services, id, { state: 'exporting', pendingOperation: 'reconcile' });
-    let state: Item['state'] = 'failed';
     try {
-      if ((await services.files.getFileSize(filePath)) === null) {
-        throw new UserFacingError('This item’s file is missing from the phone.');
+      await exportArchive(services, await this.mutex.runExclusive(() => this.getFinalizedItem(id)));
+    } catch (error) {
+      // The unfinished file is the only way to get a damaged recording's images off the phone.
+      if (error instanceof DamagedRecordingError) {
+        await shareItemFile(services, await requireItem(services, id));
       }
-      await services.shareSheet.shareFile({
-        uri: services.files.getUri(filePath),
-        fileName: filePath.slice(filePath.lastIndexOf('/') + 1),
-        mimeType: 'application/zip',
-      });
-      state = 'exported';
-    } finally {
-      await tryUpdateItem(services, id, { state, pendingOperation: null });
+      throw error;
     }
   }
 
@@ -181,7 +178,7 @@ export class Library {
     return item;
   }
 
-  private async needsFinalization(id: string): Promise<boolean> {
+  async needsFinalization(id: string): Promise<boolean> {
     return (await itemStorage.getPendingOperation(this.services.database, id)) === 'finalize';
   }
 }

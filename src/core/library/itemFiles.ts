@@ -4,11 +4,13 @@ import { foldCase } from './itemName';
 
 // An item's directory holds one archive and, until that is finalized, the journal directory.
 
+export const ITEMS_DIRECTORY = 'items';
+
 const JOURNAL_DIRECTORY_NAME = 'journals';
 const MAX_FILE_NAME_LENGTH = 255;
 
 export function getItemDirectory(itemId: string): string {
-  return `items/${itemId}`;
+  return `${ITEMS_DIRECTORY}/${itemId}`;
 }
 
 export function getJournalDirectory(itemId: string): string {

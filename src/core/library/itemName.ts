@@ -17,8 +17,7 @@ const DEFAULT_NAME_PREFIXES: Record<ItemType, string> = {
 /** Cleans a name as typed, and checks it. Lengths are in code points. */
 export const ItemNameSchema = v.pipe(
   v.string(),
-  // Keyboards also insert no-break and ideographic spaces.
-  v.transform((text) => text.trim().replace(/\s/g, ' ').normalize('NFC')),
+  v.transform(normalizeTypedText),
   v.nonEmpty('Enter a name.'),
   v.check(
     (name) => [...name].length <= MAX_NAME_LENGTH,
@@ -30,6 +29,11 @@ export const ItemNameSchema = v.pipe(
       `Use only letters, digits, spaces, dashes and underscores. ${describeForbiddenCharacter(input)}`,
   ),
 );
+
+/** Keyboards also insert no-break and ideographic spaces. */
+export function normalizeTypedText(text: string): string {
+  return text.trim().replace(/\s/g, ' ').normalize('NFC');
+}
 
 /** The type and the local time, such as `Recording 2027-01-07 14-05-09`. */
 export function createDefaultName(type: ItemType, createdAt: string): string {

@@ -1,6 +1,6 @@
 import type { SqlExecutor, SqlValue } from '../database/Database';
 import type { Item, ItemFindings, ItemType } from './Item';
-import { createUniqueName, foldCase } from './itemName';
+import { createUniqueName, foldCase, normalizeTypedText } from './itemName';
 
 /**
  * What launch recovery has to do for an item. It is stored before the files change and cleared
@@ -69,7 +69,7 @@ export function listItems(
     database,
     `WHERE type IN (${createPlaceholders(types)}) AND instr(foldedName, ?) > 0
      ORDER BY createdAt DESC, foldedName DESC LIMIT ? OFFSET ?`,
-    [...types, foldCase(searchText.trim()), limit, offset],
+    [...types, foldCase(normalizeTypedText(searchText)), limit, offset],
   );
 }
 

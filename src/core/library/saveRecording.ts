@@ -16,6 +16,9 @@ import {
 } from './itemOperations';
 import { getPendingOperation } from './itemStorage';
 
+/** A failed save that no retry can complete. */
+export class DamagedRecordingError extends UserFacingError {}
+
 /**
  * Finalizes a recording's archive and marks its item as saved. Without `content`, it recovers the
  * content from the files, and deletes the item and returns null if they hold no frame. After a
@@ -39,11 +42,15 @@ export async function saveRecording(
     logger.logError('recording_save_failed', error, { itemId: id });
     const sizeBytes = (await files.getFileSize(item.filePath)) ?? 0;
     await tryUpdateItem(services, id, { state: 'failed', stopReason, sizeBytes });
+    if (error instanceof ArchiveFormatError) {
+      throw new DamagedRecordingError(
+        'This recording is damaged and couldn’t be completed. Its export is an unfinished ZIP ' +
+          'file, from which a ZIP repair tool can extract the images.',
+      );
+    }
     throw new UserFacingError(
-      error instanceof ArchiveFormatError
-        ? 'The recording’s files are damaged, so it couldn’t be saved. The files are kept.'
-        : 'The recording couldn’t be saved yet, but its data is kept. Free up some storage, then ' +
-            'open it in the Library and try again.',
+      'The recording couldn’t be saved yet, but its data is kept. Free up some storage, then ' +
+        'open it in the Library and try again.',
     );
   }
   await deleteItem(services, id);

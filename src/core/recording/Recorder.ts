@@ -4,7 +4,6 @@ import { v4 as createUuid } from 'uuid';
 import type { Annotation } from '../annotations/Annotation';
 import { UserFacingError } from '../errors';
 import type { Item } from '../library/Item';
-import { formatBytes } from '../text/format';
 import type { Toolkit } from '../Toolkit';
 import type { CapturedImage, ThermalState } from '../tracking/ArDevice';
 import { ActiveRecording, type RecordingOptions, type RecordingServices } from './ActiveRecording';
@@ -149,7 +148,7 @@ export class Recorder {
     if (freeBytes >= MIN_FREE_BYTES_TO_START) return;
     throw new UserFacingError(
       `Not enough storage. Recording needs ${MIN_FREE_BYTES_TO_START / 1e6} MB free, and this ` +
-        `phone has ${formatBytes(freeBytes)}. Export and delete items in the Library.`,
+        `phone has ${Math.floor(freeBytes / 1e6)} MB. Export and delete items in the Library.`,
     );
   }
 

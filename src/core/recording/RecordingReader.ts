@@ -49,9 +49,11 @@ export class RecordingReader {
     return this.zip.hasEntry(name) ? this.zip.readEntry(name, MAX_IMAGE_BYTES) : null;
   }
 
-  async readFrames(): Promise<FrameRow[]> {
+  /** Rejects within one time slice after `signal` is aborted. */
+  async readFrames(signal?: AbortSignal): Promise<FrameRow[]> {
     const rows: FrameRow[] = [];
     await this.readCsv(ENTRY_NAMES.frames, FRAME_HEADER, (cells) => {
+      if (signal?.aborted) throw new Error(`Reading ${ENTRY_NAMES.frames} was aborted`);
       const row = parseFrameRow(cells, this.manifest.camera);
       checkFrameOrder(row, rows.at(-1)?.timestampUs ?? null);
       rows.push(row);

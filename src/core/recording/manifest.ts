@@ -42,8 +42,9 @@ export const ManifestSchema = v.object({
   imageCount: CountSchema,
   droppedImageCount: CountSchema,
   location: v.nullable(v.object({ lat: v.number(), lng: v.number() })),
-  streamGaps: v.optional(v.array(StreamGapSchema)),
-  captureStats: v.optional(CaptureStatsSchema),
+  // Derived figures. A stream or finding that a later release adds must not block the streams.
+  streamGaps: v.fallback(v.optional(v.array(StreamGapSchema)), undefined),
+  captureStats: v.fallback(v.optional(CaptureStatsSchema), undefined),
 });
 
 export type Manifest = v.InferOutput<typeof ManifestSchema>;

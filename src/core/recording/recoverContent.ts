@@ -11,11 +11,13 @@ import { checkFrameOrder, parseFrameRow } from './frameRows';
 import { MAX_UNSYNCED_BYTES, scanImageEntries, type ImageEntry } from './imageEntries';
 import { parseImuRow } from './imuRows';
 import { createJournalSource, getJournalPath, replayJournal, type JournalName } from './journals';
-import { RecordingHeaderSchema, type RecordingHeader } from './manifest';
+import { RecordingHeaderSchema } from './manifest';
 import { parseJson } from './parsing';
 import { RecordingSummary } from './RecordingSummary';
 
 const IMU_BATCH_SIZE = 100;
+/** The pre-trigger content and a few seconds more: all that can be written ahead of its rows. */
+const MAX_UNSYNCED_DURATION_US = 40e6;
 
 /** `replayJournal` for the journals of one item. */
 type JournalReader = (name: JournalName, handleLine: (line: string) => void) => Promise<number>;
@@ -31,8 +33,13 @@ export async function recoverContent(
   const { files } = services;
   if ((await files.getFileSize(item.filePath)) === null) return null;
   const timeSlice = new TimeSlice();
-  const readJournal: JournalReader = (name, handleLine) =>
-    replayJournal(createJournalSource(files, getJournalPath(item.id, name)), timeSlice, handleLine);
+  const readJournal: JournalReader = async (name, handleLine) => {
+    const path = getJournalPath(item.id, name);
+    if ((await files.getFileSize(path)) === null) {
+      throw new ArchiveFormatError(`The journal ${name} is missing`);
+    }
+    return replayJournal(createJournalSource(files, path), timeSlice, handleLine);
+  };
 
   const { entries, imagesEndOffset } = await scanImageEntries(services, item.filePath, timeSlice);
   const streams = await replayStreams(readJournal, entries);
@@ -42,22 +49,28 @@ export async function recoverContent(
     index.addEntry(entry.zipEntry);
     await timeSlice.yieldIfExpired();
   }
-  // No crash explains a larger loss, and finalization would delete images that a tool can extract.
-  const lostBytes = imagesEndOffset - index.endOffset;
-  if (lostBytes > MAX_UNSYNCED_BYTES) {
-    throw new ArchiveFormatError(`Recovery would discard ${lostBytes} bytes of images`);
-  }
+  checkDiscardedImages(entries.slice(index.entryCount), imagesEndOffset - index.endOffset);
   return streams && { ...streams, index };
+}
+
+/** Refuses a loss that no crash explains, because finalization deletes the discarded images. */
+function checkDiscardedImages(entries: ImageEntry[], sizeBytes: number): void {
+  const durationUs = (entries.at(-1)?.timestampUs ?? 0) - (entries.at(0)?.timestampUs ?? 0);
+  if (sizeBytes <= MAX_UNSYNCED_BYTES && durationUs <= MAX_UNSYNCED_DURATION_US) return;
+  throw new ArchiveFormatError(
+    `Recovery would discard ${sizeBytes} bytes of images that span ${durationUs} us`,
+  );
 }
 
 async function replayStreams(
   readJournal: JournalReader,
   entries: ImageEntry[],
 ): Promise<Omit<RecordingContent, 'index'> | null> {
-  const headers: RecordingHeader[] = [];
-  await readJournal('header', (line) => headers.push(parseJson(RecordingHeaderSchema, line)));
-  if (headers.length === 0) return null;
-  const [header] = headers;
+  const headerLines: string[] = [];
+  await readJournal('header', (line) => headerLines.push(line));
+  if (headerLines.length === 0) return null;
+  // A complete line that is invalid is damage, not a torn write, so its error keeps the files.
+  const header = parseJson(RecordingHeaderSchema, headerLines[0]);
   const extension = header.type === 'map_capture' ? new CaptureExtension() : undefined;
   const summary = new RecordingSummary(header, extension);
 

@@ -14,7 +14,7 @@ export interface Pause {
   endUs: number;
 }
 
-const MAX_GAPS_PER_STREAM = 20;
+export const MAX_GAPS_PER_STREAM = 20;
 const MAX_INTERVAL_US: Record<StreamGap['stream'], number> = {
   frames: 250_000,
   images: 250_000,
