@@ -70,6 +70,7 @@ export interface FakeDeviceServices extends Pick<
   | 'appInfo'
   | 'deviceInfo'
   | 'isSimulated'
+  | 'deleteTemporaryFiles'
   | 'setKeepAwake'
   | 'playWarningHaptic'
   | 'openAppSettings'
@@ -95,6 +96,7 @@ export function createFakeDeviceServices(): FakeDeviceServices {
     locationProvider: new FakeLocationProvider(),
     shareSheet: new FakeShareSheet(),
     filePicker: new FakeFilePicker(),
+    async deleteTemporaryFiles() {},
     async setKeepAwake() {},
     async playWarningHaptic() {},
     async openAppSettings() {},

@@ -23,6 +23,8 @@ export interface Services {
   files: FileSystem;
   /** The cache directory, which the operating system may empty. */
   cacheFiles: FileSystem;
+  /** Deletes the copies of user data that libraries and the system keep outside `cacheFiles`. */
+  deleteTemporaryFiles(): Promise<void>;
   sqlConnection: SqlExecutor;
   secretStore: SecretStore;
   /** Returns an unsigned value. */

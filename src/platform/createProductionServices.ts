@@ -25,6 +25,7 @@ import { createLocationProvider } from './locationProvider';
 import { startNetworkMonitor } from './networkMonitor';
 import { shareSheet } from './shareSheet';
 import { openSqlConnection } from './sqlConnection';
+import { deleteTemporaryFiles } from './temporaryFiles';
 import { createUncaughtErrorHook } from './uncaughtErrors';
 
 const KEEP_AWAKE_TAG = 'camera';
@@ -45,6 +46,7 @@ export async function createProductionServices(arDevice: ArDevice): Promise<Serv
 
     files: new DeviceFileSystem(dataUri, fileUtilities),
     cacheFiles,
+    deleteTemporaryFiles,
     sqlConnection: await openSqlConnection('toolkit.db', databaseUri),
     secretStore: new DeviceSecretStore(SecureStore),
     computeCrc32: (bytes) => fileUtilities.computeCrc32(bytes),

@@ -44,6 +44,7 @@ async function deleteStoredData(toolkit: Toolkit): Promise<void> {
   await toolkit.secretStore.deleteAllSecrets();
   await deleteAllSessions(toolkit);
   for (const name of await cacheFiles.listDirectory('')) await cacheFiles.deletePath(name);
+  await toolkit.deleteTemporaryFiles();
   await logger.deleteFiles();
 
   // The write-ahead log holds earlier versions of each page, including the deleted rows.

@@ -64,6 +64,12 @@ describe('deleting all data', () => {
     expect(toolkit[fileSystemName].listFilePaths()).toEqual([]);
   });
 
+  test('deletes the temporary files of libraries and the system', async () => {
+    const toolkit = await openUsedToolkit({ deleteTemporaryFiles: jest.fn() });
+    await deleteAllData(toolkit);
+    expect(toolkit.deleteTemporaryFiles).toHaveBeenCalled();
+  });
+
   test('leaves no secret', async () => {
     const toolkit = await openUsedToolkit();
     await deleteAllData(toolkit);
