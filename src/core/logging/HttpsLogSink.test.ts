@@ -46,7 +46,9 @@ describe.each([
   });
 });
 
-test('refuses an http:// address', async () => {
-  const httpUrl = server.url.replace('https', 'http');
-  await expect(sendEntry(httpUrl)).rejects.toMatchObject({ code: 'invalid_url' });
-});
+test.each(['http://logs.invalid', 'logs.invalid', 'https://user:password@logs.invalid'])(
+  'refuses the address %s and names its variable',
+  (serverUrl) => {
+    expect(() => createHttpsLogSink(serverUrl)).toThrow('EXPO_PUBLIC_LOG_SERVER_URL');
+  },
+);

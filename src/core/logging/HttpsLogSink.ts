@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { appendUrlPath } from '../network/httpsUrl';
+import { appendUrlPath, HttpsUrlSchema } from '../network/httpsUrl';
 import { assertSuccessStatus, RequestError } from '../network/RequestError';
 import { sendHttpsRequest, type HttpsRequest } from '../network/sendHttpsRequest';
 import { decodeUtf8 } from '../text/utf8';
@@ -14,14 +14,20 @@ import {
 
 type HttpsResponse = Awaited<ReturnType<typeof sendHttpsRequest>>;
 
+/** Throws for an unusable `serverUrl`, because a failed upload is not shown to anyone. */
 export function createHttpsLogSink(serverUrl: string): LogSink {
+  if (!v.is(HttpsUrlSchema, serverUrl)) {
+    throw new Error('EXPO_PUBLIC_LOG_SERVER_URL must be an https:// URL without credentials');
+  }
+  const url = appendUrlPath(serverUrl, LOGS_PATH);
+
   function sendRequest(
     method: HttpsRequest['method'],
     installationToken: string,
     body?: HttpsRequest['body'],
   ): Promise<HttpsResponse> {
     const headers = { Authorization: `Bearer ${installationToken}` };
-    return sendHttpsRequest({ method, url: appendUrlPath(serverUrl, LOGS_PATH), headers, body });
+    return sendHttpsRequest({ method, url, headers, body });
   }
 
   return {
