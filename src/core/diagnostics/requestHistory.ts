@@ -46,11 +46,5 @@ async function readSessionHistory(
     lines.push(`${JSON.stringify(request)}\n`);
     await timeSlice.yieldIfExpired();
   }
-  // The query of a self-hosted endpoint can hold an access key.
-  const [endpoint] = session.endpoint.split(/[?#]/);
-  return {
-    session: { ...session, endpoint },
-    errorCounts,
-    requestBytes: encodeUtf8(lines.join('')),
-  };
+  return { session, errorCounts, requestBytes: encodeUtf8(lines.join('')) };
 }
