@@ -1,0 +1,170 @@
+import { loadReport } from '../../../src/core/sessions/report/SessionReport';
+import { countTestRequests } from '../../../src/core/sessions/retest/RecordingInput';
+import { getSession, listRequests } from '../../../src/core/sessions/sessionStorage';
+import { createPortraitPose, createWalk } from '../../support/createWalk';
+import { setUpRecording } from '../../support/recordingTests';
+import { listMarkerPositions } from '../../support/storedSessions';
+
+const LATENCY_MS = 200;
+
+describe('the images of a test', () => {
+  test('are one per 2 s of recording time', async () => {
+    const { service, runTest } = await setUpRecording();
+    const localize = jest.spyOn(service, 'localize');
+    await runTest();
+    const images = localize.mock.calls.map(([, query]) =>
+      Buffer.from(query.imageBytes.slice(2, -2)),
+    );
+    expect(images.map(String)).toEqual([0, 2, 4, 6, 8, 10].map((timeS) => `image ${timeS * 1e6}`));
+  });
+
+  test('are counted without a request', async () => {
+    const { toolkit, service, item } = await setUpRecording();
+    expect(await countTestRequests(toolkit, item.id)).toBe(6);
+    expect(service.requestTimesMs).toEqual([]);
+  });
+
+  test('have normal tracking', async () => {
+    const source = createWalk(7, (timeS) =>
+      timeS > 1 && timeS < 4.5 ? { trackingStatus: 'excessive_motion' } : undefined,
+    );
+    const { toolkit, runTest } = await setUpRecording(source);
+    const requests = await listRequests(toolkit, await runTest());
+    expect(requests.map(({ frameTimestampUs }) => frameTimestampUs / 1e6)).toEqual([0, 4.5, 6]);
+  });
+});
+
+describe('the report of a test', () => {
+  test('has the figures of the recording', async () => {
+    const { toolkit, item, runTest } = await setUpRecording();
+    const { session, figures } = await loadReport(toolkit, await runTest(['not_found']));
+    expect(session).toMatchObject({ sourceItemName: item.name, endReason: 'completed' });
+    expect(figures.timeToFirstFixMs).toBe(2000 + LATENCY_MS);
+    expect(figures.localizedTimeFraction).toBeCloseTo(9 / 11, 5);
+    expect(figures).toMatchObject({ comparedFixCount: 4, driftCount: 0 });
+  });
+
+  test('marks each result where its image was taken', async () => {
+    const { toolkit, runTest } = await setUpRecording();
+    const report = await loadReport(toolkit, await runTest(['localized', 'http_500', 'not_found']));
+    expect(listMarkerPositions(report.plans[0].plan, 'error')).toEqual([[0, -1]]);
+    expect(listMarkerPositions(report.plans[0].plan, 'not_found')).toEqual([[0, -2]]);
+  });
+
+  test('counts a tracker jump that the next fix confirms as drift', async () => {
+    const source = createWalk(7, (timeS) => ({
+      worldFromCamera: createPortraitPose([timeS < 3 ? 0 : 1.5, 0, -0.5 * timeS]),
+    }));
+    const { toolkit, runTest } = await setUpRecording(source);
+    const { findings } = await loadReport(toolkit, await runTest());
+    expect(findings.listed).toMatchObject([{ title: 'Drift of 1.50 m', detail: 'At 0:04' }]);
+  });
+
+  test('excludes the time for which the recording was paused', async () => {
+    const { toolkit, runTest } = await setUpRecording(createWalk(11), async (recorder) => {
+      await jest.advanceTimersByTimeAsync(3000);
+      recorder.pause();
+      await jest.advanceTimersByTimeAsync(5000);
+      recorder.resume();
+    });
+    const session = await getSession(toolkit, await runTest());
+    expect(session.durationMs / 1000).toBeCloseTo(6, 0);
+  });
+
+  test('outlives the recording', async () => {
+    const { toolkit, item, runTest } = await setUpRecording();
+    const sessionId = await runTest();
+    await toolkit.library.deleteItems([item.id]);
+    expect((await loadReport(toolkit, sessionId)).requests).toHaveLength(6);
+  });
+});
+
+describe('a running test', () => {
+  test('reports its progress by result', async () => {
+    const { startTest } = await setUpRecording();
+    const { recordingTest } = startTest(['not_found']);
+    await jest.advanceTimersByTimeAsync(3.5 * LATENCY_MS);
+    const { resultCounts } = recordingTest.getSnapshot();
+    expect(resultCounts).toEqual({ localized: 2, not_found: 1, error: 0 });
+  });
+
+  test('prevents the deletion of its recording', async () => {
+    const { toolkit, item, startTest } = await setUpRecording();
+    startTest();
+    await jest.advanceTimersByTimeAsync(LATENCY_MS);
+    await expect(toolkit.library.deleteItems([item.id])).rejects.toThrow('in use');
+  });
+
+  test('keeps the screen awake until it ends', async () => {
+    const { services, startTest } = await setUpRecording();
+    const { waitForSessionId } = startTest();
+    await jest.advanceTimersByTimeAsync(LATENCY_MS);
+    expect(services.setKeepAwake.mock.calls).toEqual([[true]]);
+    await waitForSessionId();
+    expect(services.setKeepAwake.mock.calls).toEqual([[true], [false]]);
+  });
+
+  test('sends nothing after a cancellation, and keeps the answers so far', async () => {
+    const { toolkit, service, startTest } = await setUpRecording();
+    const { recordingTest, waitForSessionId } = startTest();
+    await jest.advanceTimersByTimeAsync(2.5 * LATENCY_MS);
+    recordingTest.cancel();
+    const session = await getSession(toolkit, await waitForSessionId());
+    expect(session).toMatchObject({ endReason: 'cancelled', localizedCount: 2, errorCount: 0 });
+    expect(service.requestTimesMs).toHaveLength(3);
+  });
+});
+
+describe('a lost connection', () => {
+  async function startTestAndDisconnect() {
+    const setup = await setUpRecording();
+    const runningTest = setup.startTest(['localized', 'network']);
+    await jest.advanceTimersByTimeAsync(1.5 * LATENCY_MS);
+    setup.services.network.setValue(false);
+    await jest.advanceTimersByTimeAsync(60_000);
+    return { ...setup, ...runningTest };
+  }
+
+  test('suspends the test', async () => {
+    const { service } = await startTestAndDisconnect();
+    expect(service.requestTimesMs).toHaveLength(2);
+  });
+
+  test('leaves no image without an answer once it is back', async () => {
+    const { toolkit, services, waitForSessionId } = await startTestAndDisconnect();
+    services.network.setValue(true);
+    const session = await getSession(toolkit, await waitForSessionId());
+    expect(session).toMatchObject({ endReason: 'completed', localizedCount: 6, errorCount: 0 });
+  });
+
+  test('does not prevent a cancellation', async () => {
+    const { toolkit, recordingTest, waitForSessionId } = await startTestAndDisconnect();
+    recordingTest.cancel();
+    expect((await getSession(toolkit, await waitForSessionId())).endReason).toBe('cancelled');
+  });
+});
+
+describe('a test that fails', () => {
+  test('backs off, and stops after six consecutive errors', async () => {
+    const { toolkit, service, runTest } = await setUpRecording(createWalk(15));
+    const session = await getSession(toolkit, await runTest(Array(8).fill('http_429')));
+    const timesMs = service.requestTimesMs;
+    const delaysMs = timesMs.slice(1).map((timeMs, index) => timeMs - timesMs[index] - LATENCY_MS);
+    expect(delaysMs.map((delayMs) => Math.round(delayMs / 1000))).toEqual([2, 4, 8, 16, 30]);
+    expect(session.endReason).toBe('repeated_errors');
+  });
+
+  test('stops when the credentials are rejected', async () => {
+    const { toolkit, runTest } = await setUpRecording();
+    const session = await getSession(toolkit, await runTest(Array(6).fill('unauthorized')));
+    expect(session).toMatchObject({ endReason: 'unauthorized', errorCount: 1 });
+  });
+
+  test('releases a damaged recording and the screen', async () => {
+    const { toolkit, services, item, runTest } = await setUpRecording();
+    await services.files.truncateFile(item.filePath, 100);
+    await expect(runTest()).rejects.toMatchObject({ name: 'ArchiveFormatError' });
+    await toolkit.library.deleteItems([item.id]);
+    expect(services.setKeepAwake).toHaveBeenLastCalledWith(false);
+  });
+});
