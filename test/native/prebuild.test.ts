@@ -157,6 +157,14 @@ describe('the Android project', () => {
     expect(application.activity[0].$['android:screenOrientation']).toBe('portrait');
   });
 
+  test('keeps the portrait lock on the large screens of Android 16', async () => {
+    const manifest = await readManifest(path.join(MODULE_DIRECTORY, 'android'));
+    expect(manifest.application[0].property[0].$).toEqual({
+      'android:name': 'android.window.PROPERTY_COMPAT_ALLOW_RESTRICTED_RESIZABILITY',
+      'android:value': 'true',
+    });
+  });
+
   test('forbids cleartext traffic', () => {
     expect(application.$['android:usesCleartextTraffic']).toBe('false');
   });
