@@ -59,6 +59,31 @@ test('localizes with a new token after the service rejects an expired one', asyn
   expect(listRequestPaths()).toEqual([TOKEN_PATH, QUERY_PATH, TOKEN_PATH, QUERY_PATH]);
 });
 
+test('gets a new token after a 401 whose body is not JSON', async () => {
+  server.respond = (request) =>
+    server.requests.length === 2
+      ? { status: 401, body: 'Unauthorized' }
+      : PROVIDER_RESPONDERS.multiset(request);
+  expect((await localizeWithNewProfile('multiset')).result).toBe('localized');
+});
+
+test('does not mark the profile failed when a captive portal appears after the token', async () => {
+  server.respond = (request) =>
+    server.requests.length === 1
+      ? PROVIDER_RESPONDERS.multiset(request)
+      : { status: 401, body: '<html>Sign in</html>' };
+  expect(await localizeWithNewProfile('multiset')).toMatchObject({
+    errorCode: 'not_json',
+    testResult: 'untested',
+  });
+});
+
+test('localizes on a GeoPose server that accepts only POST', async () => {
+  server.respond = (request) =>
+    request.method === 'POST' ? PROVIDER_RESPONDERS.geopose(request) : { status: 405 };
+  expect((await localizeWithNewProfile('geopose')).result).toBe('localized');
+});
+
 test('marks the profile failed when the second token is rejected too', async () => {
   server.respond = createQueryResponder('multiset', { status: 401, body: { message: 'No' } });
   expect((await localizeWithNewProfile('multiset')).testResult).toBe('failed');

@@ -10,8 +10,7 @@ export async function fetchAnnotations(annotationsUrl: string): Promise<Annotati
   const { status, bodyBytes } = await sendHttpsRequest({
     method: 'GET',
     url: annotationsUrl,
-    // Without no-cache, the phone's HTTP cache can answer a refresh with the old file.
-    headers: { Accept: 'application/json', 'Cache-Control': 'no-cache' },
+    headers: { Accept: 'application/json' },
     timeoutMs: DOWNLOAD_TIMEOUT_MS,
     maxResponseBytes: MAX_ANNOTATION_FILE_BYTES,
   });

@@ -7,7 +7,9 @@ const MAX_COORDINATE_M = 2e7;
 /** Admits components that are rounded to one decimal, such as (0, 0.7, 0, 0.7). */
 const UNIT_LENGTH_TOLERANCE = 0.05;
 
-const NumberSchema = v.number('must be a number');
+const NumberSchema = v.number(({ input }) =>
+  typeof input === 'string' ? 'must be a number without quotes' : 'must be a number',
+);
 export const CoordinateSchema = v.pipe(
   NumberSchema,
   v.check((valueM) => Math.abs(valueM) <= MAX_COORDINATE_M, 'is too far from the map’s origin'),

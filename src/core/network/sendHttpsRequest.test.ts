@@ -26,6 +26,11 @@ describe('a trusted server', () => {
     expect([headers['content-type'], body.toString()]).toEqual(['application/json', '{"count":1}']);
   });
 
+  test('forbids the HTTP cache to store a response', async () => {
+    await sendRequest();
+    expect(server.requests[0].headers['cache-control']).toContain('no-store');
+  });
+
   test('does not retry after a server error', async () => {
     server.respond = () => ({ status: 503 });
     await sendRequest();

@@ -51,7 +51,8 @@ async function fetchResponse(request: HttpsRequest): Promise<HttpsResponse> {
   const { url, method, headers, body, signal } = request;
   const response = await ofetch.raw(url, {
     method,
-    headers,
+    // The phone's HTTP cache would answer with old files, and keep URLs and tokens on disk.
+    headers: { ...headers, 'Cache-Control': 'no-cache, no-store' },
     body,
     signal,
     credentials: 'omit',

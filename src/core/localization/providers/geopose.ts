@@ -12,6 +12,7 @@ import {
 } from '../../geometry/pose';
 import {
   LocalizationError,
+  type AccessToken,
   type GeodeticPosition,
   type LocalizationQuery,
   type LocalizationResponse,
@@ -25,6 +26,8 @@ import { createImageRejectedError, createUnknownMapError } from './providerError
 const MEDIA_TYPE = 'application/vnd.oscp+json;version=2.0';
 const OPENVPS_PATH = '/localize/geopose';
 const SENSOR_ID = 'camera0';
+const METHOD_NOT_ALLOWED = 405;
+const EMPTY_TOKEN: AccessToken = { value: '', expiresAtMs: null };
 
 /** ENU is east, north, up. The map frame is east, up, south. */
 const MAP_FROM_ENU = createPose([0, 0, 0], createRotation([1, 0, 0], -90));
@@ -87,11 +90,13 @@ function createAdapter({ endpoint }: ServiceConnection): ProviderAdapter {
     // The protocol has no credentials, so this request only checks the endpoint.
     async getToken(signal) {
       const response = await requestJson({ method: 'GET', url: endpoint, signal });
+      // OpenVPS responds to GET, but the protocol does not require it.
+      if (response.status === METHOD_NOT_ALLOWED) return EMPTY_TOKEN;
       // The root of an OpenVPS server also responds with 200, and names the path to use.
       if (parseResponse(StatusSchema, response).STATUS?.includes(OPENVPS_PATH)) {
         throw new LocalizationError('wrong_endpoint', `Add ${OPENVPS_PATH} to the endpoint.`);
       }
-      return { value: '', expiresAtMs: null };
+      return EMPTY_TOKEN;
     },
 
     async localize(_token, query, signal) {
@@ -165,7 +170,7 @@ function parseFix(
   };
 }
 
-/** The pose of the ENU frame at a position, in Earth-centred, Earth-fixed coordinates. */
+/** The pose of the ENU frame at a position, in Earth-centered, Earth-fixed coordinates. */
 function computeEcefFromEnu({ latitudeDeg, longitudeDeg, heightM }: GeodeticPosition): Pose {
   const { x, y, z } = new LatLon(latitudeDeg, longitudeDeg, heightM).toCartesian();
   return composePoses(

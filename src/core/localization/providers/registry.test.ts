@@ -40,7 +40,7 @@ describe.each(PROVIDER_IDS)('%s', (provider) => {
     await expect(runConnectionTest()).rejects.toMatchObject({ code: 'not_json' });
   });
 
-  test.each(SIGN_IN_STATUSES)(
+  test.each([200, 403, 404, 511])(
     'reports a captive portal’s %i to a query as not_json',
     async (status) => {
       expect((await getQueryError({ status, ...SIGN_IN_PAGE })).code).toBe('not_json');
