@@ -10,6 +10,8 @@ const MAX_TEXT_LENGTH = 200;
 
 const TextSchema = v.pipe(
   v.string(),
+  // A label has one line, so a line break would hide the rest of it.
+  v.transform((text) => text.replace(/[\s\p{Cc}]+/gu, ' ')),
   v.trim(),
   v.normalize('NFC'),
   v.nonEmpty(),
@@ -42,7 +44,7 @@ export const AnnotationSchema = v.object(
   'must be an object with id, label and position',
 );
 
-/** A labelled pose in the map frame. */
+/** A labeled pose in the map frame. */
 export type Annotation = v.InferOutput<typeof AnnotationSchema>;
 
 export type AnnotationSource = 'url' | 'file' | 'device';

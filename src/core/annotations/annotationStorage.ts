@@ -19,20 +19,29 @@ import {
 } from './Annotation';
 import { parseAnnotations } from './parseAnnotations';
 
-const INSERT_BATCH_SIZE = 250;
+const BATCH_SIZE = 250;
 
 type Storage = Pick<Toolkit, 'database'>;
 
 /** Annotations placed on the device come first, then imported ones, then downloaded ones. */
-export async function listAnnotations(
+export function listAnnotations(
   { database }: Storage,
   mapRefId: string,
 ): Promise<StoredAnnotation[]> {
-  const rows = await database.query<{ annotationJson: string }>(
-    'SELECT annotationJson FROM annotations WHERE mapRefId = ? ORDER BY source, rowid',
-    [mapRefId],
-  );
-  return rows.map((row) => JSON.parse(row.annotationJson) as StoredAnnotation);
+  // Each batch is a short task, and the transaction keeps a download from changing the rows.
+  return database.runTransaction(async (transaction) => {
+    const annotations: StoredAnnotation[] = [];
+    const totalCount = await countAnnotations(transaction, mapRefId);
+    for (let offset = 0; offset < totalCount; offset += BATCH_SIZE) {
+      const rows = await transaction.query<{ annotationJson: string }>(
+        `SELECT annotationJson FROM annotations WHERE mapRefId = ?
+         ORDER BY source, rowid LIMIT ? OFFSET ?`,
+        [mapRefId, BATCH_SIZE, offset],
+      );
+      annotations.push(...rows.map((row) => JSON.parse(row.annotationJson) as StoredAnnotation));
+    }
+    return annotations;
+  });
 }
 
 /**
@@ -131,9 +140,9 @@ async function writeAnnotations(
   // A download runs unattended, so it must not overwrite what the user imported or placed.
   const conflictResolution = source === 'url' ? 'IGNORE' : 'REPLACE';
   const timeSlice = new TimeSlice();
-  for (let offset = 0; offset < annotations.length; offset += INSERT_BATCH_SIZE) {
+  for (let offset = 0; offset < annotations.length; offset += BATCH_SIZE) {
     const batch = annotations
-      .slice(offset, offset + INSERT_BATCH_SIZE)
+      .slice(offset, offset + BATCH_SIZE)
       .map((annotation): StoredAnnotation => ({ ...annotation, source }));
     await transaction.execute(
       `INSERT OR ${conflictResolution} INTO annotations (mapRefId, id, source, annotationJson)

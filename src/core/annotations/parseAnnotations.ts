@@ -1,33 +1,24 @@
+import { JSONParser, TokenType } from '@streamparser/json';
 import * as v from 'valibot';
 
 import { UserFacingError } from '../errors';
 import { TimeSlice } from '../TimeSlice';
 import { AnnotationSchema, MAX_ANNOTATION_COUNT, type Annotation } from './Annotation';
 
-const DECODE_CHUNK_BYTES = 16_384;
-
-const FileSchema = v.pipe(
-  v.string(),
-  v.parseJson(undefined, 'The annotations file is not valid JSON.'),
-  v.array(v.unknown(), 'The annotations file must hold one list: [ { … }, { … } ].'),
-  v.maxLength(
-    MAX_ANNOTATION_COUNT,
-    ({ received }) =>
-      `The annotations file has ${received} entries. The limit is ${MAX_ANNOTATION_COUNT}.`,
-  ),
-);
+const CHUNK_SIZE_BYTES = 2048;
+const LINE_FEED = 0x0a;
 
 /** Rejects with a `UserFacingError` that names the first invalid entry and its field. */
 export async function parseAnnotations(fileBytes: Uint8Array): Promise<Annotation[]> {
-  const timeSlice = new TimeSlice();
-  const entries = v.safeParse(FileSchema, await decodeFile(fileBytes, timeSlice));
-  if (!entries.success) throw new UserFacingError(entries.issues[0].message);
-
   const annotations: Annotation[] = [];
   const entryNumberById = new Map<string, number>();
-  for (const entry of entries.output) {
-    await timeSlice.yieldIfExpired();
+  await parseJsonArray(fileBytes, (entry) => {
     const entryNumber = annotations.length + 1;
+    if (entryNumber > MAX_ANNOTATION_COUNT) {
+      throw new UserFacingError(
+        `The annotations file has more than ${MAX_ANNOTATION_COUNT} entries.`,
+      );
+    }
     const annotation = parseEntry(entry, entryNumber);
     const earlierNumber = entryNumberById.get(annotation.id);
     if (earlierNumber !== undefined) {
@@ -37,26 +28,49 @@ export async function parseAnnotations(fileBytes: Uint8Array): Promise<Annotatio
     }
     entryNumberById.set(annotation.id, entryNumber);
     annotations.push(annotation);
-  }
+  });
   return annotations;
 }
 
-/** Decodes in chunks, because Expo implements `TextDecoder` in JavaScript. */
-async function decodeFile(fileBytes: Uint8Array, timeSlice: TimeSlice): Promise<string> {
-  const decoder = new TextDecoder('utf-8', { fatal: true });
-  let text = '';
+/** Parses in chunks, because a download is parsed while the camera runs. */
+async function parseJsonArray(
+  fileBytes: Uint8Array,
+  onEntry: (entry: unknown) => void,
+): Promise<void> {
+  const timeSlice = new TimeSlice();
+  const parser = new JSONParser({ paths: ['$.*'], keepStack: false });
+  let lastTokenOffset: number | null = null;
+  parser.onValue = ({ value }) => onEntry(value);
+  parser.onToken = ({ token, offset }) => {
+    if (lastTokenOffset === null && token !== TokenType.LEFT_BRACKET) {
+      throw new UserFacingError('The annotations file must hold one list: [ { … }, { … } ].');
+    }
+    lastTokenOffset = offset;
+  };
   try {
-    for (let offset = 0; offset < fileBytes.length; offset += DECODE_CHUNK_BYTES) {
-      const chunk = fileBytes.subarray(offset, offset + DECODE_CHUNK_BYTES);
-      text += decoder.decode(chunk, { stream: true });
+    for (let offset = 0; offset < fileBytes.length; offset += CHUNK_SIZE_BYTES) {
+      parser.write(fileBytes.subarray(offset, offset + CHUNK_SIZE_BYTES));
       await timeSlice.yieldIfExpired();
     }
-    return text + decoder.decode();
-  } catch (cause) {
-    throw new UserFacingError('The annotations file is not UTF-8 text. Save it as JSON in UTF-8.', {
-      cause,
-    });
+  } catch (error) {
+    if (error instanceof UserFacingError) throw error;
+    const lineNumber = countLines(fileBytes.subarray(0, lastTokenOffset ?? 0));
+    // The cause is omitted, because it quotes the file.
+    throw new UserFacingError(
+      `The annotations file is not valid JSON near line ${lineNumber}. It must be UTF-8 text without comments, trailing commas or NaN.`,
+    );
   }
+  if (!parser.isEnded) throw new UserFacingError('The annotations file is empty or cut off.');
+}
+
+function countLines(bytes: Uint8Array): number {
+  let lineCount = 1;
+  let offset = bytes.indexOf(LINE_FEED);
+  while (offset !== -1) {
+    lineCount++;
+    offset = bytes.indexOf(LINE_FEED, offset + 1);
+  }
+  return lineCount;
 }
 
 function parseEntry(entry: unknown, entryNumber: number): Annotation {

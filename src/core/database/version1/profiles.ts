@@ -24,4 +24,5 @@ export const PROFILE_TABLES = `
     annotationJson TEXT NOT NULL,
     PRIMARY KEY (mapRefId, id)
   );
+  CREATE INDEX annotationsBySource ON annotations (mapRefId, source);
 `;
