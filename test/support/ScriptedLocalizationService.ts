@@ -1,11 +1,11 @@
 import { FAKE_MAP_FROM_WORLD } from '../../dev/fakes/FakeLocalizationService';
 import type { Annotation } from '../../src/core/annotations/Annotation';
 import { composePoses, transformPoint, type Vector3 } from '../../src/core/geometry/pose';
-import type {
-  LocalizationQuery,
-  LocalizationService,
+import {
+  LocalizationError,
+  type LocalizationQuery,
+  type LocalizationService,
 } from '../../src/core/localization/LocalizationService';
-import { RequestError } from '../../src/core/network/RequestError';
 
 /** `result` is `localized`, `not_found` or an error code. */
 export type ResponseScript = (
@@ -40,7 +40,7 @@ export class ScriptedLocalizationService implements LocalizationService {
     this.requestTimesMs.push(Date.now());
     await new Promise((resolve) => setTimeout(resolve, latencyMs));
     if (result === 'not_found') return { status: result };
-    if (result !== 'localized') throw new RequestError(result, `Scripted error ${result}`);
+    if (result !== 'localized') throw new LocalizationError(result, `Scripted error ${result}`);
     const trueWorldFromCamera = [0, ...worldFromCamera.slice(1)];
     return {
       status: result,

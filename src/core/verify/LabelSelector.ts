@@ -2,8 +2,8 @@ import type { Annotation } from '../annotations/Annotation';
 import type { PinholeCamera } from '../geometry/projection';
 import { LABEL_SELECTION_INTERVAL_MS, selectLabelledAnnotations } from './annotationLabels';
 
-/** Searching 5,000 annotations at once would exceed a frame's time budget of 1 ms. */
-const BATCH_SIZE = 500;
+/** Spreads 5,000 annotations over 13 frames. One search of all would exceed a frame's 1 ms. */
+const BATCH_SIZE = 400;
 
 /** Selects the labelled annotations twice a second, and searches one batch in each frame. */
 export class LabelSelector {

@@ -21,9 +21,11 @@ import { RequestScheduler } from './RequestScheduler';
 /** High, because the image is encoded again after it has been rotated and resized. */
 const QUERY_JPEG_QUALITY = 0.92;
 
+type QueryFrame = ArFrame & { worldFromCamera: Pose };
+
 export interface CompletedRequest {
   attempt: LocalizationAttempt;
-  queryFrame: ArFrame;
+  queryFrame: QueryFrame;
   /** From the previous fix's prediction. Null unless this fix replaced one. */
   deviation: Deviation | null;
 }
@@ -95,7 +97,7 @@ export class LocalizationLoop {
     await this.pendingRequest?.completion;
   }
 
-  private canQuery(frame: ArFrame): frame is ArFrame & { worldFromCamera: Pose } {
+  private canQuery(frame: ArFrame): frame is QueryFrame {
     const isTrackingNormal = frame.trackingStatus === 'normal' && frame.worldFromCamera !== null;
     return isTrackingNormal && this.isServiceAvailable;
   }
@@ -134,7 +136,7 @@ export class LocalizationLoop {
 
   private handleResponse(
     attempt: LocalizationAttempt,
-    queryFrame: ArFrame & { worldFromCamera: Pose },
+    queryFrame: QueryFrame,
     isStale: boolean,
   ): void {
     const { mapFromCamera } = attempt;

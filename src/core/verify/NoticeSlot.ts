@@ -2,7 +2,8 @@ import type { Checkpoint } from '../sessions/VerifySession';
 import type { FrameClock } from './FrameClock';
 
 /** Why a checkpoint ended without a result. It is not stored, because it says nothing about the map. */
-export type CheckpointInterruption = 'offline' | 'camera_stopped' | 'credentials_rejected';
+export type CheckpointInterruption =
+  'offline' | 'camera_stopped' | 'credentials_rejected' | 'moved';
 
 export type Notice =
   | { type: 'drift'; translationM: number }

@@ -1,3 +1,4 @@
+import { UserFacingError } from '../errors';
 import { composePoses, type Pose } from '../geometry/pose';
 import { isDrift } from '../localization/drift';
 import { MapLocalizer } from '../localization/MapLocalizer';
@@ -82,8 +83,10 @@ export class Verifier {
 
   /** Discards the fix and measures the time to a new one. */
   startCheckpoint(name: string): void {
+    const worldFromCamera = this.lastFrame?.worldFromCamera;
+    if (!worldFromCamera) throw new UserFacingError('Wait until the phone is tracking.');
     this.loop.discardFix();
-    this.checkpoints.start(name, this.lastFrame?.worldFromCamera ?? null);
+    this.checkpoints.start(name, worldFromCamera);
   }
 
   /** The recording begins with the content of the pre-trigger buffer. */
@@ -126,9 +129,11 @@ export class Verifier {
   getSnapshot(): VerifySnapshot {
     const { state, fix, areCredentialsRejected } = this.loop.status;
     const recording = this.recorder.getSnapshot();
-    const trackingState = getTrackingState(this.lastFrame?.trackingStatus ?? 'initializing');
+    const trackingStatus = this.lastFrame?.trackingStatus ?? 'initializing';
+    const trackingState = getTrackingState(trackingStatus);
     const runningCheckpoint = this.checkpoints.running;
     return {
+      trackingStatus,
       trackingState,
       framesPerSecond: this.clock.framesPerSecond,
       uptimeS: Math.floor(this.clock.nowMs / 1000),
@@ -171,8 +176,9 @@ export class Verifier {
   private advanceCheckpoint(durationMs: number): void {
     if (!this.toolkit.network.isOnline()) this.checkpoints.interrupt('offline');
     if (this.loop.status.areCredentialsRejected) this.checkpoints.interrupt('credentials_rejected');
-    // A stale request delays the checkpoint's own, and that delay is not the map's.
-    if (!this.loop.hasStaleRequest) this.checkpoints.addTime(durationMs);
+    // A request from before the checkpoint delays its first one, and that delay is not the map's.
+    const isQueued = this.checkpoints.running?.elapsedMs === 0 && this.loop.hasStaleRequest;
+    if (!isQueued) this.checkpoints.addTime(durationMs);
   }
 
   private handleCompletedRequest(completed: CompletedRequest): void {
@@ -181,7 +187,7 @@ export class Verifier {
     this.requests = [request, ...this.requests].slice(0, DISPLAYED_REQUEST_COUNT);
     this.requestErrorMessage = attempt.errorMessage;
     this.diagnostics.addRequest(completed);
-    if (this.loop.status.fix) this.checkpoints.addFix();
+    if (this.loop.status.fix) this.checkpoints.addFix(queryFrame.worldFromCamera);
     if (deviation && isDrift(deviation)) this.reportDrift(deviation.translationM);
   }
 

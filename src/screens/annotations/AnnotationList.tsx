@@ -17,7 +17,7 @@ import { Dialog } from '../../ui/Dialog';
 import { EmptyState } from '../../ui/EmptyState';
 import { IconButton } from '../../ui/IconButton';
 import { ListRow } from '../../ui/ListRow';
-import { RowSection } from '../../ui/Section';
+import { RowSection, RuledRow } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
 import { ValueRow } from '../../ui/ValueRow';
@@ -121,7 +121,7 @@ function AnnotationRow(props: { annotation: StoredAnnotation; onDelete: () => vo
   // The next download would restore an annotation that came from the URL.
   const isDeletable = source !== 'url';
   return (
-    <RowSection>
+    <RuledRow>
       <ListRow
         title={label}
         subtitle={SOURCE_LABELS[source]}
@@ -138,7 +138,7 @@ function AnnotationRow(props: { annotation: StoredAnnotation; onDelete: () => vo
       >
         <Text variant="code" color="secondary">{`${coordinates.join(', ')} m`}</Text>
       </ListRow>
-    </RowSection>
+    </RuledRow>
   );
 }
 

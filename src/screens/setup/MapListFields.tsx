@@ -63,7 +63,7 @@ function MapFields({ form: { control }, index }: MapProps): ReactNode {
         name={`maps.${index}.annotationsUrl`}
         label="Annotations URL"
         placeholder="Optional"
-        hint="A JSON file of labelled positions. It is downloaded without your credentials."
+        hint="A JSON file of labeled positions. It is downloaded without your credentials."
         inputMode="url"
         autoCapitalize="none"
       />

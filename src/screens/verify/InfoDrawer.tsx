@@ -1,19 +1,16 @@
-import dayjs from 'dayjs';
-import { memo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import type { MapTarget } from '../../core/profiles/Profile';
-import type { LocalizationRequest, RequestResult } from '../../core/sessions/VerifySession';
 import { formatDuration } from '../../core/text/format';
 import type { VerifySnapshot } from '../../core/verify/VerifySnapshot';
 import { useToolkit } from '../../ui/AppRuntime';
 import { TRACKING_FIGURES } from '../../ui/camera/StatusStrip';
 import { useArSessionState } from '../../ui/camera/useArSessionState';
 import { Tabs } from '../../ui/Tabs';
-import { Text } from '../../ui/Text';
-import { SPACING } from '../../ui/theme';
 import { ValueRow } from '../../ui/ValueRow';
 import { Panel } from './Panel';
+import { formatResult, RequestRows } from './RequestRows';
 
 const TABS = [
   { value: 'device', label: 'Device' },
@@ -21,12 +18,6 @@ const TABS = [
   { value: 'service', label: 'Service' },
   { value: 'requests', label: 'Requests' },
 ] as const;
-
-const RESULT_LABELS: Record<RequestResult, string> = {
-  localized: 'Localized',
-  not_found: 'Not found',
-  error: 'Error',
-};
 
 export function InfoDrawer(props: { target: MapTarget; snapshot: VerifySnapshot }): ReactNode {
   const { target, snapshot } = props;
@@ -80,33 +71,7 @@ function DeviceRows(): ReactNode {
   );
 }
 
-const RequestRows = memo(function RequestRows({
-  requests,
-}: {
-  requests: LocalizationRequest[];
-}): ReactNode {
-  if (requests.length === 0) {
-    return (
-      <Text variant="caption" color="secondary" style={styles.emptyText}>
-        No requests yet. They start when the phone is online and tracking is normal.
-      </Text>
-    );
-  }
-  return requests.map((request) => (
-    <ValueRow
-      key={request.id}
-      label={dayjs(request.sentAt).format('HH:mm:ss')}
-      value={`${formatResult(request)} · ${request.latencyMs} ms`}
-    />
-  ));
-});
-
-function formatResult({ result, errorCode }: LocalizationRequest): string {
-  return errorCode === null ? RESULT_LABELS[result] : `${RESULT_LABELS[result]} ${errorCode}`;
-}
-
 const styles = StyleSheet.create({
-  // Three and a half rows, so that the list visibly continues.
-  content: { height: 138, flexGrow: 0 },
-  emptyText: { padding: SPACING.md },
+  // Three value rows. A fourth request is cut off, so that the list visibly continues.
+  content: { height: 117, flexGrow: 0 },
 });

@@ -10,6 +10,7 @@ const INTERRUPTION_MESSAGES: Record<CheckpointInterruption, string> = {
   offline: 'The phone went offline. Test again when it is connected.',
   camera_stopped: 'The camera stopped. Test again.',
   credentials_rejected: 'The service rejected the credentials.',
+  moved: 'You left the spot before the fix. Stand still and test again.',
 };
 
 interface Props {

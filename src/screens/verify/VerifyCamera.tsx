@@ -11,6 +11,7 @@ import { useRecorderResult } from '../../ui/camera/useRecorderResult';
 import { Columns } from '../../ui/Columns';
 import { useAction } from '../../ui/data/useAction';
 import { useLiveState } from '../../ui/data/useLiveState';
+import { CAMERA_COLORS, ColorsContext } from '../../ui/theme';
 import { AnnotationsDrawer } from './AnnotationsDrawer';
 import { CheckpointProgress } from './CheckpointProgress';
 import { EndVerifyGuard } from './EndVerifyGuard';
@@ -19,7 +20,7 @@ import { LabelLayer } from './LabelLayer';
 import { createLocalizationFigure } from './localizationFigure';
 import { NameDialog } from './NameDialog';
 import { NoticeBanner } from './NoticeBanner';
-import { ProblemBanners } from './ProblemBanners';
+import { ProblemBanner } from './ProblemBanner';
 import { RecordingButton } from './RecordingButton';
 import { Toolbar, type DrawerName } from './Toolbar';
 
@@ -74,7 +75,7 @@ export function VerifyCamera({ verifier }: { verifier: Verifier }): ReactNode {
   );
 
   return (
-    <>
+    <ColorsContext value={CAMERA_COLORS}>
       <CameraScreen
         statuses={[TRACKING_FIGURES[snapshot.trackingState], createLocalizationFigure(snapshot)]}
         overlay={
@@ -83,7 +84,7 @@ export function VerifyCamera({ verifier }: { verifier: Verifier }): ReactNode {
         controls={controls}
       >
         <ErrorBanner error={startRecording.error ?? recorderError} />
-        <ProblemBanners
+        <ProblemBanner
           snapshot={snapshot}
           onRetryAnnotations={() => void verifier.annotations.refresh()}
         />
@@ -115,6 +116,6 @@ export function VerifyCamera({ verifier }: { verifier: Verifier }): ReactNode {
         isOpen={isEnding}
         onOpenChange={setIsEnding}
       />
-    </>
+    </ColorsContext>
   );
 }

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { useState, type ReactNode } from 'react';
 
@@ -6,8 +7,10 @@ import type { MapTarget } from '../../core/profiles/Profile';
 import { useToolkit } from '../../ui/AppRuntime';
 import { IconButton } from '../../ui/IconButton';
 import { ImageUploadDialog } from '../../ui/ImageUploadDialog';
+import { ListRow } from '../../ui/ListRow';
 import { MapPicker } from '../../ui/MapPicker';
 import { Screen } from '../../ui/Screen';
+import { RowSection } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 
 export function VerifyPickerScreen(): ReactNode {
@@ -40,6 +43,13 @@ export function VerifyPickerScreen(): ReactNode {
         Tap the map of the site that you are at. The camera starts at once.
       </Text>
       <MapPicker onSelect={selectTarget} />
+      <RowSection title="Reports">
+        <ListRow
+          icon={ClipboardCheck}
+          title="Past sessions"
+          onPress={() => router.navigate('/sessions')}
+        />
+      </RowSection>
       {unconfirmedTarget && (
         <ImageUploadDialog
           profile={unconfirmedTarget.profile}
