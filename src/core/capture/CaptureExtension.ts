@@ -6,15 +6,12 @@ import type { ImuBatch } from '../tracking/ArDevice';
 import { CaptureRoute } from './CaptureRoute';
 import type { CaptureStats } from './CaptureStats';
 import { DefectDetector } from './DefectDetector';
+import type { FindingLocation } from './Finding';
 import { ImuPresence } from './ImuPresence';
 import { listFindings } from './listFindings';
 import { MappingEntries } from './MappingEntries';
 
-/**
- * Adds the mapping entries and the statistics to a capture's archive. Frames, images and IMU
- * samples update separate state, so the result does not depend on how they are interleaved, which
- * differs between a live capture and recovery.
- */
+/** Adds the mapping entries and the statistics to a capture's archive, live and in recovery. */
 export class CaptureExtension implements ArchiveExtension {
   readonly events = createNanoEvents<{ keyframeStored(row: FrameRow): void }>();
   readonly route = new CaptureRoute();
@@ -22,10 +19,6 @@ export class CaptureExtension implements ArchiveExtension {
   private readonly defectDetector = new DefectDetector();
   private readonly imuPresence = new ImuPresence();
   private readonly mappingEntries = new MappingEntries();
-
-  get keyframeCount(): number {
-    return this.mappingEntries.keyframeCount;
-  }
 
   addFrame(row: FrameRow): void {
     const classification = this.route.addFrame(row);
@@ -36,6 +29,7 @@ export class CaptureExtension implements ArchiveExtension {
 
   addImage(row: FrameRow): void {
     this.mappingEntries.addKeyframe(row);
+    this.defectDetector.addKeyframe(row);
     this.events.emit('keyframeStored', row);
   }
 
@@ -43,11 +37,13 @@ export class CaptureExtension implements ArchiveExtension {
     this.imuPresence.addImuSamples(batch);
   }
 
-  /** No event is needed: a pause shows as a change of `segmentIndex`. */
-  addEvent(): void {}
+  listDefectLocations(): FindingLocation[] {
+    return this.defectDetector.defects.listDefects();
+  }
 
   computeStats(): CaptureStats {
-    const { route, keyframeCount } = this;
+    const { route } = this;
+    const { keyframeCount } = this.mappingEntries;
     const findings = listFindings({
       route,
       keyframeCount,

@@ -10,14 +10,15 @@ import type { ArFrame } from '../tracking/ArDevice';
 import { ChunkedMesh, type MeshTarget } from './ChunkedMesh';
 
 const FRUSTUM_COLOR: Rgb = [1, 0.78, 0.38];
-const FRUSTUM_DEPTH_M = 0.07;
-const FRUSTUM_LINE_WIDTH_M = 0.003;
+const FRUSTUM_DEPTH_M = 0.08;
+const FRUSTUM_LINE_WIDTH_M = 0.004;
 
 const TRAJECTORY_COLOR: Rgb = [0.25, 0.65, 1];
 const TRAJECTORY_STEP_M = 0.2;
 const TRAJECTORY_LINE_WIDTH_M = 0.02;
-/** At the camera's own height the line would fill the view on the way back. */
-const TRAJECTORY_OFFSET_Y_M = -0.4;
+
+/** At the camera's own height, the overlay would fill the view in turns and on the way back. */
+const OFFSET_Y_M = -0.4;
 
 /** Draws the trajectory and a frustum for each stored keyframe over the camera image. */
 export class CaptureOverlay {
@@ -33,7 +34,7 @@ export class CaptureOverlay {
   /** Null interrupts the line. */
   extendTrajectory(pose: Pose | null): void {
     const start = this.trajectoryEnd;
-    const end: Vector3 | null = pose && [pose[0], pose[1] + TRAJECTORY_OFFSET_Y_M, pose[2]];
+    const end = pose && lowerPoint(getPosition(pose));
     if (start && end) {
       if (computeDistanceM(start, end) < TRAJECTORY_STEP_M) return;
       this.trajectory.addTriangles(createLinePositions(start, end, TRAJECTORY_LINE_WIDTH_M));
@@ -55,8 +56,8 @@ export class CaptureOverlay {
       unprojectPixel(width, 0),
       unprojectPixel(width, height),
       unprojectPixel(0, height),
-    ];
-    const apex = getPosition(worldFromCamera);
+    ].map(lowerPoint);
+    const apex = lowerPoint(getPosition(worldFromCamera));
     this.frustums.addTriangles(
       corners.flatMap((corner, index) =>
         createLinePositions(apex, corner, FRUSTUM_LINE_WIDTH_M).concat(
@@ -70,4 +71,8 @@ export class CaptureOverlay {
     this.frustums.removeMeshes();
     this.trajectory.removeMeshes();
   }
+}
+
+function lowerPoint(point: Vector3): Vector3 {
+  return [point[0], point[1] + OFFSET_Y_M, point[2]];
 }

@@ -1,22 +1,24 @@
 import type { Pose } from '../geometry/pose';
 import type { Item } from '../library/Item';
-import { Recorder } from '../recording/Recorder';
+import { Recorder, type RecorderSnapshot } from '../recording/Recorder';
 import type { Unsubscribe } from '../subscription';
 import type { Toolkit } from '../Toolkit';
 import { isTracked } from '../tracking/segments';
 import { getTrackingState, type TrackingState } from '../tracking/trackingState';
 import type { RouteFigures } from './CaptureRoute';
-import type { Finding } from './Finding';
+import type { Finding, FindingLocation } from './Finding';
 import type { CaptureHint } from './HintSelector';
 import { LiveCapture } from './LiveCapture';
 import type { SiteCoverage } from './SiteCoverage';
 
-export interface CaptureSnapshot extends ReturnType<Recorder['getSnapshot']>, RouteFigures {
+export interface CaptureSnapshot extends RecorderSnapshot, RouteFigures {
   trackingState: TrackingState;
   /** Null while the camera is not tracked. */
   camera: Pose | null;
   hint: CaptureHint | null;
   coverage: SiteCoverage;
+  /** The locations that still need a second pass, oldest first. */
+  defectLocations: FindingLocation[];
   /** Null unless the capture is paused. */
   findings: Finding[] | null;
 }
@@ -75,6 +77,7 @@ export class CaptureSession {
       camera: frame && isTracked(frame) ? frame.worldFromCamera : null,
       hint: hints.getHint(recording.thermalState),
       coverage: extension.route.coverage,
+      defectLocations: extension.listDefectLocations(),
       findings: pauseFindings,
     };
   }

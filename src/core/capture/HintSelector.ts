@@ -14,7 +14,8 @@ const LIMITED_STATUSES = [
   'excessive_motion',
 ] as const;
 const MIN_STATUS_FRACTION = 0.25;
-const MAX_SPEED_M_PER_S = 1.1;
+/** Just above the average speed that `good` quality allows, because a steady pace varies. */
+const MAX_SPEED_M_PER_S = 1.05;
 const MIN_TURN_DEG = 45;
 /** A tighter turn is one around the operator's own body. */
 const MIN_TURN_RADIUS_M = 0.35;

@@ -9,11 +9,11 @@ export class ImuPresence {
   private readonly frameSeconds = new Set<number>();
   private readonly accelerometerSeconds = new Set<number>();
   private readonly gyroscopeSeconds = new Set<number>();
-  private secondCount = 0;
+  private completeSecondCount = 0;
 
   addFrame(frame: { timestampUs: number }): void {
     this.frameSeconds.add(getSecond(frame));
-    this.secondCount = getSecond(frame) + 1;
+    this.completeSecondCount = getSecond(frame);
   }
 
   addImuSamples({ accelerometer, gyroscope }: ImuBatch): void {
@@ -26,7 +26,7 @@ export class ImuPresence {
     const isMissing = (second: number): boolean =>
       this.frameSeconds.has(second) &&
       !(this.accelerometerSeconds.has(second) && this.gyroscopeSeconds.has(second));
-    return findRuns(this.secondCount, isMissing)
+    return findRuns(this.completeSecondCount, isMissing)
       .filter((gap) => gap.length >= MIN_GAP_S)
       .reduce((totalS, gap) => totalS + gap.length, 0);
   }

@@ -10,6 +10,7 @@ import {
   invertPose,
   type Pose,
 } from '../geometry/pose';
+import { formatImageEntryName } from '../recording/entryNames';
 import type { ArFrame } from '../tracking/ArDevice';
 import { TextChunks } from './TextChunks';
 
@@ -47,11 +48,12 @@ export class MappingEntries {
     if (!worldFromCamera) return;
     this.keyframeCount++;
     const id = this.keyframeCount;
-    const imageName = `${String(timestampUs).padStart(12, '0')}.jpg`;
+    const entryName = formatImageEntryName(timestampUs);
+    const imageName = entryName.replace('images/', '');
     const { width, height, fx, fy, cx, cy } = intrinsics;
     this.cameras.appendText(`${id} PINHOLE ${width} ${height} ${fx} ${fy} ${cx} ${cy}\n`);
     this.images.appendText(`${id} ${formatColmapPose(worldFromCamera)} ${id} ${imageName}\n\n`);
-    const frameJson = formatNerfstudioFrame(`images/${imageName}`, worldFromCamera, intrinsics);
+    const frameJson = formatNerfstudioFrame(entryName, worldFromCamera, intrinsics);
     this.transforms.appendText(`${id === 1 ? '' : ','}\n${frameJson}`);
   }
 

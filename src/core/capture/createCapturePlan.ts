@@ -1,23 +1,31 @@
 import type { Pose } from '../geometry/pose';
 import { getPlanPoint, type Plan, type PlanMarker } from '../plan/Plan';
-import type { Finding } from './Finding';
+import type { Finding, FindingLocation } from './Finding';
 import type { SiteCoverage } from './SiteCoverage';
 
-interface PlanContent {
+const MAX_DEFECT_MARKER_COUNT = 300;
+
+export interface PlanContent {
   floorIndex: number;
-  findings: Finding[];
-  camera: Pose | null;
+  /** Each location of a finding bears the finding's number, counted from 1. */
+  findings?: Finding[];
+  /** Marked without a number. */
+  defectLocations?: FindingLocation[];
+  camera?: Pose | null;
 }
 
-/** The plan of one floor. Each location of a finding bears the finding's number, counted from 1. */
+/** The plan of one floor. */
 export function createCapturePlan(coverage: SiteCoverage, content: PlanContent): Plan {
-  const { floorIndex, findings, camera } = content;
+  const { floorIndex, findings = [], defectLocations = [], camera } = content;
   const floor = coverage.floors.get(floorIndex);
-  const markers = findings.flatMap(({ locations }, index) =>
+  const createMarkers = (locations: FindingLocation[], label?: string): PlanMarker[] =>
     locations
       .filter((location) => location.floorIndex === floorIndex)
-      .map(({ position }): PlanMarker => ({ kind: 'finding', position, label: `${index + 1}` })),
-  );
+      .map(({ position }) => ({ kind: 'finding', position, label }));
+  const markers = [
+    ...findings.flatMap(({ locations }, index) => createMarkers(locations, `${index + 1}`)),
+    ...createMarkers(defectLocations).slice(-MAX_DEFECT_MARKER_COUNT),
+  ];
   if (floorIndex === 0 && coverage.startPose) {
     markers.push({ kind: 'start', position: getPlanPoint(coverage.startPose) });
   }

@@ -1,17 +1,19 @@
 import { computeDistanceM } from '../geometry/pose';
 import { findRuns } from '../plan/findRuns';
-import { getPlanPoint } from '../plan/Plan';
 import type { CaptureRoute } from './CaptureRoute';
-import { DEFECT_TYPES, isNear, type DefectList } from './DefectList';
-import type { Finding, FindingLocation } from './Finding';
+import type { DefectList } from './DefectList';
+import { DEFECT_TYPES, type Finding, type FindingLocation } from './Finding';
+import { isNear, LocationIndex } from './LocationIndex';
 import type { SiteCoverage } from './SiteCoverage';
 
-const MAX_LOCATIONS_PER_FINDING = 5;
+const MAX_LOCATIONS_PER_FINDING = 10;
 /** Closer locations of one finding are reported as one. */
 const LOCATION_MERGE_RADIUS_M = 5;
 /** In a straight line, because a phone that is waved on one spot also accumulates path length. */
 const MIN_STRETCH_EXTENT_M = 4;
 const MAX_CLOSED_ROUTE_DISTANCE_M = 3;
+/** A route that passes its start and continues for this fraction of its length is still closed. */
+const MAX_OVERSHOOT_FRACTION = 0.05;
 const MIN_KEYFRAME_COUNT = 8;
 const MIN_KEYFRAMES_PER_M = 1;
 
@@ -36,12 +38,13 @@ export function listFindings(evidence: Evidence): Finding[] {
 function listDefectFindings({ route, defects, keyframeCount }: Evidence): Finding[] {
   const { pathLengthM } = route.getFigures();
   const minKeyframeCount = Math.max(MIN_KEYFRAME_COUNT, pathLengthM * MIN_KEYFRAMES_PER_M);
+  const allDefects = defects.listDefects();
   return DEFECT_TYPES.flatMap((type): Finding[] => {
     // A shortage over the whole route has no location.
     if (type === 'too_few_keyframes' && keyframeCount < minKeyframeCount) {
       return [{ type, ...summarizeLocations([]) }];
     }
-    const locations = defects.listLocations(type);
+    const locations = allDefects.filter((defect) => defect.type === type);
     return locations.length > 0 ? [{ type, ...summarizeLocations(mergeLocations(locations)) }] : [];
   });
 }
@@ -69,18 +72,23 @@ function findOneDirectionStretches({ waypoints, floors }: SiteCoverage): Finding
   return {
     type: 'one_direction_only',
     lengthM: Math.round(stretches.reduce((totalM, stretch) => totalM + stretch.lengthM, 0)),
-    ...summarizeLocations(stretches.map((stretch) => stretch.middle)),
+    ...summarizeLocations(mergeLocations(stretches.map((stretch) => stretch.middle))),
   };
 }
 
-function findOpenRoute({ startPose, latestPose }: SiteCoverage): Finding | null {
+function findOpenRoute({ startPose, latestPose, waypoints }: SiteCoverage): Finding | null {
   if (!startPose || !latestPose) return null;
   const distanceM = computeDistanceM(startPose, latestPose);
   if (distanceM <= MAX_CLOSED_ROUTE_DISTANCE_M) return null;
+  const start = waypoints[0];
+  const lastReturn =
+    waypoints.findLast((waypoint) => isNear(start, waypoint, MAX_CLOSED_ROUTE_DISTANCE_M)) ?? start;
+  const { pathLengthM } = waypoints[waypoints.length - 1];
+  if (pathLengthM - lastReturn.pathLengthM < MAX_OVERSHOOT_FRACTION * pathLengthM) return null;
   return {
     type: 'route_not_closed',
     distanceM: Math.round(distanceM),
-    ...summarizeLocations([{ floorIndex: 0, position: getPlanPoint(startPose) }]),
+    ...summarizeLocations([start]),
   };
 }
 
@@ -90,10 +98,11 @@ function findMissingImuData(durationS: number): Finding | null {
 
 function mergeLocations(locations: FindingLocation[]): FindingLocation[] {
   const merged: FindingLocation[] = [];
+  const index = new LocationIndex(LOCATION_MERGE_RADIUS_M);
   for (const location of locations) {
-    if (!merged.some((other) => isNear(other, location, LOCATION_MERGE_RADIUS_M))) {
-      merged.push(location);
-    }
+    if (index.listNearEntries(location).length > 0) continue;
+    index.addEntry(location);
+    merged.push(location);
   }
   return merged;
 }

@@ -8,12 +8,14 @@ import type { SiteCoverage } from './SiteCoverage';
 export async function readSiteCoverage(
   toolkit: Pick<Toolkit, 'files' | 'computeCrc32'>,
   archivePath: string,
+  signal?: AbortSignal,
 ): Promise<SiteCoverage> {
   const reader = await RecordingReader.open(toolkit, archivePath);
-  const rows = await reader.readFrames().finally(() => reader.close());
+  const rows = await reader.readFrames(signal).finally(() => reader.close());
   const route = new CaptureRoute();
   const timeSlice = new TimeSlice();
   for (const row of rows) {
+    if (signal?.aborted) throw new Error('readSiteCoverage was aborted');
     route.addFrame(row);
     await timeSlice.yieldIfExpired();
   }

@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 
 import type { CaptureStats } from '../../core/capture/CaptureStats';
 import { readSiteCoverage } from '../../core/capture/readSiteCoverage';
-import type { Pose } from '../../core/geometry/pose';
 import type { Item } from '../../core/library/Item';
 import { formatDuration } from '../../core/text/format';
 import { useToolkit } from '../../ui/AppRuntime';
 import { QueryView } from '../../ui/data/QueryView';
 import { useStoredData } from '../../ui/data/useStoredData';
 import { FigureGrid, type Figure } from '../../ui/FigureGrid';
+import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
 import { formatArea, QUALITY_FIGURES } from './captureFigures';
 import { FindingList } from './FindingList';
@@ -19,14 +19,13 @@ import { FloorPlan } from './FloorPlan';
 
 const PLAN_HEIGHT = 280;
 
-interface Props {
-  item: Item;
-  /** The pose of the image that playback shows. */
-  camera?: Pose | null;
-}
+const QUALITY_EXPLANATIONS = {
+  fair: 'Quality is fair: you averaged 1 m/s or more, or tracking was normal less than 90 % of the time.',
+  poor: 'Quality is poor: tracking was normal less than 70 % of the time.',
+};
 
 /** The figures, the plan and the findings of a saved capture. */
-export function CaptureReview({ item, camera = null }: Props): ReactNode {
+export function CaptureReview({ item }: { item: Item }): ReactNode {
   const toolkit = useToolkit();
   const statsQuery = useStoredData(['captureStats', item.id], async () => {
     return (await toolkit.library.getItemFindings(item.id)).captureStats;
@@ -34,7 +33,7 @@ export function CaptureReview({ item, camera = null }: Props): ReactNode {
   // An archive never changes, and reading all its frames again after every action would be slow.
   const coverageQuery = useQuery({
     queryKey: ['siteCoverage', item.id],
-    queryFn: () => readSiteCoverage(toolkit, item.filePath),
+    queryFn: ({ signal }) => readSiteCoverage(toolkit, item.filePath, signal),
     staleTime: 'static',
   });
   return (
@@ -44,13 +43,17 @@ export function CaptureReview({ item, camera = null }: Props): ReactNode {
           <View style={styles.container}>
             <FindingsBanner findingCount={stats.findings.length} />
             <FigureGrid figures={listFigures(item, stats)} columnCount={3} />
+            {stats.quality !== 'good' && (
+              <Text variant="caption" color="secondary">
+                {QUALITY_EXPLANATIONS[stats.quality]}
+              </Text>
+            )}
             <QueryView query={coverageQuery}>
               {(coverage) => (
                 <FloorPlan
                   coverage={coverage}
                   findings={stats.findings}
-                  camera={camera}
-                  defaultFloorIndex={camera ? coverage.computeFloorIndex(camera, 0) : 0}
+                  defaultFloorIndex={0}
                   height={PLAN_HEIGHT}
                 />
               )}

@@ -1,49 +1,48 @@
 import { router } from 'expo-router';
-import Maximize2 from 'lucide-react-native/icons/maximize-2';
-import Minimize2 from 'lucide-react-native/icons/minimize-2';
-import Pause from 'lucide-react-native/icons/pause';
-import Play from 'lucide-react-native/icons/play';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { CaptureSession } from '../../core/capture/CaptureSession';
 import { useToolkit } from '../../ui/AppRuntime';
 import { Banner, ErrorBanner } from '../../ui/Banner';
-import { Button } from '../../ui/Button';
 import { CameraScreen } from '../../ui/camera/CameraScreen';
 import { RecordingLeaveGuard } from '../../ui/camera/RecordingLeaveGuard';
 import { ShutterButton } from '../../ui/camera/ShutterButton';
 import { TRACKING_FIGURES } from '../../ui/camera/StatusStrip';
+import { isStorageLow } from '../../ui/camera/storageFigure';
 import { useRecorderResult } from '../../ui/camera/useRecorderResult';
 import { useAction } from '../../ui/data/useAction';
 import { useLiveState } from '../../ui/data/useLiveState';
-import { SPACING } from '../../ui/theme';
+import type { Figure } from '../../ui/FigureGrid';
+import { CaptureControls } from './CaptureControls';
 import { QUALITY_FIGURES } from './captureFigures';
 import { HintBanner } from './HintBanner';
 import { LiveFigures } from './LiveFigures';
 import { PlanPanel } from './PlanPanel';
 import { PlanThumbnail } from './PlanThumbnail';
 
+const UNKNOWN_QUALITY_FIGURE: Figure = { label: 'Quality', value: '–' };
+
 export function CaptureScreen(): ReactNode {
   const toolkit = useToolkit();
   const [session] = useState(() => new CaptureSession(toolkit));
   const snapshot = useLiveState(session);
-  const { status, trackingState, quality, frameCount, hint } = snapshot;
-  const isPaused = status === 'paused';
-  const isCapturing = status === 'recording' || isPaused;
+  const { status, trackingState, quality, frameCount, hint, remainingMinutes } = snapshot;
+  const isCapturing = status === 'recording' || status === 'paused';
   const [isPlanExpanded, setIsPlanExpanded] = useState(false);
-  const start = useAction(
-    () => session.start(),
-    () => setIsPlanExpanded(false),
-  );
+  const start = useAction(() => session.start());
+  // Replacing this screen releases the camera, so the phone cools while the summary is read.
   const saveError = useRecorderResult(session.recorder, (item) =>
-    router.push(`/capture/${item.id}`),
+    router.replace(`/capture/${item.id}`),
   );
 
-  function togglePause(): void {
-    if (isPaused) session.resume();
-    else session.pause();
-    setIsPlanExpanded(!isPaused);
+  function pauseCapture(): void {
+    session.pause();
+    setIsPlanExpanded(true);
+  }
+
+  function resumeCapture(): void {
+    session.resume();
+    setIsPlanExpanded(false);
   }
 
   const controls = (
@@ -52,63 +51,51 @@ export function CaptureScreen(): ReactNode {
         <Banner
           tone="primary"
           title="Walk slowly and end where you start"
-          message="Walk every corridor in both directions, and open areas in lanes 3 m apart."
+          message="Walk every stretch both ways, and open areas in lanes 3 m apart. Pause before you stop, to see what is missing."
         />
       ) : (
         <LiveFigures snapshot={snapshot} />
       )}
-      <View style={styles.buttons}>
-        <View style={styles.sideButton}>
-          {isCapturing && (
-            <Button
-              variant={isPaused ? 'primary' : 'secondary'}
-              label={isPaused ? 'Resume' : 'Pause'}
-              icon={isPaused ? Play : Pause}
-              onPress={togglePause}
-            />
-          )}
-        </View>
-        <ShutterButton
-          isRecording={isCapturing}
-          isBusy={start.isPending || status === 'saving'}
-          onPress={isCapturing ? () => void session.stop() : start.run}
+      {isCapturing ? (
+        <CaptureControls
+          isPaused={status === 'paused'}
+          isPlanExpanded={isPlanExpanded}
+          onPause={pauseCapture}
+          onResume={resumeCapture}
+          onStop={() => void session.stop()}
+          onTogglePlan={() => setIsPlanExpanded(!isPlanExpanded)}
         />
-        <View style={styles.sideButton}>
-          {isCapturing && (
-            <Button
-              variant="secondary"
-              label={isPlanExpanded ? 'Camera' : 'Plan'}
-              icon={isPlanExpanded ? Minimize2 : Maximize2}
-              onPress={() => setIsPlanExpanded(!isPlanExpanded)}
-            />
-          )}
-        </View>
-      </View>
+      ) : (
+        <ShutterButton
+          isRecording={false}
+          isBusy={start.isPending || status !== 'idle'}
+          onPress={start.run}
+        />
+      )}
     </>
   );
 
+  const qualityFigure = frameCount > 0 ? QUALITY_FIGURES[quality] : UNKNOWN_QUALITY_FIGURE;
   return (
     <>
-      <CameraScreen
-        statuses={[
-          TRACKING_FIGURES[trackingState],
-          ...(frameCount > 0 ? [QUALITY_FIGURES[quality]] : []),
-        ]}
-        controls={controls}
-      >
-        <ErrorBanner error={start.error ?? saveError} />
-        {hint && <HintBanner hint={hint} />}
-        {isCapturing && isPlanExpanded && <PlanPanel snapshot={snapshot} />}
-        {isCapturing && !isPlanExpanded && (
-          <PlanThumbnail snapshot={snapshot} onPress={() => setIsPlanExpanded(true)} />
+      <CameraScreen statuses={[TRACKING_FIGURES[trackingState], qualityFigure]} controls={controls}>
+        {isCapturing ? (
+          <>
+            {hint && <HintBanner hint={hint} />}
+            {isStorageLow(remainingMinutes) && (
+              <Banner tone="warning" title="Storage is almost full – return to the start" />
+            )}
+            {isPlanExpanded ? (
+              <PlanPanel snapshot={snapshot} />
+            ) : (
+              <PlanThumbnail snapshot={snapshot} onPress={() => setIsPlanExpanded(true)} />
+            )}
+          </>
+        ) : (
+          <ErrorBanner error={start.error ?? saveError} />
         )}
       </CameraScreen>
       <RecordingLeaveGuard recorder={session.recorder} />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  sideButton: { flex: 1 },
-});

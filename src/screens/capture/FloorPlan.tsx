@@ -3,10 +3,8 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { createCapturePlan } from '../../core/capture/createCapturePlan';
-import type { Finding } from '../../core/capture/Finding';
+import { createCapturePlan, type PlanContent } from '../../core/capture/createCapturePlan';
 import type { SiteCoverage } from '../../core/capture/SiteCoverage';
-import type { Pose } from '../../core/geometry/pose';
 import { IconButton } from '../../ui/IconButton';
 import { PlanLegend } from '../../ui/plan/PlanLegend';
 import { PlanView } from '../../ui/plan/PlanView';
@@ -14,30 +12,22 @@ import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
 import { formatArea, formatFloor } from './captureFigures';
 
-interface Props {
+interface Props extends Omit<PlanContent, 'floorIndex'> {
   coverage: SiteCoverage;
-  findings: Finding[];
-  camera: Pose | null;
   /** The floor that is shown until the user picks one. */
   defaultFloorIndex: number;
   height: number;
 }
 
 /** The plan of a whole floor with its legend and, if there are several floors, a floor picker. */
-export function FloorPlan({
-  coverage,
-  findings,
-  camera,
-  defaultFloorIndex,
-  height,
-}: Props): ReactNode {
+export function FloorPlan({ coverage, defaultFloorIndex, height, ...content }: Props): ReactNode {
   const [pickedFloorIndex, setPickedFloorIndex] = useState<number | null>(null);
   const floorIndex = pickedFloorIndex ?? defaultFloorIndex;
   const floorIndices = [...coverage.floors.keys()];
   const lowerIndices = floorIndices.filter((index) => index < floorIndex);
   const higherIndices = floorIndices.filter((index) => index > floorIndex);
   const area = formatArea(coverage.floors.get(floorIndex)?.grid.coveredAreaM2 ?? 0);
-  const plan = createCapturePlan(coverage, { floorIndex, findings, camera });
+  const plan = createCapturePlan(coverage, { ...content, floorIndex });
   return (
     <View style={styles.container}>
       {floorIndices.length > 1 && (

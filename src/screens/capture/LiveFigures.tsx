@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import type { CaptureSnapshot } from '../../core/capture/CaptureSession';
 import { formatDuration } from '../../core/text/format';
-import { FigureGrid } from '../../ui/FigureGrid';
+import { createStorageFigure } from '../../ui/camera/storageFigure';
+import { FigureGrid, type Figure } from '../../ui/FigureGrid';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Text } from '../../ui/Text';
 import { SPACING, useColors } from '../../ui/theme';
@@ -13,13 +14,13 @@ import { formatArea } from './captureFigures';
 export function LiveFigures({ snapshot }: { snapshot: CaptureSnapshot }): ReactNode {
   const { coveragePct, coveredAreaM2, durationS, imageCount, remainingMinutes, status } = snapshot;
   const colors = useColors();
-  const figures = [
-    { label: status === 'paused' ? 'Paused' : 'Time', value: formatDuration(durationS) },
+  const duration = formatDuration(durationS);
+  const figures: Figure[] = [
+    status === 'paused'
+      ? { label: 'Paused', value: duration, tone: 'warning' }
+      : { label: 'Time', value: duration },
     { label: 'Keyframes', value: `${imageCount}` },
-    {
-      label: 'Storage left',
-      value: remainingMinutes === null ? '–' : `${Math.floor(remainingMinutes)} min`,
-    },
+    createStorageFigure(remainingMinutes),
   ];
   return (
     <View>

@@ -13,7 +13,7 @@ const PAUSED_PLAN_HEIGHT_FRACTION = 0.27;
 
 /** The expanded plan over the camera. While the capture is paused it also has the findings. */
 export function PlanPanel({ snapshot }: { snapshot: CaptureSnapshot }): ReactNode {
-  const { coverage, findings, camera } = snapshot;
+  const { coverage, findings, defectLocations, camera } = snapshot;
   const colors = useColors();
   const heightFraction = findings ? PAUSED_PLAN_HEIGHT_FRACTION : PLAN_HEIGHT_FRACTION;
   const planHeight = Math.round(useWindowDimensions().height * heightFraction);
@@ -26,7 +26,8 @@ export function PlanPanel({ snapshot }: { snapshot: CaptureSnapshot }): ReactNod
       <FloorPlan
         coverage={coverage}
         findings={findings ?? []}
-        camera={camera}
+        defectLocations={defectLocations}
+        camera={camera ?? coverage.latestPose}
         defaultFloorIndex={coverage.floorIndex}
         height={planHeight}
       />

@@ -9,15 +9,15 @@ import { PRESSED_OPACITY } from '../../ui/theme';
 const SIZE = 136;
 const RADIUS_M = 7;
 
-/** The operator's surroundings. While tracking is lost it shows the place to return to. */
+/** The operator's surroundings. While tracking is lost it shows the last tracked position. */
 export function PlanThumbnail(props: {
   snapshot: CaptureSnapshot;
   onPress: () => void;
 }): ReactNode {
-  const { coverage, camera } = props.snapshot;
+  const { coverage, defectLocations, camera } = props.snapshot;
   const plan = createCapturePlan(coverage, {
     floorIndex: coverage.floorIndex,
-    findings: [],
+    defectLocations,
     camera: camera ?? coverage.latestPose,
   });
   return (
