@@ -70,12 +70,10 @@ namespace ArFieldToolkit.Replay
 
         void DrawSettings()
         {
-            using (var settings = new SerializedObject(replay))
-            {
-                EditorGUILayout.PropertyField(settings.FindProperty(nameof(ArReplay.loop)));
-                EditorGUILayout.PropertyField(settings.FindProperty(nameof(ArReplay.speed)));
-                settings.ApplyModifiedProperties();
-            }
+            var settings = new SerializedObject(replay);
+            EditorGUILayout.PropertyField(settings.FindProperty(nameof(ArReplay.loop)));
+            EditorGUILayout.PropertyField(settings.FindProperty(nameof(ArReplay.speed)));
+            settings.ApplyModifiedProperties();
         }
 
         void DrawMoveButton()
@@ -88,7 +86,10 @@ namespace ArFieldToolkit.Replay
             Undo.RecordObjects(content, "Move selection into view");
             Transform camera = replay.replayCamera.transform;
             foreach (Transform selected in content)
+            {
                 selected.position = camera.position + camera.forward * PlacementDepthM;
+                PrefabUtility.RecordPrefabInstancePropertyModifications(selected);
+            }
         }
 
         static ArReplay CreateReplay()
@@ -96,6 +97,8 @@ namespace ArFieldToolkit.Replay
             var created = new GameObject("ArReplay").AddComponent<ArReplay>();
             created.replayCamera = new GameObject("ReplayCamera").AddComponent<Camera>();
             created.replayCamera.nearClipPlane = 0.05f;
+            // The camera with the highest depth is drawn last, so the Game view shows it.
+            if (Camera.main != null) created.replayCamera.depth = Camera.main.depth + 1;
             created.replayCamera.transform.SetParent(created.transform);
             created.mapRoot = new GameObject("MapRoot").transform;
             created.mapRoot.SetParent(created.transform);

@@ -10,28 +10,24 @@ namespace ArFieldToolkit.Replay
         const float DepthRatio = 0.9f;
 
         readonly Texture2D texture;
-        readonly Material material;
         readonly MeshRenderer renderer;
+        readonly Object[] ownedObjects;
         long imageTimestampUs = -1;
 
         public ImageQuad()
         {
-            texture = new Texture2D(2, 2, TextureFormat.RGB24, false)
-            {
-                wrapMode = TextureWrapMode.Clamp,
-                hideFlags = HideFlags.HideAndDontSave,
-            };
-            material = new Material(Shader.Find("Unlit/Texture"))
-            {
-                mainTexture = texture,
-                hideFlags = HideFlags.HideAndDontSave,
-            };
-            GameObject quad = GameObject.CreatePrimitive(PrimitiveType.Quad);
-            quad.hideFlags = HideFlags.HideAndDontSave;
-            Object.DestroyImmediate(quad.GetComponent<Collider>());
-            renderer = quad.GetComponent<MeshRenderer>();
+            texture = new Texture2D(2, 2, TextureFormat.RGB24, false);
+            texture.wrapMode = TextureWrapMode.Clamp;
+            var material = new Material(Shader.Find("Unlit/Texture")) { mainTexture = texture };
+            Mesh mesh = CreateMesh();
+            var quad = new GameObject("Recorded image");
+            quad.AddComponent<MeshFilter>().sharedMesh = mesh;
+            renderer = quad.AddComponent<MeshRenderer>();
             renderer.sharedMaterial = material;
             renderer.shadowCastingMode = ShadowCastingMode.Off;
+
+            ownedObjects = new Object[] { quad, mesh, material, texture };
+            foreach (Object owned in ownedObjects) owned.hideFlags = HideFlags.HideAndDontSave;
         }
 
         public void ShowFrame(RecordingPlayer player, Camera camera)
@@ -52,9 +48,23 @@ namespace ArFieldToolkit.Replay
 
         public void Dispose()
         {
-            if (renderer != null) Object.DestroyImmediate(renderer.gameObject);
-            Object.DestroyImmediate(material);
-            Object.DestroyImmediate(texture);
+            foreach (Object owned in ownedObjects)
+            {
+                // Destroy does not work in Edit mode, and DestroyImmediate fails in physics events.
+                if (Application.isPlaying) Object.Destroy(owned);
+                else Object.DestroyImmediate(owned);
+            }
+        }
+
+        /// <summary>A centered unit square whose front, wound clockwise, faces -Z.</summary>
+        static Mesh CreateMesh()
+        {
+            Vector2[] corners = { Vector2.zero, Vector2.up, Vector2.one, Vector2.right };
+            var vertices = new Vector3[corners.Length];
+            for (int index = 0; index < corners.Length; index++)
+                vertices[index] = new Vector3(corners[index].x - 0.5f, corners[index].y - 0.5f, 0);
+            int[] triangles = { 0, 1, 2, 0, 2, 3 };
+            return new Mesh { vertices = vertices, uv = corners, triangles = triangles };
         }
     }
 }
