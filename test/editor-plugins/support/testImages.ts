@@ -5,13 +5,15 @@ import type { Pixel } from './ReplayEngine';
 
 export const LANDMARK_COLOR = [0, 255, 0];
 
+// Godot's Compatibility renderer approximates the sRGB curve, which darkens the lowest levels.
+const MIN_GRAY_LEVEL = 60;
 const MICROSECONDS_PER_GRAY_LEVEL = 20_000;
 const GRAY_LEVEL_STEP = 5;
 const COLOR_TOLERANCE = 70;
 
 /** A gray image whose brightness encodes its timestamp, with a spot at `landmark`. */
 export function createTestImage({ width, height }: Size, timestampUs: number, landmark: Pixel) {
-  const gray = timestampUs / MICROSECONDS_PER_GRAY_LEVEL;
+  const gray = MIN_GRAY_LEVEL + timestampUs / MICROSECONDS_PER_GRAY_LEVEL;
   const svg = `<svg width="${width}" height="${height}">
     <rect width="100%" height="100%" fill="rgb(${gray},${gray},${gray})"/>
     <circle cx="${landmark[0]}" cy="${landmark[1]}" r="8" fill="rgb(${LANDMARK_COLOR})"/>
@@ -41,5 +43,6 @@ export async function inspectImage(path: string) {
   }
 
   const size: Pixel = [width, height];
-  return { size, timestampUs: grayLevel * MICROSECONDS_PER_GRAY_LEVEL, locateColor };
+  const timestampUs = (grayLevel - MIN_GRAY_LEVEL) * MICROSECONDS_PER_GRAY_LEVEL;
+  return { size, timestampUs, locateColor };
 }

@@ -99,6 +99,7 @@ static class CoreDriver
         RigidPose displayFromMap =
             Player.Geometry.ComputeWorldFromDisplay(Player.Frame).Invert() * Player.WorldFromMap;
         RigidPose mapFromAnnotation = Player.Recording.Annotations[0].MapFromAnnotation;
+        State["texturePath"] = texturePath;
         State["viewportSize"] = new object[] { viewportSizePx.X, viewportSizePx.Y };
         State["marker"] = ProjectPoint(displayFromMap.TransformPoint(markerInMap));
         State["annotation"] = ProjectPoint((displayFromMap * mapFromAnnotation).Position);
