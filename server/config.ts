@@ -18,8 +18,10 @@ const EnvironmentSchema = v.object(
   DATABASE_URL_MESSAGE,
 );
 
+/** An empty variable counts as unset. Node would take an empty `HOST` as every interface. */
 export function parseEnvironment(
   environment: NodeJS.ProcessEnv,
 ): v.InferOutput<typeof EnvironmentSchema> {
-  return v.parse(EnvironmentSchema, environment);
+  const nonEmptyEntries = Object.entries(environment).filter(([, value]) => value !== '');
+  return v.parse(EnvironmentSchema, Object.fromEntries(nonEmptyEntries));
 }

@@ -5,14 +5,14 @@ import { TcpRelay } from './TcpRelay';
 
 /** Gives the test file a schema of its own at `DATABASE_URL`, and touches nothing outside it. */
 export function setUpTestDatabase() {
-  const { DATABASE_URL } = process.env;
-  if (!DATABASE_URL) {
+  const databaseUrl = process.env.DATABASE_URL;
+  if (!databaseUrl) {
     throw new Error(
       'The server tests need PostgreSQL. Set DATABASE_URL to postgres://USER:PASSWORD@HOST:PORT/DATABASE',
     );
   }
   const schemaName = `log_server_test_${randomBytes(8).toString('hex')}`;
-  const client = new Client(DATABASE_URL);
+  const client = new Client(databaseUrl);
   const { host, port } = client;
   const relay = new TcpRelay(
     host.startsWith('/') ? { path: `${host}/.s.PGSQL.${port}` } : { host, port },
@@ -30,7 +30,7 @@ export function setUpTestDatabase() {
     // In this order, no statement can reach another schema even if the creation fails.
     await client.query(`SET search_path = ${schemaName}`);
     await client.query(`CREATE SCHEMA ${schemaName}`);
-    const url = new URL(DATABASE_URL);
+    const url = new URL(databaseUrl);
     url.searchParams.set('host', '127.0.0.1');
     url.searchParams.set('port', await relay.listen());
     url.searchParams.set('options', `--search_path=${schemaName}`);
