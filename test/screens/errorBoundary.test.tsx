@@ -1,7 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 import { strFromU8, unzipSync } from 'fflate';
 
-import { pressControl, renderApp } from '../support/renderApp';
+import { advanceTime, openRoute, pressControl, renderApp } from '../support/renderApp';
 
 const EXPORT_LABEL = 'Export a diagnostic dump';
 
@@ -44,4 +44,19 @@ test('returns to Home', async () => {
   await openFailingScreen();
   await pressControl('Try again');
   expect(screen.getByRole('button', { name: 'Settings' })).toBeOnTheScreen();
+});
+
+test('saves the recording that was running', async () => {
+  const { toolkit } = await renderApp();
+  await openRoute('/record');
+  await pressControl(/^Start/);
+  await advanceTime(1000);
+  jest.spyOn(toolkit.library, 'getUsedBytes').mockResolvedValue(Symbol());
+
+  await openRoute('/settings');
+  await advanceTime(1000);
+
+  expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+  const items = await toolkit.library.listItems({ types: ['sim_recording'], limit: 10, offset: 0 });
+  expect(items).toMatchObject([{ state: 'saved', name: expect.stringMatching(/ partial$/) }]);
 });
