@@ -3,8 +3,9 @@ import { join } from 'node:path';
 
 import { expectNumbersClose } from '../../support/expectGeometry';
 import { createTestPath } from '../support/testDirectory';
+import { inspectImage } from '../support/testImages';
 import { writeTestArchive } from '../support/testRecording';
-import { createGodotProject, runHeadless } from './godotProject';
+import { createGodotProject, runHeadless, runWithRenderer } from './godotProject';
 
 const EXAMPLE_SCENE = 'addons/ar_replay/example/example.tscn';
 const EMPTY_SCENE = 'addons/driver/empty.tscn';
@@ -18,11 +19,9 @@ beforeAll(async () => {
 });
 
 /** Opens the test recording in the editor's panel and returns the state after `commands`. */
-function operatePanel(commands: string[], scene = EXAMPLE_SCENE) {
-  const options = ['--editor', `res://${scene}`, '--quit-after', '2000'];
-  return runHeadless(projectDirectory, [...options, '--', `open=${archivePath}`, ...commands]).at(
-    -1,
-  );
+function operatePanel(commands: string[], scene = EXAMPLE_SCENE, runGodot = runHeadless) {
+  const options = ['--editor', `res://${scene}`, '--quit-after', '2000', '--'];
+  return runGodot(projectDirectory, [...options, `open=${archivePath}`, ...commands]).at(-1);
 }
 
 describe('the panel', () => {
@@ -36,6 +35,12 @@ describe('the panel', () => {
       time: '0:02.03 / 0:02.90',
       status: expect.stringContaining('Tracking: relocalizing\nMap root: hidden, not tracking'),
     });
+  });
+
+  test('previews the image at the scrubbed time', async () => {
+    const path = createTestPath('preview.png');
+    operatePanel(['Timeline=0.5', `render=${path}`], EXAMPLE_SCENE, runWithRenderer);
+    expect((await inspectImage(path)).timestampUs).toBe(1_400_000);
   });
 
   test('steps in both directions', () => {
@@ -55,6 +60,12 @@ describe('the panel', () => {
   test('moves the selected content in front of the camera', () => {
     const state = operatePanel(['Timeline=0.5', 'select=Cube', 'press=Move']);
     expectNumbersClose(state.cubeInCamera, [0, 0, -2]);
+  });
+
+  test('lets a move be undone', () => {
+    const { cubeInCamera } = operatePanel(['Timeline=0.5']);
+    const state = operatePanel(['Timeline=0.5', 'select=Cube', 'press=Move', 'undo']);
+    expectNumbersClose(state.cubeInCamera, cubeInCamera);
   });
 
   test('adds a replay, a camera and a map root to a scene that has none', () => {

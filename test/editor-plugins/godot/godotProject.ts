@@ -1,4 +1,4 @@
-import { appendFileSync, cpSync, readFileSync } from 'node:fs';
+import { cpSync } from 'node:fs';
 import { basename, join } from 'node:path';
 
 import { runProgram } from '../support/runProgram';
@@ -14,8 +14,7 @@ export function createGodotProject(projectDirectory: string): void {
     filter: (path) => basename(path) !== '.godot',
   });
   cpSync(DRIVER_DIRECTORY, join(projectDirectory, 'addons/driver'), { recursive: true });
-  const settings = readFileSync(join(DRIVER_DIRECTORY, 'project_settings.cfg'));
-  appendFileSync(join(projectDirectory, 'project.godot'), settings);
+  runHeadless(projectDirectory, ['--script', 'addons/driver/configure_project.gd']);
   runHeadless(projectDirectory, ['--import']);
 }
 

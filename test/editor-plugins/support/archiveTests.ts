@@ -147,6 +147,7 @@ export function defineArchiveTests(engine: ReplayEngine) {
       timestampUs,
       jpegBytes: Uint8Array.of(0),
     }));
+    images[0].jpegBytes = content.images[0].jpegBytes;
     images.at(-1).jpegBytes = content.images[5].jpegBytes;
     const path = await writeTestArchive({ frames, images });
 

@@ -24,7 +24,7 @@ export function createTestImage({ width, height }: Size, timestampUs: number, la
 export async function inspectImage(path: string) {
   const { data, info } = await sharp(path).raw().toBuffer({ resolveWithObject: true });
   const { width, height, channels } = info;
-  const bottomCenterGray = data[(height * width - width / 2) * channels];
+  const bottomCenterGray = data[(height * width - Math.round(width / 2)) * channels];
   const grayLevel = Math.round(bottomCenterGray / GRAY_LEVEL_STEP) * GRAY_LEVEL_STEP;
 
   /** Returns the centroid of the pixels of `color`, or null if there are none. */

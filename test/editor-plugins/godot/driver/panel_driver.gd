@@ -32,6 +32,13 @@ func _run_command(command: String, value: String) -> void:
 			_panel.find_child(command).value = float(value)
 		"select":
 			EditorInterface.get_selection().add_node(_find_scene_node(value))
+		"undo":
+			var histories := EditorInterface.get_editor_undo_redo()
+			var history_id := histories.get_object_history_id(_find_scene_node("ArReplay"))
+			histories.get_history_undo_redo(history_id).undo()
+		"render":
+			RenderingServer.force_draw()
+			_panel.find_child("Viewport").get_texture().get_image().save_png(value)
 		_:
 			push_error("Unknown command %s" % command)
 

@@ -9,6 +9,7 @@ const PLACEMENT_DEPTH_M := 2.0
 var _replay: ArReplay:
 	get:
 		return get_tree().get_first_node_in_group(&"ar_replay")
+var _preview_camera_rid: RID
 
 
 func _ready() -> void:
@@ -59,7 +60,10 @@ func _update_controls(player: ArReplay.Player) -> void:
 func _update_preview(camera: Camera3D) -> void:
 	%Preview.ratio = _replay.get_display_size_px().aspect()
 	var camera_rid := camera.get_camera_rid() if camera else RID()
-	RenderingServer.viewport_attach_camera(%Viewport.get_viewport_rid(), camera_rid)
+	# Attaching requests a redraw, which would keep the editor from idling while paused.
+	if camera_rid != _preview_camera_rid:
+		_preview_camera_rid = camera_rid
+		RenderingServer.viewport_attach_camera(%Viewport.get_viewport_rid(), camera_rid)
 
 
 func _get_selected_content() -> Array[Node]:

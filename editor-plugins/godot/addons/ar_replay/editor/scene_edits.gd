@@ -2,6 +2,9 @@
 extends RefCounted
 ## Changes to the edited scene, each of which can be undone.
 
+## Has no tone mapping or glow, which would change the colors of the recorded image.
+const REPLAY_ENVIRONMENT := preload("../view/replay_environment.tres")
+
 
 ## Adds an [ArReplay] with a camera and a map root.
 static func add_replay(scene_root: Node) -> void:
@@ -10,6 +13,7 @@ static func add_replay(scene_root: Node) -> void:
 	replay.camera = Camera3D.new()
 	replay.camera.name = "ReplayCamera"
 	replay.camera.current = true
+	replay.camera.environment = REPLAY_ENVIRONMENT
 	replay.add_child(replay.camera)
 	replay.map_root = Node3D.new()
 	replay.map_root.name = "MapRoot"
