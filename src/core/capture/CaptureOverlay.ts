@@ -1,8 +1,11 @@
+import { mat3 } from 'gl-matrix';
+
+import type { Intrinsics } from '../geometry/intrinsics';
 import { createLinePositions, type Rgb } from '../geometry/mesh';
 import {
   computeDistanceM,
   getPosition,
-  transformPoint,
+  getRotation,
   type Pose,
   type Vector3,
 } from '../geometry/pose';
@@ -24,6 +27,7 @@ const OFFSET_Y_M = -0.4;
 export class CaptureOverlay {
   private readonly frustums: ChunkedMesh;
   private readonly trajectory: ChunkedMesh;
+  private frustumInCamera: number[] | null = null;
   private trajectoryEnd: Vector3 | null = null;
 
   constructor(target: MeshTarget) {
@@ -34,7 +38,7 @@ export class CaptureOverlay {
   /** Null interrupts the line. */
   extendTrajectory(pose: Pose | null): void {
     const start = this.trajectoryEnd;
-    const end = pose && lowerPoint(getPosition(pose));
+    const end = pose && getPosition(lowerPose(pose));
     if (start && end) {
       if (computeDistanceM(start, end) < TRAJECTORY_STEP_M) return;
       this.trajectory.addTriangles(createLinePositions(start, end, TRAJECTORY_LINE_WIDTH_M));
@@ -44,26 +48,10 @@ export class CaptureOverlay {
 
   addFrustum({ worldFromCamera, intrinsics }: ArFrame): void {
     if (!worldFromCamera) return;
-    const { width, height, fx, fy, cx, cy } = intrinsics;
-    const unprojectPixel = (x: number, y: number): Vector3 =>
-      transformPoint(worldFromCamera, [
-        ((x - cx) / fx) * FRUSTUM_DEPTH_M,
-        ((cy - y) / fy) * FRUSTUM_DEPTH_M,
-        -FRUSTUM_DEPTH_M,
-      ]);
-    const corners = [
-      unprojectPixel(0, 0),
-      unprojectPixel(width, 0),
-      unprojectPixel(width, height),
-      unprojectPixel(0, height),
-    ].map(lowerPoint);
-    const apex = lowerPoint(getPosition(worldFromCamera));
+    // Autofocus changes the intrinsics too little to be visible in a frustum.
+    this.frustumInCamera ??= createFrustumPositions(intrinsics);
     this.frustums.addTriangles(
-      corners.flatMap((corner, index) =>
-        createLinePositions(apex, corner, FRUSTUM_LINE_WIDTH_M).concat(
-          createLinePositions(corner, corners[(index + 1) % corners.length], FRUSTUM_LINE_WIDTH_M),
-        ),
-      ),
+      transformPositions(lowerPose(worldFromCamera), this.frustumInCamera),
     );
   }
 
@@ -73,6 +61,41 @@ export class CaptureOverlay {
   }
 }
 
-function lowerPoint(point: Vector3): Vector3 {
-  return [point[0], point[1] + OFFSET_Y_M, point[2]];
+function lowerPose([tx, ty, tz, ...rotation]: Pose): Pose {
+  return [tx, ty + OFFSET_Y_M, tz, ...rotation];
+}
+
+function createFrustumPositions({ width, height, fx, fy, cx, cy }: Intrinsics): number[] {
+  const unprojectPixel = (x: number, y: number): Vector3 => [
+    ((x - cx) / fx) * FRUSTUM_DEPTH_M,
+    ((cy - y) / fy) * FRUSTUM_DEPTH_M,
+    -FRUSTUM_DEPTH_M,
+  ];
+  const corners = [
+    unprojectPixel(0, 0),
+    unprojectPixel(width, 0),
+    unprojectPixel(width, height),
+    unprojectPixel(0, height),
+  ];
+  return corners.flatMap((corner, index) => [
+    ...createLinePositions([0, 0, 0], corner, FRUSTUM_LINE_WIDTH_M),
+    ...createLinePositions(corner, corners[(index + 1) % corners.length], FRUSTUM_LINE_WIDTH_M),
+  ]);
+}
+
+/** Allocates nothing per vertex, unlike `transformPoint`. */
+function transformPositions(bFromA: Pose, positionsInA: number[]): number[] {
+  const matrix = mat3.fromQuat(new Array<number>(9), getRotation(bFromA));
+  const positionsInB: number[] = [];
+  for (let offset = 0; offset < positionsInA.length; offset += 3) {
+    const x = positionsInA[offset];
+    const y = positionsInA[offset + 1];
+    const z = positionsInA[offset + 2];
+    positionsInB.push(
+      matrix[0] * x + matrix[3] * y + matrix[6] * z + bFromA[0],
+      matrix[1] * x + matrix[4] * y + matrix[7] * z + bFromA[1],
+      matrix[2] * x + matrix[5] * y + matrix[8] * z + bFromA[2],
+    );
+  }
+  return positionsInB;
 }

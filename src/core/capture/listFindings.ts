@@ -76,10 +76,15 @@ function findOneDirectionStretches({ waypoints, floors }: SiteCoverage): Finding
   };
 }
 
-function findOpenRoute({ startPose, latestPose, waypoints }: SiteCoverage): Finding | null {
+function findOpenRoute({
+  startPose,
+  latestPose,
+  floorIndex,
+  waypoints,
+}: SiteCoverage): Finding | null {
   if (!startPose || !latestPose) return null;
   const distanceM = computeDistanceM(startPose, latestPose);
-  if (distanceM <= MAX_CLOSED_ROUTE_DISTANCE_M) return null;
+  if (floorIndex === 0 && distanceM <= MAX_CLOSED_ROUTE_DISTANCE_M) return null;
   const start = waypoints[0];
   const lastReturn =
     waypoints.findLast((waypoint) => isNear(start, waypoint, MAX_CLOSED_ROUTE_DISTANCE_M)) ?? start;

@@ -96,7 +96,7 @@ function drawMarkers(markers: PlanMarker[], kind: PlanMarkerKind, viewport: View
   return { role: kind, pathData };
 }
 
-/** The longest bar of 1, 2 or 5 times a power of ten metres within a third of the width. */
+/** The longest bar of 1, 2 or 5 times a power of ten meters within a third of the width. */
 function drawScaleBar(viewport: Viewport): { shape: PlanShape; label: PlanLabel } {
   const maxLengthM = viewport.width / 3 / viewport.pixelsPerMeter;
   const powerOfTen = 10 ** Math.floor(Math.log10(maxLengthM));

@@ -1,0 +1,80 @@
+import { readSiteCoverage } from '../../../src/core/capture/readSiteCoverage';
+import type { Leg } from '../../support/createRouteWalk';
+import { launchApp, listAllItems } from '../../support/openRecorder';
+import { captureWalk, startCapture } from './startCapture';
+
+const LEGS: Leg[] = [
+  { durationS: 6, to: [0, 0, -4], yawDeg: 40 },
+  { durationS: 1, trackingStatus: 'relocalizing' },
+  { durationS: 9, to: [3, 0, -9] },
+];
+
+/** Splits at white space, commas and brackets. Recovery reads rounded poses, so digits can differ. */
+function parseTokens(entry: Buffer, convertNumber = (value: number): unknown => value) {
+  return entry
+    .toString()
+    .split(/[\s,[\]]+/)
+    .map((token) => (Number.isNaN(Number(token)) ? token : convertNumber(Number(token))));
+}
+
+async function startPausedCapture() {
+  const capture = await startCapture(LEGS);
+  await capture.pauseBetween(9, 14);
+  return capture;
+}
+
+async function recoverCapture() {
+  const { services, advanceTo, readItemArchive } = await startPausedCapture();
+  await advanceTo(17);
+  const [item] = await listAllItems((await launchApp(services)).library);
+  return readItemArchive(item);
+}
+
+test('the COLMAP model and transforms.json name exactly the stored images', async () => {
+  const { entries } = (await captureWalk(LEGS)).archive;
+  const imageNames = [...entries.keys()].filter((name) => name.startsWith('images/'));
+  const colmapNames = entries
+    .get('sparse/0/images.txt')
+    .toString()
+    .match(/\d+\.jpg/g);
+  const { frames } = JSON.parse(entries.get('transforms.json').toString());
+  expect(colmapNames.map((name) => `images/${name}`)).toEqual(imageNames);
+  expect(frames.map((frame) => frame.file_path)).toEqual(imageNames);
+});
+
+test('the library has the statistics of the manifest', async () => {
+  const { library, finishCapture } = await startCapture(LEGS);
+  const { item, stats } = await finishCapture();
+  expect((await library.getItemFindings(item.id)).captureStats).toEqual(stats);
+});
+
+test('the coverage that is read from the archive has the live area', async () => {
+  const { toolkit, finishCapture } = await startPausedCapture();
+  const { item, stats } = await finishCapture();
+  const coverage = await readSiteCoverage(toolkit, item.filePath);
+  expect(coverage.computeCoveredAreaM2()).toBe(stats.coveredAreaM2);
+});
+
+describe('a capture that is recovered after a crash', () => {
+  test('has the statistics and findings that Stop gives', async () => {
+    const { stats } = await (await startPausedCapture()).finishCapture();
+    expect((await recoverCapture()).manifest).toMatchObject({
+      stopReason: 'recovered',
+      captureStats: stats,
+    });
+  });
+
+  test.each([
+    'sparse/0/cameras.txt',
+    'sparse/0/images.txt',
+    'sparse/0/points3D.txt',
+    'transforms.json',
+    'trajectory.tum',
+  ])('has the %s that Stop gives', async (name) => {
+    const { archive } = await (await startPausedCapture()).finishCapture();
+    const expectedTokens = parseTokens(archive.entries.get(name), (value) =>
+      expect.closeTo(value, 4),
+    );
+    expect(parseTokens((await recoverCapture()).entries.get(name))).toEqual(expectedTokens);
+  });
+});
