@@ -36,7 +36,13 @@ export class RecordingReader {
     try {
       const zip = await ZipReader.open(file, services.computeCrc32);
       const manifest = await readJsonEntry(zip, ENTRY_NAMES.manifest, ManifestSchema);
-      return new RecordingReader(file, zip, manifest, await listImageTimestamps(zip));
+      const imageTimestampsUs = await listImageTimestamps(zip);
+      if (imageTimestampsUs.length !== manifest.imageCount) {
+        throw new ArchiveFormatError(
+          `The archive has ${imageTimestampsUs.length} images; expected ${manifest.imageCount}`,
+        );
+      }
+      return new RecordingReader(file, zip, manifest, imageTimestampsUs);
     } catch (error) {
       await file.close();
       throw error;
@@ -79,10 +85,10 @@ export class RecordingReader {
     return events;
   }
 
-  /** Only a diagnostic recording has annotations. */
+  /** Only a diagnostic recording must have the entry. */
   async readAnnotations(): Promise<Annotation[]> {
     const name = ENTRY_NAMES.annotations;
-    if (!this.zip.hasEntry(name)) return [];
+    if (this.manifest.type !== 'diagnostic_recording' && !this.zip.hasEntry(name)) return [];
     const timeSlice = new TimeSlice();
     const annotations: Annotation[] = [];
     const getLocation = (): string => `${name}, index ${annotations.length}`;

@@ -1,42 +1,40 @@
 import * as v from 'valibot';
 
-import { parseJson } from './parsing';
-
-const NumberSchema = v.number();
+import { FiniteNumberSchema, parseJson } from './parsing';
 
 const PoseSchema = v.pipe(
   v.strictTuple([
-    NumberSchema,
-    NumberSchema,
-    NumberSchema,
-    NumberSchema,
-    NumberSchema,
-    NumberSchema,
-    NumberSchema,
+    FiniteNumberSchema,
+    FiniteNumberSchema,
+    FiniteNumberSchema,
+    FiniteNumberSchema,
+    FiniteNumberSchema,
+    FiniteNumberSchema,
+    FiniteNumberSchema,
   ]),
   v.readonly(),
 );
 
 const EventSchema = v.variant('type', [
   v.object({
-    timestampUs: NumberSchema,
+    timestampUs: FiniteNumberSchema,
     type: v.literal('localization'),
     result: v.picklist(['localized', 'not_found', 'error']),
-    latencyMs: NumberSchema,
+    latencyMs: FiniteNumberSchema,
     errorCode: v.nullable(v.string()),
     mapId: v.string(),
     mapFromCamera: v.nullable(PoseSchema),
   }),
   v.object({
-    timestampUs: NumberSchema,
+    timestampUs: FiniteNumberSchema,
     type: v.literal('drift'),
-    translationM: NumberSchema,
-    rotationDeg: NumberSchema,
+    translationM: FiniteNumberSchema,
+    rotationDeg: FiniteNumberSchema,
   }),
-  v.object({ timestampUs: NumberSchema, type: v.literal('pause') }),
-  v.object({ timestampUs: NumberSchema, type: v.literal('resume') }),
-  v.object({ timestampUs: NumberSchema, type: v.literal('marker') }),
-  v.object({ timestampUs: NumberSchema, type: v.literal('thermal'), state: v.string() }),
+  v.object({ timestampUs: FiniteNumberSchema, type: v.literal('pause') }),
+  v.object({ timestampUs: FiniteNumberSchema, type: v.literal('resume') }),
+  v.object({ timestampUs: FiniteNumberSchema, type: v.literal('marker') }),
+  v.object({ timestampUs: FiniteNumberSchema, type: v.literal('thermal'), state: v.string() }),
 ]);
 
 const EventTypeSchema = v.object({ type: v.string() });

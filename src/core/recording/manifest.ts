@@ -5,6 +5,7 @@ import { CaptureStatsSchema } from '../capture/CaptureStats';
 import type { Services } from '../Services';
 import { encodeUtf8 } from '../text/utf8';
 import { ENTRY_NAMES } from './entryNames';
+import { FiniteNumberSchema } from './parsing';
 import { StreamGapSchema } from './streamGaps';
 
 export const FORMAT_VERSION = 1;
@@ -41,7 +42,7 @@ export const ManifestSchema = v.object({
   frameCount: CountSchema,
   imageCount: CountSchema,
   droppedImageCount: CountSchema,
-  location: v.nullable(v.object({ lat: v.number(), lng: v.number() })),
+  location: v.nullable(v.object({ lat: FiniteNumberSchema, lng: FiniteNumberSchema })),
   // Derived figures. A stream or finding that a later release adds must not block the streams.
   streamGaps: v.fallback(v.optional(v.array(StreamGapSchema)), undefined),
   captureStats: v.fallback(v.optional(CaptureStatsSchema), undefined),

@@ -2,6 +2,9 @@ import * as v from 'valibot';
 
 import { ArchiveFormatError } from '../archive/ArchiveFormatError';
 
+/** `JSON.parse` turns `1e999` into `Infinity`. */
+export const FiniteNumberSchema = v.pipe(v.number(), v.finite());
+
 const JsonTextSchema = v.pipe(v.string(), v.parseJson());
 
 export function parseNumberCell(cell: string | undefined): number {

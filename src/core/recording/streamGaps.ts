@@ -1,9 +1,11 @@
 import * as v from 'valibot';
 
+import { FiniteNumberSchema } from './parsing';
+
 export const StreamGapSchema = v.object({
   stream: v.picklist(['frames', 'images', 'accelerometer', 'gyroscope']),
-  startUs: v.number(),
-  durationUs: v.number(),
+  startUs: FiniteNumberSchema,
+  durationUs: FiniteNumberSchema,
 });
 
 /** An interval in which a stream has no data. `durationUs` excludes paused time. */
