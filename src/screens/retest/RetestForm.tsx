@@ -14,6 +14,8 @@ import { Text } from '../../ui/Text';
 
 interface Props {
   requestCount: number;
+  target: MapTarget | null;
+  onTargetChange: (target: MapTarget) => void;
   isOffline: boolean;
   /** The failure of the previous test. */
   error: Error | null;
@@ -21,9 +23,9 @@ interface Props {
 }
 
 /** Shows what a test will send, and asks for its map. */
-export function RetestForm({ requestCount, isOffline, error, onStart }: Props): ReactNode {
+export function RetestForm(props: Props): ReactNode {
+  const { requestCount, target, onTargetChange, isOffline, error, onStart } = props;
   const { settings } = useToolkit();
-  const [target, setTarget] = useState<MapTarget | null>(null);
   const [isAskingConsent, setIsAskingConsent] = useState(false);
   const requests = formatCount(requestCount, 'request');
 
@@ -56,7 +58,7 @@ export function RetestForm({ requestCount, isOffline, error, onStart }: Props): 
           charge for each. Choose the map to test.
         </Text>
       </Section>
-      <MapPicker selectedMapRefId={target?.map.id ?? null} onSelect={setTarget} />
+      <MapPicker selectedMapRefId={target?.map.id ?? null} onSelect={onTargetChange} />
       {target && isAskingConsent && (
         <ImageUploadDialog
           profile={target.profile}

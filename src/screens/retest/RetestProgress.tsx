@@ -12,6 +12,7 @@ import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 
 interface Props {
+  mapName: string;
   progress: RecordingTestProgress;
   requestCount: number;
   isRunning: boolean;
@@ -19,14 +20,15 @@ interface Props {
 }
 
 /** A running test. The Stop button and back navigation both ask before they end it. */
-export function RetestProgress({ progress, requestCount, isRunning, onStop }: Props): ReactNode {
+export function RetestProgress(props: Props): ReactNode {
+  const { mapName, progress, requestCount, isRunning, onStop } = props;
   const { resultCounts, isOffline, backoffMessage } = progress;
   const sentCount = resultCounts.localized + resultCounts.not_found + resultCounts.error;
   const [isConfirmingStop, setIsConfirmingStop] = useState(false);
   usePreventRemove(isRunning, () => setIsConfirmingStop(true));
   return (
     <Screen
-      title="Testing"
+      title="Test against a map"
       footer={
         <Button variant="secondary" label="Stop test" onPress={() => setIsConfirmingStop(true)} />
       }
@@ -43,7 +45,9 @@ export function RetestProgress({ progress, requestCount, isRunning, onStop }: Pr
           { label: 'Errors', value: String(resultCounts.error) },
         ]}
       />
-      <Text color="secondary">Keep the app open. The report appears when the test ends.</Text>
+      <Text color="secondary">
+        Testing against “{mapName}”. Keep the app open until the report appears.
+      </Text>
       {isOffline && (
         <Banner
           tone="warning"

@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useEffect, useState, type ReactNode } from 'react';
 
+import type { MapTarget } from '../../core/profiles/Profile';
 import { countTestRequests } from '../../core/sessions/retest/RecordingInput';
 import { RecordingTest } from '../../core/sessions/retest/RecordingTest';
 import { useToolkit } from '../../ui/AppRuntime';
@@ -18,8 +19,8 @@ import { RetestProgress } from './RetestProgress';
 export function RetestScreen(): ReactNode {
   const { itemId } = useLocalSearchParams<{ itemId: string }>();
   const toolkit = useToolkit();
-  const query = useImmutableData(['testRequestCount', itemId], () =>
-    countTestRequests(toolkit, itemId),
+  const query = useImmutableData(['testRequestCount', itemId], ({ signal }) =>
+    countTestRequests(toolkit, itemId, signal),
   );
   if (query.data) return <Retest itemId={itemId} requestCount={query.data} />;
   return (
@@ -42,6 +43,7 @@ export function RetestScreen(): ReactNode {
 function Retest({ itemId, requestCount }: { itemId: string; requestCount: number }): ReactNode {
   const toolkit = useToolkit();
   const [test] = useState(() => new RecordingTest(toolkit, itemId));
+  const [target, setTarget] = useState<MapTarget | null>(null);
   const progress = useLiveState(test);
   const testRun = useAction((mapRefId: string) => test.run(mapRefId));
   const sessionId = testRun.result;
@@ -51,9 +53,10 @@ function Retest({ itemId, requestCount }: { itemId: string; requestCount: number
     if (sessionId) router.replace(`/sessions/${sessionId}`);
   }, [sessionId]);
 
-  if (testRun.isPending || sessionId) {
+  if (target && (testRun.isPending || sessionId)) {
     return (
       <RetestProgress
+        mapName={target.map.displayName}
         progress={progress}
         requestCount={requestCount}
         isRunning={testRun.isPending}
@@ -64,6 +67,8 @@ function Retest({ itemId, requestCount }: { itemId: string; requestCount: number
   return (
     <RetestForm
       requestCount={requestCount}
+      target={target}
+      onTargetChange={setTarget}
       isOffline={progress.isOffline}
       error={testRun.error}
       onStart={testRun.run}

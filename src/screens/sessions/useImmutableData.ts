@@ -3,7 +3,7 @@ import { useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-qu
 /** Loads data that is slow to compute and never changes. Unlike `useStoredData`, it never reloads. */
 export function useImmutableData<Data>(
   queryKey: QueryKey,
-  loadData: () => Promise<Data>,
+  loadData: (context: { signal: AbortSignal }) => Promise<Data>,
 ): UseQueryResult<Data> {
   return useQuery({ queryKey, queryFn: loadData, staleTime: 'static' });
 }

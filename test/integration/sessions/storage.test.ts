@@ -1,5 +1,5 @@
 import { loadReport } from '../../../src/core/sessions/report/SessionReport';
-import { listCaveats } from '../../../src/core/sessions/report/verdict';
+import { describeVerdict, listCaveats } from '../../../src/core/sessions/report/verdict';
 import {
   deleteSession,
   getSession,
@@ -53,6 +53,10 @@ describe('after a crash at 29 s of a session', () => {
 
   test('the report says that it is incomplete', () => {
     expect(listCaveats(report.session).map(({ title }) => title)).toContain('Incomplete');
+  });
+
+  test('the verdict is not a full pass', () => {
+    expect(describeVerdict(report).title).toBe('Localized, but ended early');
   });
 });
 

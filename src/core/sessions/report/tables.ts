@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 
 import { DRIFT_THRESHOLD_M } from '../../localization/drift';
-import { formatCount, formatDateTime } from '../../text/format';
+import { formatDateTime } from '../../text/format';
 import { CHECKPOINT_TIMEOUT_MS, type Checkpoint, type VerifySession } from '../VerifySession';
 import {
   formatElapsedTime,
@@ -89,7 +89,7 @@ export function describePlan({ plans }: SessionReport, { runIndices }: ReportPla
   if (runIndices.length > 1) {
     return `Seen from above. The camera restarted; fixes align these ${runIndices.length} parts.`;
   }
-  if (plans.length === 1) return 'The walk seen from above, with the result of each request.';
+  if (plans.length === 1) return 'Seen from above, with each request’s result.';
   return (
     `Part ${runIndices[0] + 1} of the walk, seen from above. ` +
     'The camera restarted, and no fix relates this part to the others.'

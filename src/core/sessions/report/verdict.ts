@@ -28,7 +28,7 @@ export function describeVerdict(report: SessionReport): Statement {
   if (localizedCount + notFoundCount === 0) {
     const message =
       errorCount === 0
-        ? 'No request was answered. Verify needs a connection and normal tracking.'
+        ? 'No request was answered. Localization needs a connection and normal tracking.'
         : 'Every request ended in an error, so this says nothing about the map.';
     return { tone: 'primary', title: 'No result', message };
   }
@@ -66,6 +66,9 @@ function gradeSession({ session, figures, findings }: SessionReport): Omit<State
   }
   if (figures.comparedFixCount === 0 || errorCount > localizedCount) {
     return { tone: 'primary', title: 'Localized, but too little data to judge' };
+  }
+  if (session.endReason !== 'completed') {
+    return { tone: 'primary', title: 'Localized, but ended early' };
   }
   return { tone: 'success', title: 'Localized wherever it was tested' };
 }

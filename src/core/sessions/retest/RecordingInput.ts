@@ -26,6 +26,7 @@ export async function processRecording<Result>(
   toolkit: Dependencies,
   itemId: string,
   processInput: (input: RecordingInput) => Result | Promise<Result>,
+  signal?: AbortSignal,
 ): Promise<Result> {
   const unlockItem = toolkit.library.lockItem(itemId);
   let reader: RecordingReader | undefined;
@@ -33,7 +34,7 @@ export async function processRecording<Result>(
     const item = await toolkit.library.getItem(itemId);
     if (!item) throw new UserFacingError('This recording has been deleted.');
     reader = await RecordingReader.open(toolkit, item.filePath);
-    const frames = await reader.readFrames();
+    const frames = await reader.readFrames(signal);
     const queryFrames = await selectQueryFrames(frames, reader.imageTimestampsUs);
     return await processInput({ item, reader, frames, queryFrames });
   } finally {
@@ -42,8 +43,12 @@ export async function processRecording<Result>(
   }
 }
 
-export function countTestRequests(toolkit: Dependencies, itemId: string): Promise<number> {
-  return processRecording(toolkit, itemId, ({ queryFrames }) => queryFrames.length);
+export function countTestRequests(
+  toolkit: Dependencies,
+  itemId: string,
+  signal?: AbortSignal,
+): Promise<number> {
+  return processRecording(toolkit, itemId, ({ queryFrames }) => queryFrames.length, signal);
 }
 
 /** In each interval, the first frame that has an image and normal tracking. */
