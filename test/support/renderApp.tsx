@@ -58,6 +58,16 @@ export async function pressControl(name: string | RegExp, role = 'button') {
   await advanceTime(SETTLE_TIME_MS);
 }
 
+/** Both presses arrive before the screen renders again. */
+export async function pressControlTwice(name: string) {
+  const control = screen.getByRole('button', { name });
+  await act(async () => {
+    fireEvent.press(control);
+    fireEvent.press(control);
+  });
+  await advanceTime(SETTLE_TIME_MS);
+}
+
 export async function enterText(label: string, text: string) {
   fireEvent.changeText(screen.getByLabelText(label), text);
   await advanceTime(SETTLE_TIME_MS);

@@ -1,7 +1,11 @@
 import type { Annotation } from '../annotations/Annotation';
 import { ArchiveFormatError } from '../archive/ArchiveFormatError';
 import { FileCache } from '../files/FileCache';
-import { computeUprightRotationDeg, type ImageRotationDeg } from '../geometry/imageRotation';
+import {
+  computeUprightRotationDeg,
+  rotateSize,
+  type ImageRotationDeg,
+} from '../geometry/imageRotation';
 import type { Size } from '../geometry/intrinsics';
 import { composePoses, type Pose } from '../geometry/pose';
 import { createViewCamera } from '../geometry/projection';

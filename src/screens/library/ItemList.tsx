@@ -34,6 +34,7 @@ export function ItemList({ items, searchText, selection, onEndReached }: Props):
     );
   return (
     <FlatList
+      testID="item-list"
       data={items}
       renderItem={({ item }) => <ItemRow item={item} selection={selection} />}
       ListEmptyComponent={emptyState}

@@ -42,14 +42,14 @@ export function SaveForm({ item }: { item: Item }): ReactNode {
       {isConfirmingDiscard && (
         <DeleteItemsDialog
           items={[item]}
-          verb="Discard"
+
           onClose={() => setIsConfirmingDiscard(false)}
         />
       )}
       <LeaveGuard
         hasChanges={form.hasChanges}
         title="Close without the new name?"
-        confirmLabel="Close"
+        confirmLabel="Keep old name"
       />
     </>
   );

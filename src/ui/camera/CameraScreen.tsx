@@ -1,6 +1,6 @@
-import { router } from 'expo-router';
+import { router, useFocusEffect } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import { useEffect, type ReactNode } from 'react';
+import { useCallback, useEffect, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -67,10 +67,13 @@ export function CameraScreen({ statuses, overlay, children, controls }: Props): 
 
 function useOpenCamera(): void {
   const toolkit = useToolkit();
+  // On focus, so that a camera that was interrupted restarts when the Save sheet closes.
+  useFocusEffect(
+    useCallback(() => void toolkit.arSession.open(toolkit.settings.values.resolution), [toolkit]),
+  );
   useEffect(() => {
-    const { arSession, settings, logger } = toolkit;
+    const { arSession, logger } = toolkit;
     const logKeepAwakeError = (error: unknown): void => logger.logError('keep_awake_failed', error);
-    void arSession.open(settings.values.resolution);
     toolkit.setKeepAwake(true).catch(logKeepAwakeError);
     return () => {
       void arSession.close();

@@ -7,11 +7,10 @@ import { Dialog } from '../Dialog';
 
 interface Props {
   items: Item[];
-  verb?: 'Delete' | 'Discard';
   onClose: (result: 'deleted' | 'canceled') => void;
 }
 
-export function DeleteItemsDialog({ items, verb = 'Delete', onClose }: Props): ReactNode {
+export function DeleteItemsDialog({ items, onClose }: Props): ReactNode {
   const { library } = useToolkit();
   const action = useAction(
     () => library.deleteItems(items.map((item) => item.id)),
@@ -21,9 +20,9 @@ export function DeleteItemsDialog({ items, verb = 'Delete', onClose }: Props): R
   return (
     <Dialog
       isDestructive
-      title={`${verb} ${subject}?`}
+      title={`Delete ${subject}?`}
       message={`${describeUnexportedItems(items)}This can’t be undone.`}
-      confirmLabel={verb}
+      confirmLabel="Delete"
       onConfirm={action.run}
       onCancel={() => onClose('canceled')}
       action={action}

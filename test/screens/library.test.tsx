@@ -1,0 +1,110 @@
+import { fireEvent, screen } from 'expo-router/testing-library';
+
+import { addCapture, addRecording, listItemNames } from '../support/libraryItems';
+import {
+  advanceTime,
+  enterText,
+  navigateBack,
+  pressControl,
+  renderApp,
+} from '../support/renderApp';
+
+async function addSampleItems(toolkit) {
+  await addCapture(toolkit, 'item floor');
+  for (const name of ['item hall', 'item Straße', 'item roof']) await addRecording(toolkit, name);
+}
+
+async function openLibrary(prepareData = addSampleItems) {
+  const app = await renderApp({ prepareData });
+  await pressControl(/^Library/);
+  return app;
+}
+
+function listVisibleNames() {
+  return screen.queryAllByText(/^item /).map((text) => text.props.children);
+}
+
+async function selectItems(...names: RegExp[]) {
+  await pressControl('Select items');
+  for (const name of names) await pressControl(name, 'checkbox');
+}
+
+test('lists the newest item first', async () => {
+  await openLibrary();
+  expect(listVisibleNames()).toEqual(['item roof', 'item Straße', 'item hall']);
+});
+
+test('filters by tab', async () => {
+  await openLibrary();
+  await pressControl('Captures', 'tab');
+  expect(listVisibleNames()).toEqual(['item floor']);
+});
+
+test('opens on the tab of the newest item', async () => {
+  await openLibrary((toolkit) => addCapture(toolkit, 'item floor'));
+  expect(screen.getByRole('tab', { name: 'Captures' })).toBeSelected();
+});
+
+test('shows an upright thumbnail', async () => {
+  await openLibrary((toolkit) => addRecording(toolkit, 'item hall'));
+  expect(screen.getByTestId('thumbnail')).toHaveStyle({ transform: [{ rotate: '90deg' }] });
+});
+
+test('loads more items at the end of the list', async () => {
+  await openLibrary(async (toolkit) => {
+    for (let index = 0; index < 35; index++) await addRecording(toolkit, `item ${index}`, 0.1);
+  });
+  expect(screen.getByTestId('item-list').props.data).toHaveLength(30);
+  fireEvent(screen.getByTestId('item-list'), 'endReached');
+  await advanceTime(300);
+  expect(screen.getByTestId('item-list').props.data).toHaveLength(35);
+});
+
+describe('search', () => {
+  test('ignores letter case and surrounding spaces', async () => {
+    await openLibrary();
+    await enterText('Search by name', ' STRASSE ');
+    expect(listVisibleNames()).toEqual(['item Straße']);
+  });
+
+  test('treats an SQL wildcard as text', async () => {
+    await openLibrary();
+    await enterText('Search by name', '%');
+    expect(screen.getByText('No name in this tab contains “%”.')).toBeOnTheScreen();
+  });
+});
+
+describe('selection', () => {
+  test('deletes several items at once', async () => {
+    await openLibrary();
+    await selectItems(/^item hall/, /^item roof/);
+    await pressControl('Delete 2 items');
+    await pressControl('Delete');
+    expect(listVisibleNames()).toEqual(['item Straße']);
+  });
+
+  test('says how many of the selected items have not been exported', async () => {
+    await openLibrary();
+    await selectItems();
+    await pressControl('Select all');
+    await pressControl('Delete 3 items');
+    expect(screen.getByText(/^3 of them haven’t been exported/)).toBeOnTheScreen();
+  });
+
+  test('does not delete a selected item that the search hides', async () => {
+    const { toolkit } = await openLibrary();
+    await selectItems(/^item hall/, /^item roof/);
+    await enterText('Search by name', 'roof');
+    await pressControl('Delete 1 item');
+    await pressControl('Delete');
+    expect(await listItemNames(toolkit)).toEqual(['item Straße', 'item hall', 'item floor']);
+  });
+
+  test('ends on back navigation without leaving Library', async () => {
+    await openLibrary();
+    await selectItems(/^item hall/);
+    await navigateBack();
+    expect(screen).toHavePathname('/library');
+    expect(screen.queryByRole('checkbox')).toBeNull();
+  });
+});
