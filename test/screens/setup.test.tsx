@@ -79,6 +79,12 @@ describe('form', () => {
     expect(await listProfiles(toolkit)).toEqual([]);
   });
 
+  test('says beside Save that a field is invalid', async () => {
+    await openNewProfileForm();
+    await pressControl('Save');
+    expect(screen.getByText(/^Not saved/)).toBeOnTheScreen();
+  });
+
   test('saves one profile for a double tap', async () => {
     const { toolkit } = await openNewProfileForm();
     await fillProfileForm();

@@ -3,7 +3,7 @@ import { screen } from 'expo-router/testing-library';
 import { RequestError } from '../../src/core/network/RequestError';
 import { listSessions } from '../../src/core/sessions/sessionStorage';
 import { createTestServices } from '../support/createTestServices';
-import { createDriftingWalk } from '../support/faultyWalks';
+import { createDriftingWalk, createWalkWithStatus } from '../support/faultyWalks';
 import { openVerify } from '../support/openVerify';
 import { advanceTime, enterText, navigateBack, pressControl } from '../support/renderApp';
 import { ScriptedLocalizationService } from '../support/ScriptedLocalizationService';
@@ -25,7 +25,7 @@ describe('status', () => {
   test('shows the age of the last fix', async () => {
     await openScriptedVerify();
     await advanceTime(4000);
-    expect(screen.getByLabelText('Localization: Localized · 5 s')).toBeOnTheScreen();
+    expect(screen.getByText('Last fix 5 s ago')).toBeOnTheScreen();
   });
 
   test('says that localization is unavailable while offline', async () => {
@@ -43,6 +43,16 @@ describe('status', () => {
   test('shows the message of a service error', async () => {
     await openVerifyWithResult('http_429');
     expect(screen.getByText('Scripted error http_429')).toBeOnTheScreen();
+  });
+
+  test('says what to do after not_found', async () => {
+    await openVerifyWithResult('not_found');
+    expect(screen.getByText('Not found – look around slowly')).toBeOnTheScreen();
+  });
+
+  test('names the tracking problem that prevents a request', async () => {
+    await openScriptedVerify(undefined, createWalkWithStatus('insufficient_light', 0, 10));
+    expect(screen.getByText(/^Too dark/)).toBeOnTheScreen();
   });
 
   test.each([
@@ -135,6 +145,13 @@ describe('annotations', () => {
       expect(screen.getByLabelText(/^Localization: Localized/)).toBeOnTheScreen();
     });
 
+    test('hides the error when the user dismisses it', async () => {
+      await openWithFailedDownload();
+      await pressControl('Details');
+      await pressControl('Dismiss');
+      expect(screen.queryByText('Annotations not updated')).toBeNull();
+    });
+
     test('shows the annotations after a retry', async () => {
       const service = await openWithFailedDownload();
       service.annotationError = null;
@@ -160,6 +177,13 @@ describe('diagnostics', () => {
     await pressControl(/^Stop/);
     expect(screen).toHaveSegments(['save', '[itemId]']);
     expect(services.arDevice.isRunning).toBe(true);
+  });
+
+  test('keeps the Stop button while a drawer is open', async () => {
+    await openScriptedVerify();
+    await pressControl('Start diagnostic recording');
+    await pressControl('Info');
+    expect(screen.getByRole('button', { name: /^Stop/ })).toBeOnTheScreen();
   });
 
   test('explains that a recording needs more storage', async () => {

@@ -74,3 +74,9 @@ test('returns to the picker without a report if the camera never ran', async () 
   await pressControl('Back');
   expect(screen).toHavePathname('/verify');
 });
+
+test('leads to the past sessions', async () => {
+  await openPicker();
+  await pressControl('Past sessions');
+  expect(screen).toHavePathname('/sessions');
+});

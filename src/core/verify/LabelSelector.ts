@@ -5,7 +5,7 @@ import { LABEL_SELECTION_INTERVAL_MS, selectLabelledAnnotations } from './annota
 /** Spreads 5,000 annotations over 13 frames. One search of all would exceed a frame's 1 ms. */
 const BATCH_SIZE = 400;
 
-/** Selects the labelled annotations twice a second, and searches one batch in each frame. */
+/** Selects the labeled annotations twice a second, and searches one batch in each frame. */
 export class LabelSelector {
   private selection: Annotation[] = [];
   private candidates: Annotation[] = [];

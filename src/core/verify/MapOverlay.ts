@@ -44,7 +44,7 @@ export class MapOverlay {
     const { viewSize } = this;
     const { state } = this.arSession;
     const scene = this.updateScene(mapFromWorld, annotations);
-    let labelledAnnotations: Annotation[] = [];
+    let labeledAnnotations: Annotation[] = [];
     if (viewSize && frame.worldFromCamera && state.status === 'running') {
       const camera = createViewCamera(
         composePoses(mapFromWorld, frame.worldFromCamera),
@@ -52,11 +52,11 @@ export class MapOverlay {
         state.format.imageRotationDeg,
         viewSize,
       );
-      labelledAnnotations = scene.labelSelector.updateSelection(camera, frame.timestampUs);
-      this.publishLabels(projectLabels(labelledAnnotations, camera));
+      labeledAnnotations = scene.labelSelector.updateSelection(camera, frame.timestampUs);
+      this.publishLabels(projectLabels(labeledAnnotations, camera));
     }
     const isSmallMap = annotations.length <= MAX_MARKER_COUNT;
-    this.drawMarkers(scene, isSmallMap ? annotations : labelledAnnotations);
+    this.drawMarkers(scene, isSmallMap ? annotations : labeledAnnotations);
   }
 
   hide(): void {

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import { pointArbitrary, poseArbitrary } from '../../../test/support/arbitraries';
 import { expectNumbersClose } from '../../../test/support/expectGeometry';
+import { REFERENCE_POSE } from '../../../test/support/providerResponders';
 import { computeDistanceM, IDENTITY_POSE, invertPose } from '../geometry/pose';
 import { projectPoint } from '../geometry/projection';
 import { projectLabels, selectLabelledAnnotations } from './annotationLabels';
@@ -52,6 +53,13 @@ test('positions a label at the projection of its annotation', () => {
   expect(projectLabels(createAnnotations([[1, 1, -2]]), CAMERA)).toEqual([
     { id: '0', text: 'Label 0', x: 200, y: 440 },
   ]);
+});
+
+test('positions a label as seen from the reference pose', () => {
+  const camera = { cameraFromWorld: invertPose(REFERENCE_POSE), intrinsics: INTRINSICS };
+  const [{ x, y }] = projectLabels(createAnnotations([[1, 1, -5]]), camera);
+  // The annotation is at (0.133975, -0.104812, -2.284965) in the camera frame.
+  expect([x, y]).toEqual([expect.closeTo(155.863), expect.closeTo(505.504)]);
 });
 
 test('omits the label of an annotation that is now behind the camera', () => {

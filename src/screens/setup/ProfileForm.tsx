@@ -15,6 +15,7 @@ import { Dialog } from '../../ui/Dialog';
 import { IconButton } from '../../ui/IconButton';
 import { LeaveGuard } from '../../ui/LeaveGuard';
 import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
 import { FormTextField } from '../../ui/TextField';
 import { ConnectionFields } from './ConnectionFields';
 import { ConnectionTestPanel } from './ConnectionTestPanel';
@@ -42,6 +43,7 @@ export function ProfileForm({ values, storedTest }: InitialProfileForm): ReactNo
   }, [isFinished]);
 
   const profileId = values.id;
+  const { isSubmitted, isDirty, errors } = form.formState;
   return (
     <Screen
       title={profileId ? 'Edit profile' : 'New profile'}
@@ -58,6 +60,11 @@ export function ProfileForm({ values, storedTest }: InitialProfileForm): ReactNo
       footer={
         <>
           <ErrorBanner error={saveAction.error} />
+          {isSubmitted && Object.keys(errors).length > 0 && (
+            <Text variant="caption" color="danger">
+              Not saved. Correct the marked fields.
+            </Text>
+          )}
           <Button
             label="Save"
             onPress={form.handleSubmit(saveAction.run)}
@@ -74,7 +81,7 @@ export function ProfileForm({ values, storedTest }: InitialProfileForm): ReactNo
         onTest={(test) => setTests((earlierTests) => [test, ...earlierTests])}
       />
       <MapListFields form={form} />
-      <LeaveGuard hasChanges={form.formState.isDirty && !isFinished} />
+      <LeaveGuard hasChanges={isDirty && !isFinished} />
       {profileId !== undefined && isConfirmingDeletion && !isFinished && (
         <DeleteProfileDialog
           profileId={profileId}

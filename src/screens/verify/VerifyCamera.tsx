@@ -4,24 +4,23 @@ import { useState, type ReactNode } from 'react';
 import type { Pose } from '../../core/geometry/pose';
 import type { Verifier } from '../../core/verify/Verifier';
 import { ErrorBanner } from '../../ui/Banner';
-import { Button } from '../../ui/Button';
 import { CameraScreen } from '../../ui/camera/CameraScreen';
 import { TRACKING_FIGURES } from '../../ui/camera/StatusStrip';
 import { useRecorderResult } from '../../ui/camera/useRecorderResult';
-import { Columns } from '../../ui/Columns';
 import { useAction } from '../../ui/data/useAction';
 import { useLiveState } from '../../ui/data/useLiveState';
 import { CAMERA_COLORS, ColorsContext } from '../../ui/theme';
 import { AnnotationsDrawer } from './AnnotationsDrawer';
 import { CheckpointProgress } from './CheckpointProgress';
 import { EndVerifyGuard } from './EndVerifyGuard';
+import { FixAge } from './FixAge';
 import { InfoDrawer } from './InfoDrawer';
 import { LabelLayer } from './LabelLayer';
-import { createLocalizationFigure } from './localizationFigure';
+import { LOCALIZATION_FIGURES } from './localizationFigures';
+import { MainActions } from './MainActions';
 import { NameDialog } from './NameDialog';
 import { NoticeBanner } from './NoticeBanner';
 import { ProblemBanner } from './ProblemBanner';
-import { RecordingButton } from './RecordingButton';
 import { Toolbar, type DrawerName } from './Toolbar';
 
 export function VerifyCamera({ verifier }: { verifier: Verifier }): ReactNode {
@@ -36,15 +35,18 @@ export function VerifyCamera({ verifier }: { verifier: Verifier }): ReactNode {
     if (!isEnding) router.navigate(`/save/${item.id}`);
   });
 
+  const onRecord = snapshot.recordingStatus === 'idle' ? startRecording.run : null;
+  const noticePanel = runningCheckpoint ? (
+    <CheckpointProgress checkpoint={runningCheckpoint} />
+  ) : (
+    notice && <NoticeBanner notice={notice} onRecord={onRecord} />
+  );
+
+  // To keep the center of the image clear, a drawer replaces the main actions and moves a notice
+  // to the top. A running recording keeps its Stop button.
   const controls = (
     <>
-      {runningCheckpoint && <CheckpointProgress checkpoint={runningCheckpoint} />}
-      {notice && !runningCheckpoint && (
-        <NoticeBanner
-          notice={notice}
-          onRecord={snapshot.recordingStatus === 'idle' ? startRecording.run : null}
-        />
-      )}
+      {openDrawer === null && noticePanel}
       {openDrawer === 'info' && <InfoDrawer target={verifier.target} snapshot={snapshot} />}
       {openDrawer === 'annotations' && (
         <AnnotationsDrawer
@@ -53,37 +55,38 @@ export function VerifyCamera({ verifier }: { verifier: Verifier }): ReactNode {
           onAdd={() => setMapFromNewAnnotation(verifier.computeAnnotationPose())}
         />
       )}
+      {(openDrawer === null || snapshot.recordingStatus !== 'idle') && (
+        <MainActions
+          snapshot={snapshot}
+          onStartRecording={startRecording.run}
+          onStopRecording={() => void verifier.recorder.stop()}
+          onTest={() => setIsNamingCheckpoint(true)}
+        />
+      )}
       <Toolbar
         verifier={verifier}
         openDrawer={openDrawer}
         onDrawerChange={setOpenDrawer}
         onEnd={() => setIsEnding(true)}
       />
-      <Columns>
-        <RecordingButton
-          recorder={verifier.recorder}
-          snapshot={snapshot}
-          onStart={startRecording.run}
-        />
-        <Button
-          label="Test here"
-          isDisabled={!snapshot.canStartCheckpoint}
-          onPress={() => setIsNamingCheckpoint(true)}
-        />
-      </Columns>
     </>
   );
 
   return (
     <ColorsContext value={CAMERA_COLORS}>
       <CameraScreen
-        statuses={[TRACKING_FIGURES[snapshot.trackingState], createLocalizationFigure(snapshot)]}
+        statuses={[
+          TRACKING_FIGURES[snapshot.trackingState],
+          LOCALIZATION_FIGURES[snapshot.localizationState],
+        ]}
         overlay={
           <LabelLayer overlay={verifier.overlay} hasCrosshair={openDrawer === 'annotations'} />
         }
         controls={controls}
       >
+        {snapshot.fixAgeS !== null && <FixAge ageS={snapshot.fixAgeS} />}
         <ErrorBanner error={startRecording.error ?? recorderError} />
+        {openDrawer !== null && noticePanel}
         <ProblemBanner
           snapshot={snapshot}
           onRetryAnnotations={() => void verifier.annotations.refresh()}
@@ -92,7 +95,7 @@ export function VerifyCamera({ verifier }: { verifier: Verifier }): ReactNode {
       {isNamingCheckpoint && (
         <NameDialog
           title="Test here"
-          message="Point the camera as a visitor would. The checkpoint passes if a new fix arrives within 10 s."
+          message="Stand still and point the camera as a visitor would. The checkpoint passes if a new fix arrives within 10 s."
           initialName={`Checkpoint ${snapshot.checkpointCount + 1}`}
           confirmLabel="Start test"
           isConfirmDisabled={!snapshot.canStartCheckpoint}

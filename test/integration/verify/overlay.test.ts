@@ -29,7 +29,7 @@ function computeCentroid({ positions }) {
   return sums.map((sum) => sum / (positions.length / 3));
 }
 
-/** One annotation every metre along the walk, named after its distance from the start. */
+/** One annotation every meter along the walk, named after its distance from the start. */
 function createAnnotationRow(count) {
   return Array.from({ length: count }, (_, index) =>
     createAnnotationInWorld(`${index + 1} m`, [0, 0, -index - 1]),
@@ -46,12 +46,12 @@ test.each([
   ['map-axis-x', [0.5, 0, 0]],
   ['map-axis-y', [0, 0.5, 0]],
   ['map-axis-z', [0, 0, 0.5]],
-])('draws %s from the origin of a map without annotations', async (meshId, expectedCentreInMap) => {
+])('draws %s from the origin of a map without annotations', async (meshId, expectedCenterInMap) => {
   const { meshes, advanceTo, serveAnnotations } = await startOverlay();
   await serveAnnotations([]);
   await advanceTo(1);
-  const centreInWorld = computeCentroid(meshes.get(meshId));
-  expectNumbersClose(transformPoint(FAKE_MAP_FROM_WORLD, centreInWorld), expectedCentreInMap);
+  const centerInWorld = computeCentroid(meshes.get(meshId));
+  expectNumbersClose(transformPoint(FAKE_MAP_FROM_WORLD, centerInWorld), expectedCenterInMap);
 });
 
 test('draws a marker at the map position of an annotation', async () => {
@@ -103,7 +103,7 @@ test('labels the nearest 30 of 5,000 annotations as the camera moves', async () 
   expect(listLabelTexts()).toEqual(expectedTexts.reverse());
 });
 
-test('draws markers only for the labelled annotations of a large map', async () => {
+test('draws markers only for the labeled annotations of a large map', async () => {
   const { meshes, advanceTo, serveAnnotations } = await startOverlay();
   await serveAnnotations(createAnnotationRow(101));
   await advanceTo(1);
