@@ -75,7 +75,7 @@ describe('Pause', () => {
     await captureForDuration(1);
     await pressControl('Pause');
     await advanceTime(2000);
-    expect(screen.getByLabelText('Paused: 0:01')).toBeOnTheScreen();
+    expect(screen.getByText('Paused at 0:01')).toBeOnTheScreen();
     await pressControl('Resume');
     await advanceTime(800);
     expect(screen.getByLabelText('Time: 0:02')).toBeOnTheScreen();

@@ -12,9 +12,9 @@ import {
 import type { ArFrame } from '../tracking/ArDevice';
 import { ChunkedMesh, type MeshTarget } from './ChunkedMesh';
 
-const FRUSTUM_COLOR: Rgb = [1, 0.78, 0.38];
-const FRUSTUM_DEPTH_M = 0.08;
-const FRUSTUM_LINE_WIDTH_M = 0.004;
+const FRUSTUM_COLOR: Rgb = [1, 0.45, 0];
+const FRUSTUM_DEPTH_M = 0.1;
+const FRUSTUM_LINE_WIDTH_M = 0.006;
 
 const TRAJECTORY_COLOR: Rgb = [0.25, 0.65, 1];
 const TRAJECTORY_STEP_M = 0.2;

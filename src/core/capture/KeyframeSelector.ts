@@ -5,10 +5,12 @@ import type { MotionWindow } from './MotionWindow';
 const SPACING_M = 0.25;
 const SPACING_DEG = 10;
 const MIN_INTERVAL_US = Math.floor(1e6 / 3);
+/** The wait for a sharp frame ends at this multiple of both the spacing and the interval. */
+const MAX_DELAY_RATIO = 1.4;
 /** At this multiple of the spacing any frame is accepted, because a gap is worse than blur. */
-const MAX_SPACING_RATIO = 1.4;
-/** Less than a pixel, so that steady motion does not delay a keyframe. */
-const BLUR_TOLERANCE_DEG = 0.02;
+const MAX_SPACING_RATIO = 1.8;
+/** A sharp frame has at most this multiple of the recent mean blur. Each rejection costs a JPEG. */
+const MAX_BLUR_RATIO = 1.2;
 
 /**
  * Decides which camera images a capture stores. The camera answers a request with a later frame,
@@ -23,8 +25,9 @@ export class KeyframeSelector {
   /** Whether to request an image after `frame`. */
   isKeyframeDue(frame: ArFrame): boolean {
     if (frame.trackingStatus !== 'normal' || !frame.worldFromCamera) return false;
-    const intervalUs = frame.timestampUs - (this.lastKeyframe?.timestampUs ?? -Infinity);
-    return intervalUs >= MIN_INTERVAL_US && this.computeSpacingRatio(frame.worldFromCamera) >= 1;
+    return (
+      this.computeIntervalRatio(frame) >= 1 && this.computeSpacingRatio(frame.worldFromCamera) >= 1
+    );
   }
 
   /** Whether the image of `frame` is a keyframe. If so, later spacing is measured from it. */
@@ -32,10 +35,16 @@ export class KeyframeSelector {
     const { timestampUs, worldFromCamera: pose } = frame;
     const blurDeg = this.motion.getBlurDeg(timestampUs);
     if (!pose || blurDeg === null || !this.isKeyframeDue(frame)) return false;
-    const isSharp = blurDeg <= this.motion.computeMeanBlurDeg() + BLUR_TOLERANCE_DEG;
-    if (!isSharp && this.computeSpacingRatio(pose) < MAX_SPACING_RATIO) return false;
+    const isSharp = blurDeg <= MAX_BLUR_RATIO * this.motion.computeMeanBlurDeg();
+    const spacingRatio = this.computeSpacingRatio(pose);
+    const delayRatio = Math.min(spacingRatio, this.computeIntervalRatio(frame));
+    if (!isSharp && delayRatio < MAX_DELAY_RATIO && spacingRatio < MAX_SPACING_RATIO) return false;
     this.lastKeyframe = { timestampUs, pose };
     return true;
+  }
+
+  private computeIntervalRatio({ timestampUs }: ArFrame): number {
+    return (timestampUs - (this.lastKeyframe?.timestampUs ?? -Infinity)) / MIN_INTERVAL_US;
   }
 
   private computeSpacingRatio(pose: Pose): number {

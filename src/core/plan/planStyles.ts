@@ -35,9 +35,9 @@ interface PlanStyle {
 /** Strokes have round caps and joins. */
 export const PLAN_STYLES: Record<PlanRole, PlanStyle> = {
   one_direction: { fill: 'warning', isHatched: true },
-  both_directions: { fill: 'primary', fillOpacity: 0.28 },
+  both_directions: { fill: 'primary', fillOpacity: 0.4 },
   coverage_outline: { stroke: 'outline', strokeWidth: 1 },
-  path: { stroke: 'primary', strokeWidth: 1.75 },
+  path: { stroke: 'primary', strokeWidth: 2 },
   camera: { fill: 'text', stroke: 'surface', strokeWidth: 1.5 },
   field_of_view: { fill: 'text', fillOpacity: 0.22 },
   leader: { stroke: 'text', strokeWidth: 1 },

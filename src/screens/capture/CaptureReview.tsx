@@ -58,7 +58,7 @@ export function CaptureReview({ item }: { item: Item }): ReactNode {
                 />
               )}
             </QueryView>
-            <FindingList findings={stats.findings} />
+            <FindingList title="Findings" findings={stats.findings} />
           </View>
         )
       }

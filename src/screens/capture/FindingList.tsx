@@ -11,14 +11,20 @@ import { formatFloor } from './captureFigures';
 import { describeFinding } from './describeFinding';
 
 /** Each finding with its remedy, and the number that marks it on the plan. */
-export function FindingList({ findings }: { findings: Finding[] }): ReactNode {
+export function FindingList({
+  title,
+  findings,
+}: {
+  title: string;
+  findings: Finding[];
+}): ReactNode {
   const colors = useColors();
   if (findings.length === 0) return null;
   const hasOtherFloors = findings.some((finding) =>
     finding.locations.some((location) => location.floorIndex !== 0),
   );
   return (
-    <RowSection title="Findings">
+    <RowSection title={title}>
       {findings.map((finding, index) => {
         const { title, remedy } = describeFinding(finding);
         const callout = (

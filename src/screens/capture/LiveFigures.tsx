@@ -4,36 +4,45 @@ import { StyleSheet, View } from 'react-native';
 import type { CaptureSnapshot } from '../../core/capture/CaptureSession';
 import { formatDuration } from '../../core/text/format';
 import { createStorageFigure } from '../../ui/camera/storageFigure';
-import { FigureGrid, type Figure } from '../../ui/FigureGrid';
+import { FigureGrid } from '../../ui/FigureGrid';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Text } from '../../ui/Text';
 import { SPACING, useColors } from '../../ui/theme';
 import { formatArea } from './captureFigures';
 
-/** The coverage meter and the figures of a running capture. */
+/** The coverage meter and the figures. A pause reduces them to one row, to fit the findings. */
 export function LiveFigures({ snapshot }: { snapshot: CaptureSnapshot }): ReactNode {
   const { coveragePct, coveredAreaM2, durationS, imageCount, remainingMinutes, status } = snapshot;
   const colors = useColors();
-  const duration = formatDuration(durationS);
-  const figures: Figure[] = [
-    status === 'paused'
-      ? { label: 'Paused', value: duration, tone: 'warning' }
-      : { label: 'Time', value: duration },
+  const coverageText = `${Math.round(coveragePct)} % · ${formatArea(coveredAreaM2)}`;
+  if (status === 'paused') {
+    return (
+      <View accessible style={[styles.row, { backgroundColor: colors.warning }]}>
+        <Text variant="strong" color="onPrimary" style={styles.fill}>
+          Paused at {formatDuration(durationS)}
+        </Text>
+        <Text variant="code" color="onPrimary">
+          {coverageText}
+        </Text>
+      </View>
+    );
+  }
+  const figures = [
+    { label: 'Time', value: formatDuration(durationS) },
     { label: 'Keyframes', value: `${imageCount}` },
     createStorageFigure(remainingMinutes),
   ];
+  const meterColors = { backgroundColor: colors.surface, borderColor: colors.rule };
   return (
     <View>
-      <View style={[styles.meter, { backgroundColor: colors.surface, borderColor: colors.rule }]}>
+      <View style={[styles.row, styles.meter, meterColors]}>
         <Text variant="label" color="secondary">
           Coverage
         </Text>
-        <View style={styles.bar}>
+        <View style={styles.fill}>
           <ProgressBar label="Coverage" fraction={coveragePct / 100} />
         </View>
-        <Text variant="code">
-          {Math.round(coveragePct)} % · {formatArea(coveredAreaM2)}
-        </Text>
+        <Text variant="code">{coverageText}</Text>
       </View>
       <FigureGrid figures={figures} columnCount={3} />
     </View>
@@ -41,13 +50,7 @@ export function LiveFigures({ snapshot }: { snapshot: CaptureSnapshot }): ReactN
 }
 
 const styles = StyleSheet.create({
-  meter: {
-    padding: SPACING.sm,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    borderWidth: 1,
-    borderBottomWidth: 0,
-  },
-  bar: { flex: 1 },
+  row: { padding: SPACING.sm, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  meter: { borderWidth: 1, borderBottomWidth: 0 },
+  fill: { flex: 1 },
 });

@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import type { CaptureSnapshot } from '../../core/capture/CaptureSession';
 import { SPACING, useColors } from '../../ui/theme';
 import { FindingList } from './FindingList';
-import { FindingsBanner } from './FindingsBanner';
+import { FindingsBanner, formatFindingCount } from './FindingsBanner';
 import { FloorPlan } from './FloorPlan';
 
 const PLAN_HEIGHT_FRACTION = 0.36;
@@ -19,10 +19,12 @@ export function PlanPanel({ snapshot }: { snapshot: CaptureSnapshot }): ReactNod
   const planHeight = Math.round(useWindowDimensions().height * heightFraction);
   return (
     <ScrollView
-      style={[styles.panel, { backgroundColor: colors.surface, borderColor: colors.outline }]}
+      persistentScrollbar
+      indicatorStyle="white"
+      style={[styles.panel, { backgroundColor: colors.background, borderColor: colors.outline }]}
       contentContainerStyle={styles.content}
     >
-      {findings && <FindingsBanner findingCount={findings.length} />}
+      {findings?.length === 0 && <FindingsBanner findingCount={0} />}
       <FloorPlan
         coverage={coverage}
         findings={findings ?? []}
@@ -31,7 +33,7 @@ export function PlanPanel({ snapshot }: { snapshot: CaptureSnapshot }): ReactNod
         defaultFloorIndex={coverage.floorIndex}
         height={planHeight}
       />
-      {findings && <FindingList findings={findings} />}
+      {findings && <FindingList title={formatFindingCount(findings.length)} findings={findings} />}
     </ScrollView>
   );
 }

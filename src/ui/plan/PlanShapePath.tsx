@@ -24,7 +24,7 @@ export function PlanShapePath({ role, pathData }: PlanShape): ReactNode {
             height={HATCH_TILE_SIZE}
             patternUnits="userSpaceOnUse"
           >
-            <Path d={HATCH_PATH_DATA} stroke={fillColor} strokeOpacity={0.7} />
+            <Path d={HATCH_PATH_DATA} stroke={fillColor} strokeOpacity={0.85} strokeWidth={1.25} />
           </Pattern>
         </Defs>
       )}
