@@ -82,7 +82,7 @@ describe('location tagging', () => {
   test('stays off and says why when the permission is refused', async () => {
     await refuseLocationPermission();
     expect(screen.getByRole('switch', { name: /Location tagging/ })).not.toBeChecked();
-    expect(screen.getByText('No access to your location')).toBeOnTheScreen();
+    expect(screen.getByText('No location access')).toBeOnTheScreen();
   });
 
   test('offers the system settings after a refusal', async () => {

@@ -39,8 +39,8 @@ export function PrivacySection(): ReactNode {
       {setTagging.result === 'permission_denied' && (
         <Banner
           tone="warning"
-          title="No access to your location"
-          message="Items are saved without one. Allow location for this app, then turn tagging on again."
+          title="No location access"
+          message="Allow it for this app, then turn tagging on."
           action={{ label: 'Open settings', onPress: openAppSettings.run }}
         />
       )}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Pressable, Switch, View } from 'react-native';
 
 import { ListRow } from '../../ui/ListRow';
-import { useColors } from '../../ui/theme';
+import { DISABLED_OPACITY, useColors } from '../../ui/theme';
 
 interface Props {
   title: string;
@@ -16,12 +16,12 @@ interface Props {
 export function SwitchRow({ title, subtitle, isOn, onChange, isDisabled }: Props): ReactNode {
   const colors = useColors();
   const indicator = (
-    <View aria-hidden style={{ pointerEvents: 'none' }}>
+    <View aria-hidden style={{ pointerEvents: 'none', opacity: isDisabled ? DISABLED_OPACITY : 1 }}>
       <Switch
         value={isOn}
         disabled={isDisabled}
-        trackColor={{ false: colors.outline, true: colors.primary }}
-        ios_backgroundColor={colors.outline}
+        trackColor={{ false: colors.rule, true: colors.primary }}
+        ios_backgroundColor={colors.rule}
         thumbColor={colors.onHeader}
       />
     </View>
