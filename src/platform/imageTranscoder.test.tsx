@@ -6,20 +6,23 @@ import { createImageTranscoder } from './imageTranscoder';
 const OPTIONS = {
   rotationDeg: 90,
   size: { width: 540, height: 960 },
-  format: 'png',
+  format: 'jpeg',
   jpegQuality: 0.8,
 };
 
 /** The fake manipulator writes the list of its operations as the content of the output file. */
 function createTranscoder({ canSave = true } = {}) {
   const cacheFiles = new MemoryFileSystem();
-  const outputFile = new File(Paths.cache, 'output');
+  const outputFiles = [];
   const retainedObjects = new Set(['context', 'image']);
   const operations = [];
   const image = {
     async saveAsync({ format }) {
       if (!canSave) throw new Error('The disk is full');
-      outputFile.write([...operations, format].join(', '));
+      const outputFile = new File(Paths.cache, `output.${format}`);
+      outputFiles.push(outputFile);
+      operations.push(format);
+      outputFile.write(operations.join(', '));
       return { uri: outputFile.uri, width: 539, height: 960 };
     },
     release: () => retainedObjects.delete('image'),
@@ -35,13 +38,19 @@ function createTranscoder({ canSave = true } = {}) {
     release: () => retainedObjects.delete('context'),
   };
   const transcoder = createImageTranscoder({ manipulate: () => context }, cacheFiles);
-  const transcodeImage = () => transcoder.transcodeImage(Uint8Array.of(1), OPTIONS);
-  return { transcodeImage, cacheFiles, outputFile, retainedObjects };
+  const transcodeImage = (options) =>
+    transcoder.transcodeImage(Uint8Array.of(1), { ...OPTIONS, ...options });
+  return { transcodeImage, cacheFiles, outputFiles, retainedObjects };
 }
 
 test('rotates, then resizes, then encodes', async () => {
   const { bytes } = await createTranscoder().transcodeImage();
-  expect(new TextDecoder().decode(bytes)).toBe('rotate 90, resize 540x960, png');
+  expect(new TextDecoder().decode(bytes)).toBe('rotate 90, resize 540x960, jpeg');
+});
+
+test('encodes a PNG from a JPEG, which has no alpha channel', async () => {
+  const { bytes } = await createTranscoder().transcodeImage({ format: 'png' });
+  expect(new TextDecoder().decode(bytes)).toBe('rotate 90, resize 540x960, jpeg, png');
 });
 
 test('returns the size of the encoded image instead of the requested size', async () => {
@@ -53,10 +62,10 @@ test('rejects with the error of a failed save', async () => {
   await expect(transcodeImage()).rejects.toThrow('The disk is full');
 });
 
-test('deletes the output file', async () => {
-  const { transcodeImage, outputFile } = createTranscoder();
-  await transcodeImage();
-  expect(outputFile.exists).toBe(false);
+test('deletes the intermediate file and the output file', async () => {
+  const { transcodeImage, outputFiles } = createTranscoder();
+  await transcodeImage({ format: 'png' });
+  expect(outputFiles.map((file) => file.exists)).toEqual([false, false]);
 });
 
 describe.each([

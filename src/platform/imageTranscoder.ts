@@ -1,5 +1,10 @@
 import { File } from 'expo-file-system';
-import { SaveFormat, type ImageManipulator, type ImageResult } from 'expo-image-manipulator';
+import {
+  SaveFormat,
+  type ImageManipulator,
+  type ImageManipulatorContext,
+  type ImageResult,
+} from 'expo-image-manipulator';
 import { v4 as createUuid } from 'uuid';
 
 import type { FileSystem } from '../core/files/FileSystem';
@@ -33,15 +38,31 @@ async function transcodeFile(
   inputUri: string,
   { rotationDeg, size, format, jpegQuality }: TranscodeOptions,
 ): Promise<ImageResult> {
-  // The context and the image each hold a bitmap, which garbage collection would free too late.
-  const context = manipulator.manipulate(inputUri);
+  const context = manipulator
+    .manipulate(inputUri)
+    .rotate(rotationDeg)
+    .resize({ width: size.width, height: size.height });
+  if (format === 'jpeg') return saveImage(context, SaveFormat.JPEG, jpegQuality);
+
+  // On iOS, rotating and resizing add an alpha channel, which Immersal does not document.
+  // An image that is decoded from a JPEG and saved unchanged has none.
+  const { uri: opaqueUri } = await saveImage(context, SaveFormat.JPEG, 1);
   try {
-    context.rotate(rotationDeg).resize({ width: size.width, height: size.height });
+    return await saveImage(manipulator.manipulate(opaqueUri), SaveFormat.PNG, 1);
+  } finally {
+    new File(opaqueUri).delete();
+  }
+}
+
+/** Releases `context` and its image, whose bitmaps garbage collection would free too late. */
+async function saveImage(
+  context: ImageManipulatorContext,
+  format: SaveFormat,
+  quality: number,
+): Promise<ImageResult> {
+  try {
     const image = await context.renderAsync();
-    const saveFormat = format === 'png' ? SaveFormat.PNG : SaveFormat.JPEG;
-    return await image
-      .saveAsync({ format: saveFormat, compress: jpegQuality })
-      .finally(() => image.release());
+    return await image.saveAsync({ format, compress: quality }).finally(() => image.release());
   } finally {
     context.release();
   }
