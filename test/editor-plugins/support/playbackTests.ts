@@ -79,6 +79,11 @@ export function definePlaybackTests(engine: ReplayEngine) {
       expect(await collectEvents('tracking', ['seek=2100000'])).toEqual([['relocalizing']]);
     });
 
+    test('keeps the tracking status of a seek that a handler makes', async () => {
+      const statuses = await collectEvents('tracking', ['seek_on_frame=2100000', 'step=1']);
+      expect(statuses).toEqual([['relocalizing']]);
+    });
+
     test('reports a frame only when the image changes', async () => {
       const commands = ['play', 'advance=0.125', 'advance=0.125', 'advance=0.125'];
       expect(await collectEvents('frame', commands)).toEqual([[200_000]]);

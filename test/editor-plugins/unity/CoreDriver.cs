@@ -63,6 +63,8 @@ static class CoreDriver
             case "advance": Player.Advance(ParseNumber(value, 0), speed, loop); break;
             case "speed": speed = ParseNumber(value, 0); break;
             case "loop": loop = bool.Parse(value); break;
+            case "seek_on_frame": Player.FrameChanged += _ => Player.Seek(long.Parse(value)); break;
+            case "trajectory": ReportTrajectory(); break;
             case "marker":
                 markerInMap = new Vector3(
                     ParseNumber(value, 0), ParseNumber(value, 1), -ParseNumber(value, 2));
@@ -90,6 +92,17 @@ static class CoreDriver
         {
             State["error"] = error.Message;
         }
+    }
+
+    static void ReportTrajectory() =>
+        State["trajectory"] = Player.Recording.Trajectory.Select(ListPoseValues).ToArray();
+
+    static object ListPoseValues(Frame frame)
+    {
+        Vector3 position = frame.WorldFromCamera.Position;
+        Quaternion rotation = frame.WorldFromCamera.Rotation;
+        return new object[]
+            { position.X, position.Y, position.Z, rotation.X, rotation.Y, rotation.Z, rotation.W };
     }
 
     /// <summary>Writes the quad's texture and reports where things fall in the viewport.</summary>

@@ -1,11 +1,13 @@
 import { join } from 'node:path';
 
+import { expectNumbersClose } from '../../support/expectGeometry';
 import { defineArchiveTests } from '../support/archiveTests';
 import { definePlaybackTests } from '../support/playbackTests';
 import type { ReplayEngine } from '../support/ReplayEngine';
 import { runProgram } from '../support/runProgram';
 import { createTestPath } from '../support/testDirectory';
 import { inspectImage, LANDMARK_COLOR } from '../support/testImages';
+import { createTestContent, writeTestArchive } from '../support/testRecording';
 import { defineViewTests } from '../support/viewTests';
 import { listPackagePaths } from './unityPackage';
 
@@ -47,3 +49,16 @@ beforeAll(() => {
 defineViewTests(unityCore);
 definePlaybackTests(unityCore);
 defineArchiveTests(unityCore);
+
+test("lists the trajectory's tracked poses in Unity's axes", async () => {
+  const [first, second] = (await createTestContent()).frames;
+  const frames = [
+    { ...first, trackingStatus: 'initializing', worldFromCamera: null },
+    { ...second, worldFromCamera: [1, 2, 3, 2 / 9, 4 / 9, 5 / 9, 6 / 9] },
+  ];
+  const path = await writeTestArchive({ frames, images: [], events: [] });
+
+  const [, { trajectory }] = runProgram(['mono', driverPath, `open=${path}`, 'trajectory']);
+
+  expectNumbersClose(trajectory.flat(), [1, 2, -3, -2 / 9, -4 / 9, 5 / 9, 6 / 9]);
+});

@@ -112,7 +112,9 @@ func _play_until(end_us: int) -> void:
 	_next_emission_us = end_us + 1
 	_set_time(end_us)
 	for row in tables["frames.csv"].get_rows_between(start_us, end_us):
-		_set_tracking_status(row.tracking_status)
+		# A handler's seek has already set the status at the new time.
+		if time_us == end_us:
+			_set_tracking_status(row.tracking_status)
 	for row in tables["accelerometer.csv"].get_rows_between(start_us, end_us):
 		_emit_sample(accelerometer_sampled, row)
 	for row in tables["gyroscope.csv"].get_rows_between(start_us, end_us):

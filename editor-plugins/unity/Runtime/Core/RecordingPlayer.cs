@@ -131,7 +131,10 @@ namespace ArFieldToolkit.Replay
             nextEmissionUs = endUs + 1;
             SetTime(endUs);
             foreach (CsvRow row in recording.Frames.GetRowsBetween(startUs, endUs))
-                SetTrackingStatus(row.GetText("tracking_status"));
+            {
+                // A handler's seek has already set the status at the new time.
+                if (TimeUs == endUs) SetTrackingStatus(row.GetText("tracking_status"));
+            }
             foreach (CsvRow row in recording.Accelerometer.GetRowsBetween(startUs, endUs))
                 AccelerometerSampled?.Invoke(row.TimestampUs, ParseSample(row));
             foreach (CsvRow row in recording.Gyroscope.GetRowsBetween(startUs, endUs))

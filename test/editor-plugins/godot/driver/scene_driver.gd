@@ -64,6 +64,10 @@ func _run_command(command: String, value: String) -> void:
 			_replay.player.call(command, str_to_var(value))
 		"speed", "loop", "autoplay", "show_trajectory":
 			_replay.set(command, str_to_var(value))
+		"seek_on_frame":
+			_replay.player.frame_changed.connect(
+				_replay.player.seek.bind(value.to_int()).unbind(1), CONNECT_ONE_SHOT
+			)
 		"marker":
 			_add_marker(Vector3(numbers[0], numbers[1], numbers[2]))
 		"viewport":
