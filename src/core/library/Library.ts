@@ -15,7 +15,6 @@ import {
   createItem,
   deleteItem,
   requireItem,
-  tryUpdateItem,
   type LibraryServices,
 } from './itemOperations';
 import * as itemStorage from './itemStorage';

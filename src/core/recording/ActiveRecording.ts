@@ -75,9 +75,8 @@ export class ActiveRecording {
     this.requestImages();
   }
 
-  /** Writes only the fields of the format, whatever else the object has. */
-  addAnnotation({ id, label, position, rotation }: Annotation): void {
-    this.files.journals.annotations.addRecord({ id, label, position, rotation });
+  addAnnotation(annotation: Annotation): void {
+    this.files.journals.annotations.addRecord(annotation);
   }
 
   pause(): void {

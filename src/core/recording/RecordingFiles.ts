@@ -50,7 +50,7 @@ export class RecordingFiles {
   ) {
     this.journals = {
       header: new JournalWriter(openFiles.header, JSON.stringify),
-      annotations: new JournalWriter(openFiles.annotations, JSON.stringify),
+      annotations: new JournalWriter(openFiles.annotations, formatAnnotation),
       frames: new JournalWriter(openFiles.frames, formatFrameRow),
       accelerometer: new JournalWriter(openFiles.accelerometer, formatImuRow),
       gyroscope: new JournalWriter(openFiles.gyroscope, formatImuRow),
@@ -139,4 +139,9 @@ export class RecordingFiles {
     this.hasFailed = true;
     this.handleError(error);
   }
+}
+
+/** Writes only the fields of the format, whatever else the object has. */
+function formatAnnotation({ id, label, position, rotation }: Annotation): string {
+  return JSON.stringify({ id, label, position, rotation });
 }

@@ -21,10 +21,11 @@ const INTRINSICS_DECIMALS = 3;
  */
 export function normalizeFrame(frame: ArFrame): ArFrame | null {
   const { timestampUs, intrinsics, worldFromCamera, exposureUs } = frame;
-  const [fx, fy, cx, cy] = [intrinsics.fx, intrinsics.fy, intrinsics.cx, intrinsics.cy].map(
-    (value) => roundToDecimals(value, INTRINSICS_DECIMALS),
-  );
-  if (![timestampUs, fx, fy, cx, cy].every(Number.isFinite)) return null;
+  const fx = roundToDecimals(intrinsics.fx, INTRINSICS_DECIMALS);
+  const fy = roundToDecimals(intrinsics.fy, INTRINSICS_DECIMALS);
+  const cx = roundToDecimals(intrinsics.cx, INTRINSICS_DECIMALS);
+  const cy = roundToDecimals(intrinsics.cy, INTRINSICS_DECIMALS);
+  if (!Number.isFinite(timestampUs + fx + fy + cx + cy)) return null;
   const poseValues = worldFromCamera?.map((value) => roundToDecimals(value, POSE_DECIMALS));
   const pose = poseValues?.every(Number.isFinite) ? convertToPose(poseValues) : null;
   const lacksRequiredPose = !pose && frame.trackingStatus === 'normal';
