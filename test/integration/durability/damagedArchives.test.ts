@@ -124,7 +124,7 @@ describe('the error names the cause for', () => {
     ['manifest.json', '"formatVersion": 1', '"formatVersion": 2', 'Unsupported version 2'],
     ['manifest.json', '"width": 1280', '"width": 0', 'manifest.json: camera.width'],
     ['frames.csv', 'qw', 'w', 'frames.csv, row 1: The header has no column qw'],
-    ['frames.csv', '\n200000,', '\n0,', 'frames.csv, row 3: timestamp_us 0 does not increase'],
+    ['frames.csv', '\n400000,', '\n0,', 'frames.csv, row 3: timestamp_us 0 does not increase'],
     ['frames.csv', 'normal', 'lost', 'Unknown tracking_status "lost"'],
     ['gyroscope.csv', '0.000000', 'x', 'gyroscope.csv, row 2: "x" is not a number'],
     ['events.jsonl', '0.8', '1e999', 'events.jsonl, row 1: translationM'],
