@@ -82,10 +82,7 @@ function TestHeading({ name, session }: { name: string; session: VerifySession }
         {name}: {session.mapName}
       </Text>
       <Text variant="caption" color="secondary">
-        {getProviderLabel(session)}
-      </Text>
-      <Text variant="caption" color="secondary">
-        {formatDateTime(session.startedAt)}
+        {[getProviderLabel(session), session.mapId, formatDateTime(session.startedAt)].join('\n')}
       </Text>
     </View>
   );

@@ -62,7 +62,7 @@ function DeletableRow(props: { session: VerifySession; onDelete: () => void }): 
         <View style={styles.link}>
           <SessionRow session={session} onPress={() => router.navigate(`/sessions/${session.id}`)}>
             {session.sourceItemName !== null && (
-              <Text variant="caption" color="secondary">
+              <Text variant="caption" color="secondary" numberOfLines={1} ellipsizeMode="middle">
                 Test of “{session.sourceItemName}”
               </Text>
             )}

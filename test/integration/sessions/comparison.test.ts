@@ -67,6 +67,12 @@ test('compares only the images that an incomplete test has sent, and says so', a
   expect(caveats.map(({ title }) => title)).toContain('Test B is incomplete');
 });
 
+test('draws the whole path on the plan of an incomplete test', async () => {
+  const { plans } = await compareResults(['not_found', 'unauthorized', 'unauthorized'], []);
+  const [, lastZM] = plans[0].paths[0].at(-1);
+  expect(lastZM).toBeLessThan(-5);
+});
+
 test('refuses a session that is not a test of the same recording', async () => {
   const { toolkit, runTest } = recording;
   const comparison = loadComparison(toolkit, await runTest(), await storeSession(toolkit));

@@ -126,7 +126,7 @@ function describeSession(session: VerifySession, providerLabel: string): ReportT
       { label: 'Provider', value: providerLabel },
       { label: 'Endpoint', value: session.endpoint },
       { label: 'Tested', value: `${formatDateTime(startedAt)} ${utcOffset}` },
-      { label: 'Images', value: sourceItemName ? `Recording “${sourceItemName}”` : 'Live camera' },
+      { label: 'Images from', value: sourceItemName ?? 'Live camera' },
       { label: 'Device', value: `${session.deviceModel}, ${session.deviceOs}` },
       { label: 'App version', value: session.appVersion },
     ],

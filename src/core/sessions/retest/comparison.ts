@@ -51,11 +51,17 @@ export async function loadComparison(
     ...longestChanges.flatMap((change, index) => markPair(getMiddleItem(change), `${index + 1}`)),
     ...changes.flat().flatMap((pair) => markPair(pair)),
   ];
-  const imageCount = Math.max(reportA.requests.length, reportB.requests.length);
+  const longerReport = reportA.requests.length > reportB.requests.length ? reportA : reportB;
+  // One path gives both plans the same scale, also if a test is incomplete.
+  const { paths } = getPlan(longerReport);
+  const [planA, planB] = [reportA, reportB].map((report) => {
+    const resultMarkers = getPlan(report).markers.filter((marker) => marker.label === undefined);
+    return { paths, markers: [...changeMarkers, ...resultMarkers] };
+  });
   return {
     reports: [reportA, reportB],
-    plans: [createChangePlan(reportA, changeMarkers), createChangePlan(reportB, changeMarkers)],
-    verdict: describePairs(pairs, imageCount - pairs.length),
+    plans: [planA, planB],
+    verdict: describePairs(pairs, longerReport.requests.length - pairs.length),
     caveats: listComparisonCaveats([reportA.session, reportB.session]),
     listedChanges: longestChanges.map((change) => ({
       title: `Only ${change[0].localizedOnlyIn} localized`,
@@ -88,10 +94,8 @@ function markPair({ worldFromCamera }: RequestPair, label?: string): PlanMarker[
 }
 
 /** A recording has one world frame, so its report has at most one plan. */
-function createChangePlan(report: SessionReport, changeMarkers: PlanMarker[]): Plan {
-  const { paths, markers } = report.plans.at(0)?.plan ?? { paths: [], markers: [] };
-  const unnumberedMarkers = markers.filter((marker) => marker.label === undefined);
-  return { paths, markers: [...changeMarkers, ...unnumberedMarkers] };
+function getPlan(report: SessionReport): Plan {
+  return report.plans.at(0)?.plan ?? { paths: [], markers: [] };
 }
 
 function listComparisonCaveats(sessions: VerifySession[]): Statement[] {
