@@ -16,6 +16,10 @@ export function FindingsBanner({ findingCount }: { findingCount: number }): Reac
       message="Check that the plan covers the whole site."
     />
   ) : (
-    <Banner tone="warning" title={formatFindingCount(findingCount)} />
+    <Banner
+      tone="warning"
+      title={formatFindingCount(findingCount)}
+      message="If they matter for your map, capture again while on site."
+    />
   );
 }

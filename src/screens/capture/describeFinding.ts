@@ -40,7 +40,7 @@ export function describeFinding(finding: Finding): { title: string; remedy: stri
     case 'route_not_closed':
       return {
         title: 'Route not closed',
-        remedy: `It ends ${finding.distanceM} m from the start point. Walk back there before you stop.`,
+        remedy: `It ends ${finding.distanceM} m from the start point. Finish the walk there, so that drift can be corrected.`,
       };
     case 'missing_imu_data':
       return {
