@@ -1,3 +1,4 @@
+import { RecordSession } from '../../../src/core/recording/RecordSession';
 import { loadReport } from '../../../src/core/sessions/report/SessionReport';
 import { countTestRequests } from '../../../src/core/sessions/retest/RecordingInput';
 import { getSession, listRequests } from '../../../src/core/sessions/sessionStorage';
@@ -6,6 +7,18 @@ import { setUpRecording } from '../../support/recordingTests';
 import { listMarkerPositions } from '../../support/storedSessions';
 
 const LATENCY_MS = 200;
+
+async function addPausedRecording(toolkit) {
+  const session = new RecordSession(toolkit);
+  await toolkit.arSession.open('720p');
+  await session.start();
+  await jest.advanceTimersByTimeAsync(3000);
+  session.recorder.pause();
+  await jest.advanceTimersByTimeAsync(5000);
+  session.recorder.resume();
+  await jest.advanceTimersByTimeAsync(3000);
+  return session.stop();
+}
 
 describe('the images of a test', () => {
   test('are one per 2 s of recording time', async () => {
@@ -61,12 +74,7 @@ describe('the report of a test', () => {
   });
 
   test('excludes the time for which the recording was paused', async () => {
-    const { toolkit, runTest } = await setUpRecording(createWalk(11), async (recorder) => {
-      await jest.advanceTimersByTimeAsync(3000);
-      recorder.pause();
-      await jest.advanceTimersByTimeAsync(5000);
-      recorder.resume();
-    });
+    const { toolkit, runTest } = await setUpRecording(createWalk(11), addPausedRecording);
     const session = await getSession(toolkit, await runTest());
     expect(session.durationMs / 1000).toBeCloseTo(6, 0);
   });

@@ -36,6 +36,7 @@ export function describeVerdict(report: SessionReport): Statement {
   const localizedTime = formatPercentage(report.figures.localizedTimeFraction);
   const sentences = [
     `${localizedCount} of ${answeredRequests} gave a fix.`,
+    localizedCount === 0 && 'Check that the map ID belongs to this site.',
     localizedCount > 0 && `The phone was localized ${localizedTime} of the time.`,
     localizedCount > 0 && describeFindingCounts(report),
   ];
