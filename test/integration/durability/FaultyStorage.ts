@@ -13,10 +13,10 @@ import { createTestServices } from '../../support/createTestServices';
  */
 export const FAULT_TYPES = ['crash', 'torn_write', 'power_loss', 'enospc', 'enospc_once'] as const;
 
-export type FaultType = (typeof FAULT_TYPES)[number];
+type FaultType = (typeof FAULT_TYPES)[number];
 
 /** Fails at a chosen write to the items' files or to the database. */
-export class FaultyStorage extends MemoryFileSystem {
+class FaultyStorage extends MemoryFileSystem {
   /** Whether the scheduled fault has occurred. */
   hasFailed = false;
 
