@@ -5,11 +5,11 @@ export type PlanPoint = readonly [xM: number, zM: number];
 
 /** In drawing order: a later kind covers an earlier one. */
 export const PLAN_MARKER_KINDS = [
+  'finding',
   'start',
   'localized',
   'not_found',
   'error',
-  'finding',
   'drift',
   'changed',
   'marker',
