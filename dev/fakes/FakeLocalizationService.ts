@@ -22,7 +22,7 @@ export const FAKE_APP_SECRET = 'demo-secret';
 export const FAKE_MAP_FROM_WORLD = createPose([-0.5, 1.4, 3], createRotation([0, 1, 0], 30));
 
 /** Queries from this part of the sample room, in world coordinates, give `not_found`. */
-export const NOT_FOUND_AREA = { minX: 2.6, maxX: 6, minZ: -6, maxZ: 1 };
+const NOT_FOUND_AREA = { minX: 2.6, maxX: 6, minZ: -6, maxZ: 1 };
 
 const LANDMARKS_IN_WORLD: Record<string, Vector3> = {
   'Site plan': [0, 0.2, -5.9],

@@ -4,7 +4,7 @@ import type { Responder, TestResponse } from './httpsServer';
 
 export const TEST_APP_KEY = 'client-7d41';
 export const TEST_APP_SECRET = 'secret-c0a81f3e';
-export const TEST_ACCESS_TOKEN = 'token-95be27d0';
+const TEST_ACCESS_TOKEN = 'token-95be27d0';
 
 /** The camera that every fix below encodes: turned 30° to the left and pitched 10° down. */
 export const REFERENCE_POSE: Pose = [2, 1.5, -3, -0.084186, 0.257834, 0.022558, 0.96225];

@@ -11,6 +11,7 @@ import type { CompletedRequest } from './LocalizationLoop';
 export class DiagnosticRecorder {
   readonly recorder: Recorder;
   private readonly preTrigger: PreTriggerBuffer;
+  private recordedAnnotationIds = new Set<string>();
 
   constructor(
     toolkit: Toolkit,
@@ -34,6 +35,7 @@ export class DiagnosticRecorder {
   }
 
   startRecording(annotations: Annotation[]): Promise<void> {
+    this.recordedAnnotationIds = new Set(annotations.map(({ id }) => id));
     return this.recorder.start({
       type: 'diagnostic_recording',
       imageMode: 'every_frame',
@@ -41,6 +43,14 @@ export class DiagnosticRecorder {
       annotations,
       preTrigger: this.preTrigger,
     });
+  }
+
+  /** Adds to the running recording those of `annotations` that it does not have yet. */
+  addAnnotations(annotations: Annotation[]): void {
+    for (const annotation of annotations) {
+      if (!this.recordedAnnotationIds.has(annotation.id)) this.recorder.addAnnotation(annotation);
+      this.recordedAnnotationIds.add(annotation.id);
+    }
   }
 
   addRequest({ attempt, queryFrame: { timestampUs }, deviation }: CompletedRequest): void {

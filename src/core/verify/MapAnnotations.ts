@@ -17,11 +17,13 @@ export class MapAnnotations {
   constructor(
     private readonly toolkit: Toolkit,
     private readonly target: MapTarget,
+    private readonly onChange: (items: StoredAnnotation[]) => void,
   ) {}
 
   /** Reads the stored annotations, which include those of the last download. */
   async load(): Promise<void> {
     this.items = await listAnnotations(this.toolkit, this.target.map.id);
+    this.onChange(this.items);
   }
 
   /** Never rejects: a failure becomes `fetchError`, and the stored annotations stay. */
@@ -35,11 +37,9 @@ export class MapAnnotations {
     }
   }
 
-  async add(label: string, mapFromAnnotation: Pose): Promise<StoredAnnotation> {
-    const { toolkit, target } = this;
-    const annotation = await addAnnotation(toolkit, target.map.id, label, mapFromAnnotation);
+  async add(label: string, mapFromAnnotation: Pose): Promise<void> {
+    await addAnnotation(this.toolkit, this.target.map.id, label, mapFromAnnotation);
     await this.load();
-    return annotation;
   }
 
   async delete(annotationId: string): Promise<void> {

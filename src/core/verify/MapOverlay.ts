@@ -2,7 +2,6 @@ import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
 import type { Annotation } from '../annotations/Annotation';
-import type { ImageRotationDeg } from '../geometry/imageRotation';
 import type { Size } from '../geometry/intrinsics';
 import { composePoses, invertPose, type Pose } from '../geometry/pose';
 import { createViewCamera } from '../geometry/projection';

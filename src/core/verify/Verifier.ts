@@ -50,7 +50,9 @@ export class Verifier {
     private readonly sessionWriter: SessionWriter,
   ) {
     this.sessionId = sessionWriter.sessionId;
-    this.annotations = new MapAnnotations(toolkit, target);
+    this.annotations = new MapAnnotations(toolkit, target, (annotations) =>
+      this.diagnostics.addAnnotations(annotations),
+    );
     this.overlay = new MapOverlay(toolkit.arSession);
     this.checkpoints = new CheckpointTimer(sessionWriter, this.notices);
     this.diagnostics = new DiagnosticRecorder(toolkit, this.sessionId, target.map.mapId);
@@ -107,10 +109,6 @@ export class Verifier {
     const worldFromCamera = this.lastFrame?.worldFromCamera;
     if (state !== 'localized' || !fix || !worldFromCamera) return null;
     return composePoses(composePoses(fix.mapFromWorld, worldFromCamera), CAMERA_FROM_ANNOTATION);
-  }
-
-  async addAnnotation(label: string, mapFromAnnotation: Pose): Promise<void> {
-    this.recorder.addAnnotation(await this.annotations.add(label, mapFromAnnotation));
   }
 
   /** Ends the session and saves a running recording. It can be called again after a failure. */

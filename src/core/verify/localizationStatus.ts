@@ -10,7 +10,7 @@ interface CurrentFix {
   receivedAtMs: number;
 }
 
-export interface LocalizationStatus {
+interface LocalizationStatus {
   state: LocalizationState;
   fix: CurrentFix | null;
   failedCheckCount: number;

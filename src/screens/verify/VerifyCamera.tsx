@@ -109,7 +109,7 @@ export function VerifyCamera({ verifier }: { verifier: Verifier }): ReactNode {
           message="Its position is set, so you can lower the phone to type."
           initialName=""
           confirmLabel="Add"
-          onSubmit={(name) => verifier.addAnnotation(name, mapFromNewAnnotation)}
+          onSubmit={(name) => verifier.annotations.add(name, mapFromNewAnnotation)}
           onClose={() => setMapFromNewAnnotation(null)}
         />
       )}

@@ -5,6 +5,7 @@ import { composePoses } from '../../../src/core/geometry/pose';
 import { RecordingReader } from '../../../src/core/recording/RecordingReader';
 import { expectPosesClose } from '../../support/expectGeometry';
 import { createDriftingWalk } from '../../support/faultyWalks';
+import { createAnnotationInWorld } from '../../support/ScriptedLocalizationService';
 import { startVerifier } from '../../support/startVerifier';
 
 async function startRecordingAt(startS, options = {}) {
@@ -92,11 +93,22 @@ test('contains the markers from before and after its start', async () => {
 
 test('contains the annotations, including one that is added meanwhile', async () => {
   const session = await startRecordingAt(1);
-  await session.verifier.addAnnotation('Valve', session.verifier.computeAnnotationPose());
+  await session.verifier.annotations.add('Valve', session.verifier.computeAnnotationPose());
   const { reader } = await stopRecordingAt(2, session);
   expect(await reader.readAnnotations()).toMatchObject([
     { label: 'Exit door' },
     { label: 'Valve' },
+  ]);
+});
+
+test('contains an annotation that is downloaded after its start', async () => {
+  const session = await startRecordingAt(1);
+  session.service.annotations.push(createAnnotationInWorld('Stairs', [0, 0, -5]));
+  await session.verifier.annotations.refresh();
+  const { reader } = await stopRecordingAt(2, session);
+  expect((await reader.readAnnotations()).map(({ label }) => label)).toEqual([
+    'Exit door',
+    'Stairs',
   ]);
 });
 

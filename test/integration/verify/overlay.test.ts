@@ -130,7 +130,7 @@ test('places a new annotation 1 m in front of the camera', async () => {
   const { verifier, meshes, advanceTo, serveAnnotations } = await startOverlay();
   await serveAnnotations([]);
   await advanceTo(4);
-  await verifier.addAnnotation('Valve', verifier.computeAnnotationPose());
+  await verifier.annotations.add('Valve', verifier.computeAnnotationPose());
   await advanceTo(5);
   expectNumbersClose(computeCentroid(meshes.get(MARKER_MESH_ID)), [0, 0, -3]);
 });
