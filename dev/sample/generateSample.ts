@@ -19,9 +19,9 @@ const INTRINSICS: Intrinsics = { width: 800, height: 450, fx: 550, fy: 550, cx: 
 /** Larger than the stored image, which removes aliasing. */
 const RENDER_SIZE = { width: 1120, height: 630 };
 const IMAGE_ROTATION_DEG = 90;
-/** With this rate and quality, the archive has less than 6 MB. */
+/** With this rate and compression, the archive has less than 6 MB. */
 const FRAME_RATE_HZ = 10;
-const JPEG_QUALITY_PCT = 50;
+const JPEG_OPTIONS = { quality: 52, trellisQuantisation: true, quantisationTable: 3 };
 const IMU_RATE_HZ = 100;
 
 function listTimestampsUs(rateHz: number): number[] {
@@ -55,7 +55,7 @@ function renderJpeg(timestampUs: number): Promise<Uint8Array> {
   const pixels = renderRoom(computeWorldFromCamera(timestampUs), renderIntrinsics);
   return sharp(pixels, { raw: { ...RENDER_SIZE, channels: 3 } })
     .resize(INTRINSICS.width, INTRINSICS.height)
-    .jpeg({ quality: JPEG_QUALITY_PCT })
+    .jpeg(JPEG_OPTIONS)
     .toBuffer();
 }
 
