@@ -3,30 +3,39 @@ import { ExpoRoot } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
 
-import { LaunchFailure } from './screens/root/LaunchFailure';
+import { LaunchScreen } from './screens/root/LaunchScreen';
 import { AppRuntimeProvider, type AppRuntime } from './ui/AppRuntime';
 import { FONT_ASSETS } from './ui/theme';
 
+const MAX_SPLASH_DURATION_MS = 2000;
+
 const routeContext = require.context('./app');
 
-/** The splash screen stays until `createRuntime` has settled. */
 export function createRootComponent(createRuntime: () => Promise<AppRuntime>): ComponentType {
   void SplashScreen.preventAutoHideAsync();
 
   return function Root(): ReactNode {
     const [runtime, setRuntime] = useState<AppRuntime | null>(null);
     const [error, setError] = useState<Error | null>(null);
+    const [isSplashVisible, setIsSplashVisible] = useState(true);
 
     useEffect(() => {
       if (error) return;
+      const timer = setTimeout(hideSplashScreen, MAX_SPLASH_DURATION_MS);
       Promise.all([createRuntime(), loadFonts(FONT_ASSETS)])
         .then(([createdRuntime]) => setRuntime(createdRuntime))
         .catch(setError)
-        .finally(SplashScreen.hide);
+        .finally(hideSplashScreen);
+
+      function hideSplashScreen(): void {
+        clearTimeout(timer);
+        setIsSplashVisible(false);
+        SplashScreen.hide();
+      }
     }, [error]);
 
-    if (error) return <LaunchFailure error={error} onRetry={() => setError(null)} />;
-    if (!runtime) return null;
+    if (!runtime)
+      return !isSplashVisible && <LaunchScreen error={error} onRetry={() => setError(null)} />;
     return (
       <AppRuntimeProvider runtime={runtime}>
         <ExpoRoot context={routeContext} />
