@@ -27,7 +27,7 @@ export type ColorName = keyof Colors;
 /** The colors that express a state. */
 export type Tone = 'secondary' | 'primary' | 'success' | 'warning' | 'danger';
 
-export const DARK_COLORS: Colors = {
+const DARK_COLORS: Colors = {
   header: '#0B2C80',
   onHeader: '#FFFFFF',
   background: '#06163D',

@@ -1,7 +1,7 @@
 import type { Size } from '../geometry/intrinsics';
 import type { CameraFormat, SessionOptions } from './ArDevice';
 
-export const TARGET_FRAMES_PER_SECOND = 30;
+const TARGET_FRAMES_PER_SECOND = 30;
 export const RESOLUTIONS = ['720p', '1080p'] as const;
 
 export type Resolution = (typeof RESOLUTIONS)[number];
