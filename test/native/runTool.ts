@@ -5,7 +5,11 @@ export const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
 export const MODULE_DIRECTORY = path.join(PROJECT_DIRECTORY, 'modules/field-ar');
 
 /** Returns the standard output of a program on PATH, and throws with its output if it fails. */
-export function runTool(command, commandArguments, { cwd = PROJECT_DIRECTORY, input = '' } = {}) {
+export function runTool(
+  command: string,
+  commandArguments: string[],
+  { cwd = PROJECT_DIRECTORY, input = '' } = {},
+) {
   const { error, status, stdout, stderr } = spawnSync(command, commandArguments, {
     cwd,
     input,

@@ -11,7 +11,9 @@ function listSourcePaths(extension) {
 
 test('the Swift sources parse', () => {
   const parseSources = () =>
-    runTool('swiftc', ['-parse', ...listSourcePaths('.swift')], { cwd: MODULE_DIRECTORY });
+    runTool('swiftc', ['-frontend', '-parse', ...listSourcePaths('.swift')], {
+      cwd: MODULE_DIRECTORY,
+    });
   expect(parseSources).not.toThrow();
 });
 
