@@ -91,7 +91,8 @@ describe('the report', () => {
     await openLobbyReport();
     for (const label of [
       'Time to first fix: 0.4 s',
-      'Time localized: 50%',
+      'Time localized: 25%',
+      'Time not tested: 0:00',
       'Latency p95: 400 ms',
       'Not found: 1',
       'Errors: 1',

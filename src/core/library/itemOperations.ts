@@ -2,6 +2,7 @@ import type { ArchiveServices } from '../archive/ZipWriter';
 import { UserFacingError } from '../errors';
 import { getThumbnailPath } from '../playback/Thumbnails';
 import type { OriginServices } from '../recording/manifest';
+import { clearDeletionFlag } from '../settings/deletionFlag';
 import type { Toolkit } from '../Toolkit';
 import type { Item } from './Item';
 import { getArchivePath, getItemDirectory, getJournalDirectory, moveArchive } from './itemFiles';
@@ -45,6 +46,7 @@ export async function createItem(
     stopReason: null,
     thumbnailRotationDeg: null,
   };
+  await clearDeletionFlag(database);
   await insertItem(database, item, pendingOperation);
   tagLocation(services, item.id).catch((error) => logger.logError('location_failed', error));
   return item;

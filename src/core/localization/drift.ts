@@ -7,6 +7,8 @@ import {
 } from '../geometry/pose';
 
 export const DRIFT_THRESHOLD_M = 0.5;
+/** The angle of a report's loosest consistency threshold. */
+const MAX_ROTATION_DEVIATION_DEG = 10;
 
 /** The two poses of one query frame: the tracker's and the service's. */
 export interface LocalizationFix {
@@ -35,4 +37,10 @@ export function computeDeviation(mapFromWorld: Pose, fix: LocalizationFix): Devi
 
 export function isDrift(deviation: Deviation): boolean {
   return deviation.translationM > DRIFT_THRESHOLD_M;
+}
+
+/** Whether a fix contradicts the previous one in position or in orientation. */
+export function isPoseJump(deviation: Deviation | null): boolean {
+  if (!deviation) return false;
+  return isDrift(deviation) || deviation.rotationDeg > MAX_ROTATION_DEVIATION_DEG;
 }

@@ -3,9 +3,11 @@ import { v4 as createUuid } from 'uuid';
 import type { Deviation } from '../localization/drift';
 import type { LocalizationAttempt } from '../localization/MapLocalizer';
 import type { MapTarget } from '../profiles/Profile';
+import { clearDeletionFlag } from '../settings/deletionFlag';
 import type { Toolkit } from '../Toolkit';
 import type { ArFrame } from '../tracking/ArDevice';
 import { getTrackingState } from '../tracking/trackingState';
+import { LocalizedTimeCounter } from './LocalizedTimeCounter';
 import { PathSampler } from './PathSampler';
 import { deleteEmptySessions, insertSession } from './sessionStorage';
 import { SessionWriteQueue } from './SessionWriteQueue';
@@ -56,6 +58,7 @@ interface SessionOptions {
 export class SessionWriter {
   private readonly queue: SessionWriteQueue;
   private readonly progress = { ...INITIAL_PROGRESS };
+  private readonly localizedTime = new LocalizedTimeCounter();
   private runIndex = 0;
   private pathSampler = new PathSampler(0);
   /** Null until the first frame of a run, and during a pause. */
@@ -77,6 +80,7 @@ export class SessionWriter {
     // Reports are shared, and the query of a self-hosted endpoint can hold an access key.
     const [endpoint] = target.profile.endpoint.split(/[?#]/);
     await deleteEmptySessions(dependencies);
+    await clearDeletionFlag(dependencies.database);
     await insertSession(dependencies, {
       id,
       profileId: target.profile.id,
@@ -101,8 +105,11 @@ export class SessionWriter {
   addFrame(frame: ArFrame, { localizationState }: { localizationState: LocalizationState }): void {
     const { progress } = this;
     const intervalMs = this.computeTimeSinceLastFrameMs(frame);
+    if (progress.localizationState === 'localized') {
+      this.localizedTime.addLocalizedInterval(progress.durationMs, intervalMs);
+      progress.localizedDurationMs = this.localizedTime.totalMs;
+    }
     progress.durationMs += intervalMs;
-    if (progress.localizationState === 'localized') progress.localizedDurationMs += intervalMs;
     progress.localizationState = localizationState;
     progress.trackingState = getTrackingState(frame.trackingStatus);
     this.lastTimestampUs = frame.timestampUs;
@@ -135,6 +142,8 @@ export class SessionWriter {
     };
     if (request.result === 'not_found') this.lastNotFoundElapsedMs = request.elapsedMs;
     this.progress[COUNT_FIELD_BY_RESULT[request.result]]++;
+    this.localizedTime.addRequest(request);
+    this.progress.localizedDurationMs = this.localizedTime.totalMs;
     this.queue.addEntry({ type: 'request', value: request });
     this.startCommit();
     return request;

@@ -1,5 +1,6 @@
 import { deleteAllSessions } from '../sessions/sessionStorage';
 import type { Toolkit } from '../Toolkit';
+import { clearDeletionFlag } from './deletionFlag';
 
 export const CONFIRMATION_WORD = 'DELETE';
 
@@ -18,7 +19,7 @@ export async function deleteAllData(toolkit: Toolkit): Promise<void> {
     await deleteStoredData(toolkit);
   } finally {
     // Also after a failure. Otherwise the next launch would delete what the user records next.
-    await toolkit.database.execute('UPDATE installation SET isDeletingData = 0');
+    await clearDeletionFlag(toolkit.database);
   }
 }
 

@@ -3,6 +3,7 @@ import { addAnnotation } from '../../../src/core/annotations/annotationStorage';
 import { deleteAllData } from '../../../src/core/settings/deleteAllData';
 import { openToolkit } from '../../../src/core/Toolkit';
 import { createServicesWithLogSink } from '../../support/openTestLog';
+import { storeSession } from '../../support/storedSessions';
 import { addSession, openDatabaseFile } from './storedData';
 
 const UPLOAD_TIME_MS = 60_000;
@@ -150,6 +151,22 @@ describe('deleting all data', () => {
     const { library } = await relaunch(toolkit);
 
     expect(await library.countItems()).toBe(1);
+  });
+
+  test.each([
+    ['items', (toolkit) => toolkit.library.createDump({ entries: [] })],
+    ['sessions', (toolkit) => storeSession(toolkit)],
+  ])('spares the %s made after a database failure interrupted it', async (tableName, addRow) => {
+    const toolkit = await openUsedToolkit();
+    const execute = jest.spyOn(toolkit.sqlConnection, 'execute');
+    jest.spyOn(toolkit.secretStore, 'deleteAllSecrets').mockImplementationOnce(async () => {
+      execute.mockRejectedValue(new Error('SQLITE_FULL'));
+    });
+    await expect(deleteAllData(toolkit)).rejects.toThrow('SQLITE_FULL');
+    execute.mockRestore();
+    await addRow(toolkit);
+
+    expect(await listTablesWithRows(await relaunch(toolkit))).toContain(tableName);
   });
 });
 

@@ -128,11 +128,13 @@ describe('the CSV file', () => {
   });
 
   test('has the figures of the report', async () => {
-    const { summary } = await parseCsv(await createTestReport({ requests: REQUESTS }));
+    const requests = [...REQUESTS, createFix(0, 6)];
+    const { summary } = await parseCsv(await createTestReport({ requests }));
     expect(summary).toMatchObject({
-      duration_s: '6',
+      duration_s: '8',
       time_to_first_fix_ms: '400',
-      localized_time_fraction: '0.333333',
+      localized_time_fraction: '0.25',
+      untested_s: '0',
       not_found_count: '1',
       error_count: '1',
       'consistency_0.5m_5deg': '0',

@@ -49,8 +49,13 @@ describe('a Verify session of 32 s', () => {
     expect(report.figures.timeToFirstFixMs).toBeLessThanOrEqual(2600);
   });
 
-  test('is localized from 2.5 to 12.4 s and from 14.2 s to its end', () => {
-    expect(report.figures.localizedTimeFraction).toBeCloseTo((9.9 + 17.8) / 32, 2);
+  // Drift contradicts the fix of 2 s, and the fix of 14 s expires at 26 s.
+  test('is localized from 14.2 to 26 s and from 29.6 s to its end', () => {
+    expect(report.figures.localizedTimeFraction).toBeCloseTo((11.8 + 2.4) / 32, 2);
+  });
+
+  test('is not tested from 26 to 29 s', () => {
+    expect(report.figures.untestedDurationMs).toBeCloseTo(3000, -3);
   });
 
   test('counts errors separately from not_found', () => {

@@ -1,4 +1,8 @@
+import { createPose, createRotation } from '../../../src/core/geometry/pose';
+import { loadReport } from '../../../src/core/sessions/report/SessionReport';
 import { describeVerdict } from '../../../src/core/sessions/report/verdict';
+import { createWalk } from '../../support/createWalk';
+import { startVerifier } from '../../support/startVerifier';
 import {
   CONSISTENT_FIX,
   createFix,
@@ -49,6 +53,17 @@ test('lists findings of different kinds in time order', async () => {
 test('a fix in the right position that faces the wrong way is a finding', async () => {
   const requests = [FIRST_FIX, createFix(0.1, 180)];
   expect(await listFindings({ requests })).toEqual(['Orientation jump of 180°: At 0:02']);
+});
+
+test('says that the images of a gap show the floor', async () => {
+  const worldFromCamera = createPose([0, 0, 0], createRotation([1, 0, 0], -60));
+  const { verifier, toolkit, advanceTo } = await startVerifier({
+    source: createWalk(1, () => ({ worldFromCamera })),
+    script: () => NOT_FOUND,
+  });
+  await advanceTo(1);
+  const { findings } = await loadReport(toolkit, verifier.sessionId);
+  expect(findings.listed[0].detail).toBe('At 0:00, 1 request, with the camera pointing down');
 });
 
 test('names a checkpoint only for the findings within 3 m of it', async () => {

@@ -80,6 +80,7 @@ function listSummaryRows(report: SessionReport): Row[] {
     duration_s: session.durationMs / 1000,
     time_to_first_fix_ms: figures.timeToFirstFixMs,
     localized_time_fraction: figures.localizedTimeFraction,
+    untested_s: figures.untestedDurationMs / 1000,
     localized_count: session.localizedCount,
     not_found_count: session.notFoundCount,
     error_count: session.errorCount,

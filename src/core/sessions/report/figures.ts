@@ -1,7 +1,7 @@
 import { quantile } from 'simple-statistics';
 
 import { isDrift, type Deviation } from '../../localization/drift';
-import type { LocalizationRequest, SessionData } from '../VerifySession';
+import { ANSWER_VALIDITY_MS, type LocalizationRequest, type SessionData } from '../VerifySession';
 
 const CONSISTENCY_THRESHOLDS: Deviation[] = [
   { translationM: 0.25, rotationDeg: 2 },
@@ -13,6 +13,8 @@ const CONSISTENCY_THRESHOLDS: Deviation[] = [
 export interface ReportFigures {
   timeToFirstFixMs: number | null;
   localizedTimeFraction: number | null;
+  /** The time that is more than `ANSWER_VALIDITY_MS` after the last answer, or after the start. */
+  untestedDurationMs: number;
   latencyP50Ms: number | null;
   latencyP95Ms: number | null;
   /** The fixes that an earlier fix predicts. Consistency and drift are measured on these. */
@@ -33,6 +35,7 @@ export function computeFigures({ session, requests }: SessionData): ReportFigure
     localizedTimeFraction: hasAnswers
       ? computeFraction(session.localizedDurationMs, session.durationMs)
       : null,
+    untestedDurationMs: computeUntestedDurationMs(answeredRequests, session.durationMs),
     latencyP50Ms: hasAnswers ? quantile(latenciesMs, 0.5) : null,
     latencyP95Ms: hasAnswers ? quantile(latenciesMs, 0.95) : null,
     comparedFixCount: deviations.length,
@@ -43,6 +46,16 @@ export function computeFigures({ session, requests }: SessionData): ReportFigure
     driftCount: deviations.length > 0 ? deviations.filter(isDrift).length : null,
     errorCounts: countErrorsByCode(requests),
   };
+}
+
+function computeUntestedDurationMs(answers: LocalizationRequest[], durationMs: number): number {
+  let untestedDurationMs = 0;
+  let startMs = 0;
+  for (const endMs of [...answers.map((answer) => answer.elapsedMs), durationMs]) {
+    untestedDurationMs += Math.max(0, endMs - startMs - ANSWER_VALIDITY_MS);
+    startMs = endMs;
+  }
+  return untestedDurationMs;
 }
 
 function computeFraction(part: number, total: number): number | null {

@@ -1,5 +1,5 @@
-import { computeDistanceM } from '../../geometry/pose';
-import { isDrift, type Deviation } from '../../localization/drift';
+import { computeDistanceM, computeViewDirection } from '../../geometry/pose';
+import { isDrift, isPoseJump, type Deviation } from '../../localization/drift';
 import { formatCount } from '../../text/format';
 import type { Checkpoint, LocalizationRequest, SessionData } from '../VerifySession';
 import { formatElapsedTime, formatTimeRange } from './formatValues';
@@ -8,8 +8,8 @@ import { getMiddleItem, groupConsecutive, selectLargest } from './lists';
 /** Per kind. More would hide the plan under their callouts. */
 const MAX_LISTED_COUNT = 8;
 const MAX_NEARBY_DISTANCE_M = 3;
-/** The angle of the loosest consistency threshold. */
-const MAX_ROTATION_DEVIATION_DEG = 10;
+/** The view direction at 45° below the horizon, as of a phone that is lowered for typing. */
+const MAX_DOWNWARD_VIEW_Y = -Math.SQRT1_2;
 
 type Location = Pick<Checkpoint, 'runIndex' | 'elapsedMs' | 'worldFromCamera'>;
 
@@ -59,19 +59,22 @@ export function selectFindings({ requests, checkpoints }: SessionData): Findings
 }
 
 export function isJump(request: LocalizationRequest): request is ComparedFix {
-  const { deviation } = request;
-  if (!deviation) return false;
-  return isDrift(deviation) || deviation.rotationDeg > MAX_ROTATION_DEVIATION_DEG;
+  return isPoseJump(request.deviation);
 }
 
 function createGapFinding(gap: LocalizationRequest[], checkpoints: Checkpoint[]): Finding {
   const location = getMiddleItem(gap);
+  const cause = gap.every(isCameraPointingDown) ? ', with the camera pointing down' : '';
   return {
     kind: 'not_found',
     title: `Not found${describeNearbyCheckpoint(location, checkpoints)}`,
-    detail: `${formatTimeRange(gap)}, ${formatCount(gap.length, 'request')}`,
+    detail: `${formatTimeRange(gap)}, ${formatCount(gap.length, 'request')}${cause}`,
     location,
   };
+}
+
+function isCameraPointingDown({ worldFromCamera }: LocalizationRequest): boolean {
+  return worldFromCamera !== null && computeViewDirection(worldFromCamera)[1] < MAX_DOWNWARD_VIEW_Y;
 }
 
 function createJumpFinding(fix: ComparedFix, checkpoints: Checkpoint[]): Finding {

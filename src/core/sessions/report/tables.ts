@@ -2,7 +2,12 @@ import dayjs from 'dayjs';
 
 import { DRIFT_THRESHOLD_M } from '../../localization/drift';
 import { formatDateTime } from '../../text/format';
-import { CHECKPOINT_TIMEOUT_MS, type Checkpoint, type VerifySession } from '../VerifySession';
+import {
+  ANSWER_VALIDITY_MS,
+  CHECKPOINT_TIMEOUT_MS,
+  type Checkpoint,
+  type VerifySession,
+} from '../VerifySession';
 import {
   formatElapsedTime,
   formatMilliseconds,
@@ -32,8 +37,10 @@ export function describeKeyFigures({ session, figures }: SessionReport): ReportT
       { label: 'Duration', value: formatElapsedTime(session.durationMs) },
     ],
     note:
-      'A fix is a position that the service found in the map. Drift is a fix more than ' +
-      `${DRIFT_THRESHOLD_M} m from where tracking expected it; either of them can be wrong.`,
+      'A fix is a position that the service found in the map. Each fix counts as time localized ' +
+      `for up to ${ANSWER_VALIDITY_MS / 1000} s, unless the next answer is “not found” or a pose jump. Drift is a fix ` +
+      `more than ${DRIFT_THRESHOLD_M} m from where tracking expected it; either of them can be wrong. ` +
+      'A dash means that there were too few answers to measure it.',
   };
 }
 
@@ -42,14 +49,22 @@ export function describeRequests({ session, figures }: SessionReport): ReportTab
   const errorNote =
     `Errors (${errorCounts.join(', ')}) are requests that got no answer about the map. ` +
     'They are not failures of the map, but can delay the first fix and lower the time localized.';
+  const untestedNote =
+    `The walk is not tested from ${ANSWER_VALIDITY_MS / 1000} s after an answer until the next one. ` +
+    'Requests need a connection and normal tracking.';
+  const notes = [
+    session.errorCount > 0 && errorNote,
+    figures.untestedDurationMs > 0 && untestedNote,
+  ].filter(Boolean);
   return {
     title: 'Requests',
     rows: [
       { label: 'Localized', value: String(session.localizedCount) },
       { label: 'Not found', value: String(session.notFoundCount) },
       { label: 'Errors', value: String(session.errorCount) },
+      { label: 'Time not tested', value: formatElapsedTime(figures.untestedDurationMs) },
     ],
-    note: session.errorCount > 0 ? errorNote : undefined,
+    note: notes.length > 0 ? notes.join(' ') : undefined,
   };
 }
 

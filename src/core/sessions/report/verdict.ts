@@ -1,7 +1,11 @@
 import { formatCount } from '../../text/format';
 import type { SessionEndReason, VerifySession } from '../VerifySession';
-import { formatPercentage } from './formatValues';
+import { formatElapsedTime, formatPercentage } from './formatValues';
 import type { SessionReport } from './SessionReport';
+
+/** A full pass allows no more untested time than either limit. */
+const MAX_UNTESTED_FRACTION = 0.1;
+const MAX_UNTESTED_MS = 60_000;
 
 export interface Statement {
   tone: 'primary' | 'success' | 'warning' | 'danger';
@@ -37,8 +41,9 @@ export function describeVerdict(report: SessionReport): Statement {
   const sentences = [
     `${localizedCount} of ${answeredRequests} gave a fix.`,
     localizedCount === 0 && 'Check that the map ID belongs to this site.',
-    localizedCount > 0 && `The phone was localized ${localizedTime} of the time.`,
+    localizedCount > 0 && `Fixes confirm localization for ${localizedTime} of the time.`,
     localizedCount > 0 && describeFindingCounts(report),
+    describeUntestedTime(report),
   ];
   return { ...gradeSession(report), message: sentences.filter(Boolean).join(' ') };
 }
@@ -55,10 +60,12 @@ export function listCaveats({ isSimulated, endReason }: VerifySession): Statemen
 }
 
 function gradeSession({ session, figures, findings }: SessionReport): Omit<Statement, 'message'> {
-  const { localizedCount, notFoundCount, errorCount } = session;
+  const { localizedCount, notFoundCount, errorCount, durationMs } = session;
+  const { untestedDurationMs } = figures;
+  const testedDurationMs = durationMs - untestedDurationMs;
   if (localizedCount === 0) return { tone: 'danger', title: 'Did not localize' };
   // Verify sends five times as many requests while it has no fix, so counts alone would be unfair.
-  if (notFoundCount > localizedCount && (figures.localizedTimeFraction ?? 0) < 0.5) {
+  if (notFoundCount > localizedCount && session.localizedDurationMs < testedDurationMs / 2) {
     return { tone: 'danger', title: 'Mostly did not localize' };
   }
   if (findings.totalCount > 0) {
@@ -71,7 +78,16 @@ function gradeSession({ session, figures, findings }: SessionReport): Omit<State
   if (session.endReason !== 'completed') {
     return { tone: 'primary', title: 'Localized, but ended early' };
   }
+  if (untestedDurationMs > Math.min(MAX_UNTESTED_FRACTION * durationMs, MAX_UNTESTED_MS)) {
+    return { tone: 'primary', title: 'Localized, but only partly tested' };
+  }
   return { tone: 'success', title: 'Localized wherever it was tested' };
+}
+
+function describeUntestedTime({ session, figures }: SessionReport): string {
+  if (figures.untestedDurationMs < 1000) return '';
+  const untestedTime = formatElapsedTime(figures.untestedDurationMs);
+  return `Not tested: ${untestedTime} of ${formatElapsedTime(session.durationMs)}.`;
 }
 
 function describeFindingCounts({ findings }: SessionReport): string {
