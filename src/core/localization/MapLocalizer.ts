@@ -63,6 +63,10 @@ export class MapLocalizer {
     return new MapLocalizer(toolkit, await getConnection(toolkit, profile), map);
   }
 
+  get mapOrigin(): MapRef['origin'] {
+    return this.map.origin;
+  }
+
   /** The frame of `image` must have a pose. Never rejects: a failure is an `error` result. */
   async localizeImage(
     image: CapturedImage,
@@ -93,11 +97,12 @@ export class MapLocalizer {
     const format = this.service.imageFormat;
     const rotationDeg = computeUprightRotationDeg(image.frame.worldFromCamera, portraitRotationDeg);
     let queryImage: QueryImage | null = null;
-    let sentAtMs = Date.now();
+    // Unlike the system clock, this one cannot be set during a request.
+    let startMs = performance.now();
     let outcome: Outcome;
     try {
       queryImage = await createQueryImage(this.toolkit.imageTranscoder, image, rotationDeg, format);
-      sentAtMs = Date.now();
+      startMs = performance.now();
       const mapFromUprightCamera = await this.requestPose(queryImage, signal);
       outcome = {
         result: mapFromUprightCamera ? 'localized' : 'not_found',
@@ -109,10 +114,11 @@ export class MapLocalizer {
       const { code, message } = this.classifyError(error);
       outcome = { result: 'error', errorCode: code, errorMessage: message, mapFromCamera: null };
     }
+    const latencyMs = Math.round(performance.now() - startMs);
     return {
       ...outcome,
-      sentAt: new Date(sentAtMs).toISOString(),
-      latencyMs: Date.now() - sentAtMs,
+      sentAt: new Date(Date.now() - latencyMs).toISOString(),
+      latencyMs,
       queryImage: queryImage && { format, bytes: queryImage.imageBytes },
     };
   }

@@ -152,6 +152,49 @@ describe('a lost connection', () => {
   });
 });
 
+describe('a minute in the background', () => {
+  /** The second request is in flight when the app leaves, and ends with `result` 5 s later. */
+  async function runInterruptedTest(result) {
+    const { toolkit, services, service, startTest } = await setUpRecording();
+    const { waitForSessionId } = startTest();
+    service.script = (index) => (index === 1 ? { result, latencyMs: 5000 } : undefined);
+    await jest.advanceTimersByTimeAsync(1.5 * LATENCY_MS);
+    services.appLifecycle.setValue('background');
+    await jest.advanceTimersByTimeAsync(60_000);
+    services.appLifecycle.setValue('active');
+    return loadReport(toolkit, await waitForSessionId());
+  }
+
+  test('leaves no image without an answer', async () => {
+    const { session } = await runInterruptedTest('network');
+    expect(session).toMatchObject({ endReason: 'completed', localizedCount: 6, errorCount: 0 });
+  });
+
+  test('does not count as latency', async () => {
+    const { figures } = await runInterruptedTest('localized');
+    expect(figures.latencyP95Ms).toBe(LATENCY_MS);
+  });
+});
+
+describe('a clock that is set back by an hour', () => {
+  async function runTestWithClockChange(changeAtMs, results?) {
+    const { toolkit, startTest } = await setUpRecording();
+    const { waitForSessionId } = startTest(results);
+    await jest.advanceTimersByTimeAsync(changeAtMs);
+    jest.setSystemTime(Date.now() - 3_600_000);
+    return listRequests(toolkit, await waitForSessionId());
+  }
+
+  test('does not change the latency of a request', async () => {
+    const [request] = await runTestWithClockChange(LATENCY_MS / 2);
+    expect(request.latencyMs).toBe(LATENCY_MS);
+  });
+
+  test('does not extend a back-off', async () => {
+    expect(await runTestWithClockChange(1000, ['http_503'])).toHaveLength(6);
+  });
+});
+
 describe('a test that fails', () => {
   test('backs off, and stops after six consecutive errors', async () => {
     const { toolkit, service, runTest } = await setUpRecording(createWalk(15));

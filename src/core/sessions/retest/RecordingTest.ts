@@ -25,6 +25,9 @@ export class RecordingTest {
   private abortController = new AbortController();
   private resultCounts = NO_RESULTS;
   private backoffMessage: string | null = null;
+  private isInBackground = false;
+  /** Whether the app has entered the background since the last request was sent. */
+  private wasRequestSuspended = false;
 
   constructor(
     private readonly toolkit: Toolkit,
@@ -37,9 +40,15 @@ export class RecordingTest {
     this.abortController = new AbortController();
     this.resultCounts = NO_RESULTS;
     this.setKeepAwake(true);
+    this.isInBackground = false;
+    const unsubscribe = toolkit.appLifecycle.addListener((state) => {
+      this.isInBackground = state === 'background';
+      if (this.isInBackground) this.wasRequestSuspended = true;
+    });
     try {
       return await processRecording(toolkit, itemId, (input) => this.runSession(input, mapRefId));
     } finally {
+      unsubscribe();
       this.setKeepAwake(false);
     }
   }
@@ -94,7 +103,10 @@ export class RecordingTest {
     return 'completed';
   }
 
-  /** Waits for a connection, and sends the image again if the connection's loss failed it. */
+  /**
+   * Sends the image again if a lost connection failed its request, or if the app entered the
+   * background, which fails a request or adds to its latency.
+   */
   private async sendImage(
     reader: RecordingReader,
     frame: QueryFrame,
@@ -106,16 +118,19 @@ export class RecordingTest {
     const jpegBytes = await reader.readImage(frame.timestampUs);
     if (!jpegBytes) throw new Error(`No image at timestampUs ${frame.timestampUs}`);
     while (true) {
-      await this.waitUntil(() => network.isOnline());
+      await this.waitUntil(() => network.isOnline() && !this.isInBackground);
+      this.wasRequestSuspended = false;
       const attempt = await localizer.localizeImage({ frame, jpegBytes }, imageRotationDeg, signal);
-      if (attempt.result !== 'error' || network.isOnline() || signal.aborted) return attempt;
+      const hasLostConnection = attempt.result === 'error' && !network.isOnline();
+      const wasInterrupted = hasLostConnection || this.wasRequestSuspended;
+      if (!wasInterrupted || signal.aborted) return attempt;
     }
   }
 
   private async waitForBackoff(errorCount: number, errorMessage: string | null): Promise<void> {
-    const endMs = Date.now() + computeBackoffMs(errorCount);
+    const endMs = performance.now() + computeBackoffMs(errorCount);
     this.backoffMessage = errorMessage;
-    await this.waitUntil(() => Date.now() >= endMs);
+    await this.waitUntil(() => performance.now() >= endMs);
     this.backoffMessage = null;
   }
 

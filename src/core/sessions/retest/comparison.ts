@@ -12,6 +12,8 @@ const MAX_LISTED_CHANGE_COUNT = 20;
 
 export const TEST_NAMES = ['A', 'B'] as const;
 
+type CountByTest = Record<(typeof TEST_NAMES)[number], number>;
+
 /** Two tests of one recording. */
 export interface Comparison {
   reports: [a: SessionReport, b: SessionReport];
@@ -61,7 +63,10 @@ export async function loadComparison(
   return {
     reports: [reportA, reportB],
     plans: [planA, planB],
-    verdict: describePairs(pairs, longerReport.requests.length - pairs.length),
+    verdict: describePairs(pairs, longerReport.requests.length - pairs.length, {
+      A: reportA.findings.jumpCount,
+      B: reportB.findings.jumpCount,
+    }),
     caveats: listComparisonCaveats([reportA.session, reportB.session]),
     listedChanges: longestChanges.map((change) => ({
       title: `Only ${change[0].localizedOnlyIn} localized`,
@@ -108,28 +113,43 @@ function listComparisonCaveats(sessions: VerifySession[]): Statement[] {
   return caveats;
 }
 
-function describePairs(pairs: RequestPair[], unpairedCount: number): Statement {
+function describePairs(
+  pairs: RequestPair[],
+  unpairedCount: number,
+  jumpCounts: CountByTest,
+): Statement {
   if (pairs.length === 0) {
     const message = 'No image was answered in both tests.';
     return { tone: 'warning', title: 'Nothing to compare', message };
   }
   const onlyACount = pairs.filter((pair) => pair.localizedOnlyIn === 'A').length;
   const onlyBCount = pairs.filter((pair) => pair.localizedOnlyIn === 'B').length;
-  const counts =
-    `Of ${formatCount(pairs.length, 'image')} answered in both tests, ` +
-    `${onlyACount} localized only in A and ${onlyBCount} only in B.`;
+  const changes =
+    onlyACount + onlyBCount === 0
+      ? 'none has a different result'
+      : `${onlyACount} localized only in A and ${onlyBCount} only in B`;
+  const counts = `Of ${formatCount(pairs.length, 'image')} answered in both tests, ${changes}.`;
   const exclusion = ` Not compared: ${formatCount(unpairedCount, 'image')} with an error or not sent in one test.`;
   return {
     tone: 'primary',
-    title: describeDifference(onlyACount, onlyBCount),
+    title: describeDifference(onlyACount, onlyBCount, jumpCounts),
     message: unpairedCount > 0 ? counts + exclusion : counts,
   };
 }
 
-function describeDifference(onlyACount: number, onlyBCount: number): string {
+function describeDifference(
+  onlyACount: number,
+  onlyBCount: number,
+  jumpCounts: CountByTest,
+): string {
   if (onlyACount === onlyBCount) {
     return onlyACount === 0 ? 'No result changed' : 'Equally many fixes, in different places';
   }
   const difference = formatCount(Math.abs(onlyBCount - onlyACount), 'more image');
-  return `${onlyBCount > onlyACount ? 'B' : 'A'} localized ${difference}`;
+  const testName = onlyBCount > onlyACount ? 'B' : 'A';
+  const title = `${testName} localized ${difference}`;
+  // A service that returns wrong poses also localizes more images.
+  const extraJumpCount = jumpCounts[testName] - Math.min(jumpCounts.A, jumpCounts.B);
+  if (extraJumpCount === 0) return title;
+  return `${title}, but has ${formatCount(extraJumpCount, 'more pose jump')}`;
 }
