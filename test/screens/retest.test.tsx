@@ -1,5 +1,6 @@
 import { screen } from 'expo-router/testing-library';
 
+import { addDemoProfile } from '../../dev/fakes/addDemoProfile';
 import { createWalk } from '../support/createWalk';
 import { setUpRecording } from '../support/recordingTests';
 import {
@@ -34,9 +35,18 @@ async function submitForm() {
 }
 
 describe('before a test', () => {
-  test('the request count is shown, and a map is required', async () => {
+  test('the request count is shown, and the only map is selected', async () => {
     await openForm();
-    expect(screen.getByRole('button', { name: 'Send 11 requests' })).toBeDisabled();
+    expect(screen.getByRole('button', { name: 'Send 11 requests' })).toBeEnabled();
+  });
+
+  test('one of several maps must be chosen', async () => {
+    const { toolkit, services, item } = await setUpRecording();
+    await addDemoProfile(toolkit);
+    await renderApp({ services });
+    await openRoute(`/retest/${item.id}`);
+    await advanceTime(300);
+    expect(screen.getByRole('button', { name: 'Send 6 requests' })).toBeDisabled();
   });
 
   test('no image is sent if the user declines', async () => {

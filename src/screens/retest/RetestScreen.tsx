@@ -2,7 +2,8 @@ import { router, useLocalSearchParams } from 'expo-router';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useEffect, useState, type ReactNode } from 'react';
 
-import type { MapTarget } from '../../core/profiles/Profile';
+import type { MapTarget, Profile } from '../../core/profiles/Profile';
+import { listProfiles } from '../../core/profiles/profileStorage';
 import { countTestRequests } from '../../core/sessions/retest/RecordingInput';
 import { RecordingTest } from '../../core/sessions/retest/RecordingTest';
 import { useToolkit } from '../../ui/AppRuntime';
@@ -10,6 +11,7 @@ import { Button } from '../../ui/Button';
 import { QueryView } from '../../ui/data/QueryView';
 import { useAction } from '../../ui/data/useAction';
 import { useLiveState } from '../../ui/data/useLiveState';
+import { useStoredData } from '../../ui/data/useStoredData';
 import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
 import { useImmutableData } from '../sessions/useImmutableData';
@@ -43,7 +45,9 @@ export function RetestScreen(): ReactNode {
 function Retest({ itemId, requestCount }: { itemId: string; requestCount: number }): ReactNode {
   const toolkit = useToolkit();
   const [test] = useState(() => new RecordingTest(toolkit, itemId));
-  const [target, setTarget] = useState<MapTarget | null>(null);
+  const [selectedTarget, setSelectedTarget] = useState<MapTarget | null>(null);
+  const { data: profiles = [] } = useStoredData(['profiles'], () => listProfiles(toolkit));
+  const target = selectedTarget ?? findOnlyTarget(profiles);
   const progress = useLiveState(test);
   const testRun = useAction((mapRefId: string) => test.run(mapRefId));
   const sessionId = testRun.result;
@@ -68,10 +72,18 @@ function Retest({ itemId, requestCount }: { itemId: string; requestCount: number
     <RetestForm
       requestCount={requestCount}
       target={target}
-      onTargetChange={setTarget}
+      onTargetChange={setSelectedTarget}
       isOffline={progress.isOffline}
       error={testRun.error}
       onStart={testRun.run}
     />
   );
+}
+
+/** Null unless exactly one map can be tested. */
+function findOnlyTarget(profiles: Profile[]): MapTarget | null {
+  const targets = profiles
+    .filter((profile) => profile.lastTestResult === 'ok')
+    .flatMap((profile) => profile.maps.map((map) => ({ profile, map })));
+  return targets.length === 1 ? targets[0] : null;
 }
