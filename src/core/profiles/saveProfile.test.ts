@@ -109,10 +109,15 @@ describe('map', () => {
     expect((await editMap({ displayName: ' ' })).displayName).toBe('MAP_LOBBY');
   });
 
-  test('keeps its annotations when it is edited', async () => {
+  test('keeps its annotations when it is renamed', async () => {
     const door = await addDoor();
-    const map = await editMap({ mapId: 'MAP_REBUILT', displayName: 'New lobby' });
+    const map = await editMap({ displayName: 'New lobby' });
     expect(await listAnnotations(toolkit, map.id)).toEqual([door]);
+  });
+
+  test('cannot change its ID while it has annotations that were placed in its frame', async () => {
+    await addDoor();
+    await expect(editMap({ mapId: 'MAP_REBUILT' })).rejects.toThrow('as another map');
   });
 
   test('is deleted when the input omits it', async () => {

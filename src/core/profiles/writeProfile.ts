@@ -2,6 +2,7 @@ import { v4 as createUuid } from 'uuid';
 
 import { deleteAnnotationsFromSource } from '../annotations/annotationStorage';
 import type { SqlExecutor } from '../database/Database';
+import { UserFacingError } from '../errors';
 import { findConnectionTest, getStoredConnectionTest, type ConnectionTest } from './connectionTest';
 import type { MapRef, Profile } from './Profile';
 import type { ValidProfileInput } from './profileSchema';
@@ -37,6 +38,9 @@ export async function writeProfile(
     );
     for (const storedMap of storedProfile?.maps ?? []) {
       const editedMap = maps.find((map) => map.id === storedMap.id);
+      if (editedMap && editedMap.mapId !== storedMap.mapId) {
+        await assertMapIdCanChange(transaction, storedMap);
+      }
       await deleteOutdatedMapData(transaction, storedMap, editedMap);
     }
     for (const map of maps) await writeMap(transaction, id, map);
@@ -55,6 +59,21 @@ function writeMap(transaction: SqlExecutor, profileId: string, map: MapInput): P
        mapId = excluded.mapId, displayName = excluded.displayName,
        annotationsUrl = excluded.annotationsUrl`,
     [id, profileId, mapId, displayName || mapId, annotationsUrl],
+  );
+}
+
+/** Another map has another frame, in which placed annotations would look like localization faults. */
+async function assertMapIdCanChange(transaction: SqlExecutor, map: MapRef): Promise<void> {
+  // The frame of a georeferenced map depends only on its origin.
+  if (map.origin) return;
+  const placedAnnotations = await transaction.query(
+    "SELECT 1 FROM annotations WHERE mapRefId = ? AND source = 'device' LIMIT 1",
+    [map.id],
+  );
+  if (placedAnnotations.length === 0) return;
+  throw new UserFacingError(
+    `The annotations that you placed on “${map.displayName}” fit only the map ID ${map.mapId}. ` +
+      'Add the new ID as another map, or delete them first.',
   );
 }
 
