@@ -1,6 +1,10 @@
 import * as v from 'valibot';
 
-import { PositionSchema, RotationSchema } from '../localization/poseSchemas';
+import {
+  GeodeticPositionSchema,
+  PositionSchema,
+  RotationSchema,
+} from '../localization/poseSchemas';
 
 /** Per file and per map. */
 export const MAX_ANNOTATION_COUNT = 5000;
@@ -40,11 +44,12 @@ export const AnnotationSchema = v.object(
     label: FileTextSchema,
     position: PositionSchema,
     rotation: v.nullish(RotationSchema, { x: 0, y: 0, z: 0, w: 1 }),
+    geoOrigin: v.nullish(GeodeticPositionSchema),
   },
   'must be an object with id, label and position',
 );
 
-/** A labeled pose in the map frame. */
+/** A labeled pose in the map frame, or in the local frame at `geoOrigin` if it has one. */
 export type Annotation = v.InferOutput<typeof AnnotationSchema>;
 
 export type AnnotationSource = 'url' | 'file' | 'device';

@@ -5,6 +5,7 @@ import type { SqlExecutor } from '../database/Database';
 import { UserFacingError } from '../errors';
 import type { PickedFile } from '../files/FilePicker';
 import type { Pose } from '../geometry/pose';
+import { convertFromPose } from '../localization/poseSchemas';
 import type { MapTarget } from '../profiles/Profile';
 import { formatBytes } from '../text/format';
 import { TimeSlice } from '../TimeSlice';
@@ -95,12 +96,10 @@ export async function addAnnotation(
 ): Promise<StoredAnnotation> {
   const validLabel = v.safeParse(AnnotationLabelSchema, label);
   if (!validLabel.success) throw new UserFacingError(validLabel.issues[0].message);
-  const [tx, ty, tz, qx, qy, qz, qw] = mapFromAnnotation;
   const annotation = {
     id: createUuid(),
     label: validLabel.output,
-    position: { x: tx, y: ty, z: tz },
-    rotation: { x: qx, y: qy, z: qz, w: qw },
+    ...convertFromPose(mapFromAnnotation),
   };
   await database.runTransaction((transaction) =>
     writeAnnotations(transaction, mapRefId, 'device', [annotation]),

@@ -69,6 +69,7 @@ test.each([
   ['Entry 2: position must be an object with x, y and z.', { position: '1, 2, 3' }],
   ['Entry 2: position.z is missing.', { position: { x: 1, y: 2 } }],
   ['Entry 2: position.x must be a number without quotes.', { position: { x: '1,5', y: 2, z: 3 } }],
+  ['Entry 2: geoOrigin.lat must be from -90 to 90.', { geoOrigin: { lat: 139, lon: 35, h: 0 } }],
   ['Entry 2: position.y is too far from the map’s origin.', { position: { x: 1, y: 1e99, z: 3 } }],
   [
     'Entry 2: rotation must be a quaternion of length 1.',

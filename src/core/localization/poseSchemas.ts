@@ -32,6 +32,27 @@ export const RotationSchema = v.pipe(
   ),
 );
 
+function createAngleSchema(maxAngleDeg: number): v.GenericSchema<number> {
+  const message = `must be from -${maxAngleDeg} to ${maxAngleDeg}`;
+  return v.pipe(NumberSchema, v.minValue(-maxAngleDeg, message), v.maxValue(maxAngleDeg, message));
+}
+
+/** Parses the position of a GeoPose. */
+export const GeodeticPositionSchema = v.pipe(
+  v.object(
+    { lat: createAngleSchema(90), lon: createAngleSchema(180), h: CoordinateSchema },
+    'must be an object with lat, lon and h',
+  ),
+  v.transform(({ lat, lon, h }) => ({ latitudeDeg: lat, longitudeDeg: lon, heightM: h })),
+);
+
+export function convertFromPose([tx, ty, tz, qx, qy, qz, qw]: Pose): {
+  position: v.InferOutput<typeof PositionSchema>;
+  rotation: v.InferOutput<typeof RotationSchema>;
+} {
+  return { position: { x: tx, y: ty, z: tz }, rotation: { x: qx, y: qy, z: qz, w: qw } };
+}
+
 export function convertToPose(
   position: v.InferOutput<typeof PositionSchema>,
   { x, y, z, w }: v.InferOutput<typeof RotationSchema>,

@@ -28,10 +28,12 @@ export class DiagnosticRecorder {
 
   /** Stops buffering, and saves a running recording. */
   async stop(): Promise<void> {
-    this.preTrigger.stop();
-    if (this.recorder.getSnapshot().status === 'idle') return;
+    const wasRecording = this.recorder.getSnapshot().status !== 'idle';
     const item = await this.recorder.stop();
-    if (!item) throw new UserFacingError('The diagnostic recording couldn’t be saved.');
+    // Only now, because a recording that is still starting has not read the buffer.
+    this.preTrigger.stop();
+    if (wasRecording && !item)
+      throw new UserFacingError('The diagnostic recording couldn’t be saved.');
   }
 
   startRecording(annotations: Annotation[]): Promise<void> {
@@ -47,6 +49,7 @@ export class DiagnosticRecorder {
 
   /** Adds to the running recording those of `annotations` that it does not have yet. */
   addAnnotations(annotations: Annotation[]): void {
+    if (this.recorder.getSnapshot().status !== 'recording') return;
     for (const annotation of annotations) {
       if (!this.recordedAnnotationIds.has(annotation.id)) this.recorder.addAnnotation(annotation);
       this.recordedAnnotationIds.add(annotation.id);

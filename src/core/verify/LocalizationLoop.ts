@@ -26,7 +26,7 @@ type QueryFrame = ArFrame & { worldFromCamera: Pose };
 export interface CompletedRequest {
   attempt: LocalizationAttempt;
   queryFrame: QueryFrame;
-  /** From the previous fix's prediction. Null unless this fix replaced one. */
+  /** From the previous fix's prediction. Null unless this is a fix that follows one. */
   deviation: Deviation | null;
 }
 
@@ -50,6 +50,8 @@ export class LocalizationLoop {
 
   private readonly scheduler = new RequestScheduler();
   private pendingRequest: PendingRequest | null = null;
+  /** Outlasts `discardFix`, so that a false fix at a checkpoint is still found to be drift. */
+  private lastMapFromWorld: Pose | null = null;
 
   constructor(
     private readonly toolkit: Pick<Toolkit, 'arSession' | 'network' | 'logger'>,
@@ -78,6 +80,13 @@ export class LocalizationLoop {
   addTrackingInterruption(): void {
     this.invalidatePendingRequest();
     this.dispatch({ type: 'tracking_interrupted' });
+  }
+
+  /** The next frame has a new world frame, in which no earlier fix is valid. */
+  addCameraStop(): void {
+    this.abortRequest();
+    this.discardFix();
+    this.lastMapFromWorld = null;
   }
 
   /** Only an image that is captured after this call can give the next fix. */
@@ -153,11 +162,11 @@ export class LocalizationLoop {
   }
 
   private replaceFix(fix: LocalizationFix): Deviation | null {
-    const previousFix = this.status.fix;
-    const deviation = previousFix && computeDeviation(previousFix.mapFromWorld, fix);
+    const deviation = this.lastMapFromWorld && computeDeviation(this.lastMapFromWorld, fix);
+    this.lastMapFromWorld = computeMapFromWorld(fix);
     this.dispatch({
       type: 'fix_received',
-      fix: { mapFromWorld: computeMapFromWorld(fix), receivedAtMs: this.clock.nowMs },
+      fix: { mapFromWorld: this.lastMapFromWorld, receivedAtMs: this.clock.nowMs },
       isDrift: deviation !== null && isDrift(deviation),
     });
     return deviation;

@@ -8,6 +8,7 @@ export type CheckpointInterruption =
 export type Notice =
   | { type: 'drift'; translationM: number }
   | { type: 'marker' }
+  | { type: 'annotations_hidden'; count: number }
   | { type: 'checkpoint_completed'; checkpoint: Checkpoint }
   | { type: 'checkpoint_interrupted'; name: string; reason: CheckpointInterruption };
 
@@ -15,6 +16,7 @@ const DURATION_MS_BY_TYPE: Record<Notice['type'], number> = {
   // Until then, the 30 s pre-trigger buffer still holds the fix that came 10 s before the drift.
   drift: 15_000,
   marker: 5000,
+  annotations_hidden: 10_000,
   checkpoint_completed: 8000,
   checkpoint_interrupted: 8000,
 };
@@ -28,6 +30,10 @@ export class NoticeSlot {
 
   getNotice(): Notice | null {
     return this.clock.nowMs < this.expiresAtMs ? this.notice : null;
+  }
+
+  clearNotice(): void {
+    this.notice = null;
   }
 
   setNotice(notice: Notice): void {

@@ -46,11 +46,11 @@ export class Verifier {
   private constructor(
     private readonly toolkit: Toolkit,
     readonly target: MapTarget,
-    localizer: MapLocalizer,
+    private readonly localizer: MapLocalizer,
     private readonly sessionWriter: SessionWriter,
   ) {
     this.sessionId = sessionWriter.sessionId;
-    this.annotations = new MapAnnotations(toolkit, target, (annotations) =>
+    this.annotations = new MapAnnotations(toolkit, target, this.notices, (annotations) =>
       this.diagnostics.addAnnotations(annotations),
     );
     this.overlay = new MapOverlay(toolkit.arSession);
@@ -92,8 +92,9 @@ export class Verifier {
   }
 
   /** The recording begins with the content of the pre-trigger buffer. */
-  startRecording(): Promise<void> {
-    return this.diagnostics.startRecording(this.annotations.items);
+  async startRecording(): Promise<void> {
+    await this.diagnostics.startRecording(this.annotations.items);
+    this.diagnostics.addAnnotations(this.annotations.items);
   }
 
   /** Flags the latest frame in the running recording, or in one that starts within 30 s. */
@@ -185,6 +186,7 @@ export class Verifier {
     this.requests = [request, ...this.requests].slice(0, DISPLAYED_REQUEST_COUNT);
     this.requestErrorMessage = attempt.errorMessage;
     this.diagnostics.addRequest(completed);
+    this.annotations.setMapOrigin(this.localizer.mapOrigin);
     if (this.loop.status.fix) this.checkpoints.addFix(queryFrame.worldFromCamera);
     if (deviation && isDrift(deviation)) this.reportDrift(deviation.translationM);
   }
@@ -198,9 +200,10 @@ export class Verifier {
 
   private handleCameraStop(): void {
     this.lastFrame = null;
-    this.loop.abortRequest();
-    this.loop.discardFix();
+    this.loop.addCameraStop();
     this.overlay.hide();
+    // A notice offers to record the pre-trigger buffer, which the stop empties.
+    this.notices.clearNotice();
     this.checkpoints.interrupt('camera_stopped');
     this.sessionWriter.addCameraRestart();
   }

@@ -1,6 +1,7 @@
 import type { ComponentProps, ReactNode } from 'react';
 
 import type { Checkpoint } from '../../core/sessions/VerifySession';
+import { formatCount } from '../../core/text/format';
 import type { CheckpointInterruption, Notice } from '../../core/verify/NoticeSlot';
 import { Banner } from '../../ui/Banner';
 
@@ -39,6 +40,12 @@ function describeNotice({ notice, onRecord }: Props): BannerProps {
       };
     case 'marker':
       return { tone: 'primary', title: 'Moment marked', ...recordingOffer };
+    case 'annotations_hidden':
+      return {
+        tone: 'warning',
+        title: `${formatCount(notice.count, 'annotation')} hidden`,
+        message: 'On a georeferenced map, each entry of a file needs a “geoOrigin”.',
+      };
     case 'checkpoint_completed':
       return describeCheckpoint(notice.checkpoint);
     case 'checkpoint_interrupted':

@@ -1,5 +1,9 @@
 import { listCheckpoints } from '../../../src/core/sessions/sessionStorage';
-import { createJumpingWalk, createWalkWithStatus } from '../../support/faultyWalks';
+import {
+  createDriftingWalk,
+  createJumpingWalk,
+  createWalkWithStatus,
+} from '../../support/faultyWalks';
 import { startVerifier } from '../../support/startVerifier';
 
 /** Starts the checkpoint "Lobby" at 1 s, after the session's first request has been sent. */
@@ -28,6 +32,14 @@ test('passes with the time to the new fix', async () => {
   expect(await readCheckpointsAt(3)).toMatchObject([
     { name: 'Lobby', result: 'passed', timeToFixMs: expect.closeTo(750, -2) },
   ]);
+});
+
+test('reports drift if its fix contradicts the discarded one', async () => {
+  const { verifier, advanceTo } = await startVerifier({ source: createDriftingWalk(3) });
+  await advanceTo(9);
+  verifier.startCheckpoint('Lobby');
+  await advanceTo(10);
+  expect(verifier.getSnapshot().notice).toEqual({ type: 'drift', translationM: expect.closeTo(3) });
 });
 
 test('is stored with the position at which it started', async () => {

@@ -5,6 +5,7 @@ import { composePoses } from '../../../src/core/geometry/pose';
 import { RecordingReader } from '../../../src/core/recording/RecordingReader';
 import { expectPosesClose } from '../../support/expectGeometry';
 import { createDriftingWalk } from '../../support/faultyWalks';
+import { listAllItems } from '../../support/openRecorder';
 import { createAnnotationInWorld } from '../../support/ScriptedLocalizationService';
 import { startVerifier } from '../../support/startVerifier';
 
@@ -112,6 +113,19 @@ test('contains an annotation that is downloaded after its start', async () => {
   ]);
 });
 
+test('contains an annotation that is downloaded while its files are being opened', async () => {
+  const session = await startVerifier();
+  await session.advanceTo(1);
+  jest
+    .spyOn(session.services.files, 'getFreeBytes')
+    .mockReturnValueOnce(new Promise((resolve) => setTimeout(resolve, 100, 1e9)));
+  session.verifier.startRecording();
+  session.service.annotations.push(createAnnotationInWorld('Stairs', [0, 0, -5]));
+  await session.verifier.annotations.refresh();
+  const { reader } = await stopRecordingAt(2, session);
+  expect(await reader.readAnnotations()).toHaveLength(2);
+});
+
 test('contains the camera image of a query frame', async () => {
   const { reader, listEvents } = await stopRecordingAt(12, await startRecordingAt(9));
   expect(reader.imageTimestampsUs).toContain(listEvents('localization').at(-1).timestampUs);
@@ -126,10 +140,13 @@ test.each(['http_500', 'unauthorized'])('continues after the service error %s', 
 test('is saved when the session ends', async () => {
   const { verifier, toolkit } = await startRecordingAt(1);
   await verifier.finish();
-  const items = await toolkit.library.listItems({
-    types: ['diagnostic_recording'],
-    limit: 10,
-    offset: 0,
-  });
+  const items = await listAllItems(toolkit.library);
   expect(items).toMatchObject([{ state: 'saved', stopReason: 'user' }]);
+});
+
+test('has the pre-trigger content if the session ends during its start', async () => {
+  const { verifier, toolkit, advanceTo } = await startVerifier();
+  await advanceTo(20);
+  await Promise.all([verifier.startRecording(), verifier.finish()]);
+  expect(await listAllItems(toolkit.library)).toMatchObject([{ state: 'saved', durationS: 20 }]);
 });

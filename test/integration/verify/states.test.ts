@@ -149,6 +149,15 @@ describe('drift', () => {
     ]);
   });
 
+  test('has no notice once a camera restart has emptied the pre-trigger buffer', async () => {
+    const { verifier, advanceTo, restartCamera } = await startVerifier({
+      source: createDriftingWalk(0.8),
+    });
+    await advanceTo(11);
+    restartCamera();
+    expect(verifier.getSnapshot().notice).toBeNull();
+  });
+
   test('has a notice that expires after 15 s', async () => {
     const { verifier, advanceTo } = await startVerifier({ source: createDriftingWalk(0.8) });
     await advanceTo(25);

@@ -1,15 +1,9 @@
 import { fromByteArray as encodeBase64 } from 'base64-js';
-import LatLon from 'geodesy/latlon-ellipsoidal.js';
 import { v4 as createUuid } from 'uuid';
 import * as v from 'valibot';
 
-import {
-  composePoses,
-  createPose,
-  createRotation,
-  invertPose,
-  type Pose,
-} from '../../geometry/pose';
+import { composePoses, createPose, type Pose } from '../../geometry/pose';
+import { computeMapFromLocal, LOCAL_FROM_ENU } from '../geodeticFrames';
 import {
   LocalizationError,
   type AccessToken,
@@ -18,7 +12,13 @@ import {
   type LocalizationResponse,
   type ServiceConnection,
 } from '../LocalizationService';
-import { convertToPose, CoordinateSchema, PositionSchema, RotationSchema } from '../poseSchemas';
+import {
+  convertToPose,
+  CoordinateSchema,
+  GeodeticPositionSchema,
+  PositionSchema,
+  RotationSchema,
+} from '../poseSchemas';
 import { parseResponse, requestJson, type JsonResponse } from './jsonResponse';
 import type { Provider, ProviderAdapter } from './Provider';
 import { createImageRejectedError, createUnknownMapError } from './providerErrors';
@@ -29,8 +29,6 @@ const SENSOR_ID = 'camera0';
 const METHOD_NOT_ALLOWED = 405;
 const EMPTY_TOKEN: AccessToken = { value: '', expiresAtMs: null };
 
-/** ENU is east, north, up. The map frame is east, up, south. */
-const MAP_FROM_ENU = createPose([0, 0, 0], createRotation([1, 0, 0], -90));
 /** FLU is forward, left, up: the camera axes of a GeoPose. */
 const FLU_FROM_CAMERA = createPose([0, 0, 0], [0.5, -0.5, -0.5, 0.5]);
 /** Converts between OpenCV axes and the app's, in either direction. */
@@ -39,14 +37,7 @@ const HALF_TURN_ABOUT_X = createPose([0, 0, 0], [1, 0, 0, 0]);
 const StatusSchema = v.object({ STATUS: v.optional(v.string()) });
 const ErrorSchema = v.object({ ERROR: v.string() });
 const GeoPoseSchema = v.object({
-  geopose: v.object({
-    position: v.object({
-      lat: v.pipe(v.number(), v.minValue(-90), v.maxValue(90)),
-      lon: v.pipe(v.number(), v.minValue(-180), v.maxValue(180)),
-      h: CoordinateSchema,
-    }),
-    quaternion: RotationSchema,
-  }),
+  geopose: v.object({ position: GeodeticPositionSchema, quaternion: RotationSchema }),
 });
 const ReconstructionPoseSchema = v.object({
   poses: v.tuple([
@@ -150,33 +141,14 @@ function parseFix(
 ): LocalizationResponse {
   const { position, quaternion } = parseResponse(GeoPoseSchema, response).geopose;
   // OpenVPS sends this placeholder for a map without a geographic reference.
-  if (position.lat === 0 && position.lon === 0 && position.h === 0) {
+  if (position.latitudeDeg === 0 && position.longitudeDeg === 0 && position.heightM === 0) {
     return { status: 'localized', mapFromCamera: parseReconstructionPose(response) };
   }
-  const fixPosition = {
-    latitudeDeg: position.lat,
-    longitudeDeg: position.lon,
-    heightM: position.h,
-  };
-  const mapOrigin = storedOrigin ?? fixPosition;
-  const mapFromEcef = composePoses(MAP_FROM_ENU, invertPose(computeEcefFromEnu(mapOrigin)));
+  const mapOrigin = storedOrigin ?? position;
+  const mapFromEnu = composePoses(computeMapFromLocal(mapOrigin, position), LOCAL_FROM_ENU);
   const enuFromFlu = convertToPose({ x: 0, y: 0, z: 0 }, quaternion);
   const enuFromCamera = composePoses(enuFromFlu, FLU_FROM_CAMERA);
-  const ecefFromCamera = composePoses(computeEcefFromEnu(fixPosition), enuFromCamera);
-  return {
-    status: 'localized',
-    mapFromCamera: composePoses(mapFromEcef, ecefFromCamera),
-    mapOrigin,
-  };
-}
-
-/** The pose of the ENU frame at a position, in Earth-centered, Earth-fixed coordinates. */
-function computeEcefFromEnu({ latitudeDeg, longitudeDeg, heightM }: GeodeticPosition): Pose {
-  const { x, y, z } = new LatLon(latitudeDeg, longitudeDeg, heightM).toCartesian();
-  return composePoses(
-    createPose([x, y, z], createRotation([0, 0, 1], 90 + longitudeDeg)),
-    createPose([0, 0, 0], createRotation([1, 0, 0], 90 - latitudeDeg)),
-  );
+  return { status: 'localized', mapFromCamera: composePoses(mapFromEnu, enuFromCamera), mapOrigin };
 }
 
 /** The pose is in map units, and both the reconstruction and the camera have OpenCV axes. */
