@@ -1,13 +1,37 @@
+import type { AppLifecycle } from './tracking/AppLifecycle';
+
 const TIME_SLICE_MS = 16;
 
 /** Splits a long task, so that frames and touches are handled while it runs. One per task. */
 export class TimeSlice {
+  private static isInBackground = false;
+  private static readonly resumeCallbacks = new Set<() => void>();
+
   private deadlineMs = Date.now() + TIME_SLICE_MS;
+
+  /**
+   * Makes all tasks run without yielding while the app is in the background. Android fires no
+   * timer there, so a save that yields would wait until the user returns.
+   */
+  static observeAppLifecycle(appLifecycle: AppLifecycle): void {
+    TimeSlice.isInBackground = false;
+    appLifecycle.addListener((state) => {
+      TimeSlice.isInBackground = state === 'background';
+      if (TimeSlice.isInBackground) TimeSlice.resumeCallbacks.forEach((resume) => resume());
+    });
+  }
 
   /** Call between units of work that each take a few milliseconds at most. */
   async yieldIfExpired(): Promise<void> {
-    if (Date.now() < this.deadlineMs) return;
-    await new Promise((resolve) => setTimeout(resolve, 0));
+    if (TimeSlice.isInBackground || Date.now() < this.deadlineMs) return;
+    await new Promise<void>((resolve) => {
+      function resumeTask(): void {
+        TimeSlice.resumeCallbacks.delete(resumeTask);
+        resolve();
+      }
+      TimeSlice.resumeCallbacks.add(resumeTask);
+      setTimeout(resumeTask, 0);
+    });
     this.deadlineMs = Date.now() + TIME_SLICE_MS;
   }
 }

@@ -7,6 +7,7 @@ import type { Services } from './Services';
 import { clearSecretsAfterReinstall } from './settings/clearSecretsAfterReinstall';
 import { resumeDataDeletion } from './settings/deleteAllData';
 import { SettingsStore } from './settings/SettingsStore';
+import { TimeSlice } from './TimeSlice';
 import { ArSession } from './tracking/ArSession';
 
 /** The services, and the objects that live as long as the app. */
@@ -21,6 +22,7 @@ export interface Toolkit extends Services {
 
 /** Runs at launch: opens the stored data and recovers what a crash interrupted. */
 export async function openToolkit(services: Services): Promise<Toolkit> {
+  TimeSlice.observeAppLifecycle(services.appLifecycle);
   const database = await openDatabase(services.sqlConnection);
   await clearSecretsAfterReinstall({ ...services, database });
   const settings = await SettingsStore.load(database);
