@@ -14,6 +14,17 @@ const routeContext = require.context('./app');
 export function createRootComponent(createRuntime: () => Promise<AppRuntime>): ComponentType {
   void SplashScreen.preventAutoHideAsync();
 
+  // Android mounts the root again when it recreates the activity. A second runtime would take a
+  // recording that the first is still saving for the remains of a crash.
+  let runtimePromise: Promise<AppRuntime> | null = null;
+  function getRuntime(): Promise<AppRuntime> {
+    runtimePromise ??= createRuntime().catch((error) => {
+      runtimePromise = null;
+      throw error;
+    });
+    return runtimePromise;
+  }
+
   return function Root(): ReactNode {
     const [runtime, setRuntime] = useState<AppRuntime | null>(null);
     const [error, setError] = useState<Error | null>(null);
@@ -22,7 +33,7 @@ export function createRootComponent(createRuntime: () => Promise<AppRuntime>): C
     useEffect(() => {
       if (error) return;
       const timer = setTimeout(hideSplashScreen, MAX_SPLASH_DURATION_MS);
-      Promise.all([createRuntime(), loadFonts(FONT_ASSETS)])
+      Promise.all([getRuntime(), loadFonts(FONT_ASSETS)])
         .then(([createdRuntime]) => setRuntime(createdRuntime))
         .catch(setError)
         .finally(hideSplashScreen);
