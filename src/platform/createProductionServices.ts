@@ -55,7 +55,7 @@ export async function createProductionServices(arDevice: ArDevice): Promise<Serv
     imageTranscoder: createImageTranscoder(ImageManipulator, cacheFiles),
     locationProvider: createLocationProvider(Location),
 
-    network: await startNetworkMonitor(Network),
+    network: await startNetworkMonitor(Network, appLifecycle),
     createLocalizationService,
     logSink: logServerUrl ? createHttpsLogSink(logServerUrl) : null,
 
