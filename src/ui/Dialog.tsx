@@ -1,10 +1,12 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ErrorBanner } from './Banner';
 import { Button } from './Button';
 import { Columns } from './Columns';
+import { ModalLayer } from './ModalLayer';
 import { Text } from './Text';
 import { SCRIM_COLOR, SPACING, useColors } from './theme';
 
@@ -23,19 +25,15 @@ interface Props {
   action?: { isPending: boolean; error: Error | null };
 }
 
-/** A question with two answers. It is visible while it is mounted. */
+/** A question with two answers. It is visible while it is mounted and its screen is on top. */
 export function Dialog(props: Props): ReactNode {
   const { title, message, children, cancelLabel = 'Cancel', onCancel, action } = props;
   const colors = useColors();
   const { top, bottom } = useSafeAreaInsets();
+  const isScreenFocused = useIsFocused();
+  if (!isScreenFocused) return null;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      onRequestClose={onCancel}
-    >
+    <ModalLayer onRequestClose={onCancel}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <ScrollView
           keyboardShouldPersistTaps="handled"
@@ -67,7 +65,7 @@ export function Dialog(props: Props): ReactNode {
           </View>
         </ScrollView>
       </KeyboardAvoidingView>
-    </Modal>
+    </ModalLayer>
   );
 }
 
