@@ -13,6 +13,9 @@ import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
 import { MIN_TOUCH_SIZE, SPACING, useColors } from '../../ui/theme';
 
+/** `Slider` builds an array of all its steps in every render, and it renders for every image. */
+const MAX_SLIDER_STEP_COUNT = 1000;
+
 export function PlayerControls({ player }: { player: Player }): ReactNode {
   const colors = useColors();
   const imageIndex = useStore(player.store, (state) => state.imageIndex);
@@ -21,8 +24,8 @@ export function PlayerControls({ player }: { player: Player }): ReactNode {
   return (
     <View style={[styles.panel, { backgroundColor: colors.surface, borderColor: colors.rule }]}>
       <Slider
-        aria-label="Position"
-        step={1}
+        accessibilityLabel="Position"
+        step={Math.ceil(imageFrames.length / MAX_SLIDER_STEP_COUNT)}
         value={imageIndex}
         maximumValue={player.lastImageIndex}
         onSlidingStart={() => player.pause()}
