@@ -2,12 +2,13 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, Pressable, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import { getUserMessage } from '../core/errors';
 import { Text } from './Text';
 import { MIN_TOUCH_SIZE, SPACING, useColors } from './theme';
+import { useAnnouncement } from './useAnnouncement';
 
 const ICON_BY_TONE = {
   primary: Info,
@@ -28,9 +29,7 @@ export function Banner({ tone, title, message, action }: Props): ReactNode {
   const colors = useColors();
   const Icon = ICON_BY_TONE[tone];
   const borderColor = colors[tone];
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
   return (
     <View style={[styles.banner, { backgroundColor: colors.surface, borderColor }]}>
       <View accessible role="alert" style={styles.content}>

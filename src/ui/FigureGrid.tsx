@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from './Text';
-import { SPACING, useColors, type Tone } from './theme';
+import { SPACING, useColors, useHasLargeText, type Tone } from './theme';
 
 export interface Figure {
   label: string;
@@ -10,11 +10,12 @@ export interface Figure {
   tone?: Tone;
 }
 
-/** A title block: labelled figures in ruled cells. */
+/** A title block: labelled figures in ruled cells. Large text takes one column away. */
 export function FigureGrid(props: { figures: Figure[]; columnCount?: number }): ReactNode {
   const { figures, columnCount = 2 } = props;
   const colors = useColors();
   const borderColor = colors.rule;
+  const cellsPerRow = useHasLargeText() ? Math.max(1, columnCount - 1) : columnCount;
   return (
     <View style={[styles.grid, { backgroundColor: colors.surface, borderColor }]}>
       {figures.map(({ label, value, tone }) => (
@@ -22,7 +23,7 @@ export function FigureGrid(props: { figures: Figure[]; columnCount?: number }): 
           key={label}
           accessible
           aria-label={`${label}: ${value}`}
-          style={[styles.cell, { borderColor, flexBasis: `${Math.floor(99 / columnCount)}%` }]}
+          style={[styles.cell, { borderColor, flexBasis: `${Math.floor(99 / cellsPerRow)}%` }]}
         >
           <Text variant="label" color="secondary">
             {label}

@@ -10,6 +10,11 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { Text } from './Text';
 import { DISABLED_OPACITY, SPACING, useColors } from './theme';
 
+const SELECTION_ICONS = {
+  radio: { checked: CircleDot, unchecked: Circle },
+  checkbox: { checked: SquareCheck, unchecked: Square },
+};
+
 interface Selection {
   role: 'radio' | 'checkbox';
   isChecked: boolean;
@@ -53,7 +58,9 @@ export function ListRow(props: Props): ReactNode {
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
 
-  const Indicator = getIndicatorIcon(selection);
+  const Indicator = selection
+    ? SELECTION_ICONS[selection.role][selection.isChecked ? 'checked' : 'unchecked']
+    : ChevronRight;
   return (
     <Pressable
       role={selection?.role ?? 'button'}
@@ -71,12 +78,6 @@ export function ListRow(props: Props): ReactNode {
       <Indicator size={22} color={selection?.isChecked ? colors.primary : colors.outline} />
     </Pressable>
   );
-}
-
-function getIndicatorIcon(selection: Selection | undefined): LucideIcon {
-  if (!selection) return ChevronRight;
-  if (selection.role === 'radio') return selection.isChecked ? CircleDot : Circle;
-  return selection.isChecked ? SquareCheck : Square;
 }
 
 const styles = StyleSheet.create({

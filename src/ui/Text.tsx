@@ -1,7 +1,7 @@
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 
-import { TYPOGRAPHY, useColors, type ColorName } from './theme';
+import { MaxFontScaleContext, TYPOGRAPHY, useColors, type ColorName } from './theme';
 
 interface Props extends TextProps {
   variant?: keyof typeof TYPOGRAPHY;
@@ -10,10 +10,13 @@ interface Props extends TextProps {
 
 export function Text({ variant = 'body', color = 'text', style, ...props }: Props): ReactNode {
   const colors = useColors();
+  const { lineHeight, ...font } = TYPOGRAPHY[variant];
+  // Fitting scales only the font, so a fixed line that is a fraction too high never fits.
+  const line = !props.adjustsFontSizeToFit && { lineHeight };
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
-      style={[TYPOGRAPHY[variant], { color: colors[color] }, style]}
+      maxFontSizeMultiplier={use(MaxFontScaleContext)}
+      style={[font, line, { color: colors[color] }, style]}
       {...props}
     />
   );

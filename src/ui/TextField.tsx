@@ -3,7 +3,8 @@ import { useController, type Control, type FieldPath, type FieldValues } from 'r
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { Text } from './Text';
-import { SPACING, TYPOGRAPHY, useColors } from './theme';
+import { MAX_FONT_SCALE, SPACING, TYPOGRAPHY, useColors } from './theme';
+import { useAnnouncement } from './useAnnouncement';
 
 interface TextFieldProps extends TextInputProps {
   label: string;
@@ -16,6 +17,7 @@ export function TextField({ label, hint, errorMessage, ...inputProps }: TextFiel
   const colors = useColors();
   const hasError = errorMessage !== undefined;
   const note = errorMessage ?? hint;
+  useAnnouncement(hasError ? `${label}: ${errorMessage}` : undefined);
   return (
     <View style={styles.field}>
       <Text variant="label" color="secondary" aria-hidden>
@@ -23,7 +25,9 @@ export function TextField({ label, hint, errorMessage, ...inputProps }: TextFiel
       </Text>
       <TextInput
         aria-label={label}
+        accessibilityHint={note}
         autoCorrect={false}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.outline}
         style={[
           styles.input,

@@ -2,7 +2,7 @@ import { IBMPlexMono_500Medium } from '@expo-google-fonts/ibm-plex-mono/500Mediu
 import { IBMPlexSans_400Regular } from '@expo-google-fonts/ibm-plex-sans/400Regular';
 import { IBMPlexSans_600SemiBold } from '@expo-google-fonts/ibm-plex-sans/600SemiBold';
 import { createContext, use } from 'react';
-import { useColorScheme, type TextStyle } from 'react-native';
+import { useColorScheme, useWindowDimensions, type TextStyle } from 'react-native';
 
 export const LIGHT_COLORS = {
   header: '#0F3AA6',
@@ -27,7 +27,7 @@ export type ColorName = keyof Colors;
 /** The colors that express a state. */
 export type Tone = 'secondary' | 'primary' | 'success' | 'warning' | 'danger';
 
-const DARK_COLORS: Colors = {
+export const DARK_COLORS: Colors = {
   header: '#0B2C80',
   onHeader: '#FFFFFF',
   background: '#06163D',
@@ -82,6 +82,17 @@ export const TYPOGRAPHY = {
     textTransform: 'uppercase',
   },
 } satisfies Record<string, TextStyle>;
+
+export const MAX_FONT_SCALE = 2;
+const LARGE_FONT_SCALE = 1.4;
+
+/** Lowers the limit of the system's text size for a subtree. */
+export const MaxFontScaleContext = createContext(MAX_FONT_SCALE);
+
+/** Whether single words can be wider than the columns of a small screen. */
+export function useHasLargeText(): boolean {
+  return Math.min(useWindowDimensions().fontScale, use(MaxFontScaleContext)) >= LARGE_FONT_SCALE;
+}
 
 /** Overrides the colors of the system's color scheme for a subtree. */
 export const ColorsContext = createContext<Colors | null>(null);

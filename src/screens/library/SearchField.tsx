@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { IconButton } from '../../ui/IconButton';
-import { MIN_TOUCH_SIZE, SPACING, TYPOGRAPHY, useColors } from '../../ui/theme';
+import { MAX_FONT_SCALE, MIN_TOUCH_SIZE, SPACING, TYPOGRAPHY, useColors } from '../../ui/theme';
 
 interface Props {
   text: string;
@@ -20,6 +20,7 @@ export function SearchField({ text, onChangeText }: Props): ReactNode {
         aria-label="Search by name"
         placeholder="Search by name"
         placeholderTextColor={colors.secondary}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"

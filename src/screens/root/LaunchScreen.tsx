@@ -1,7 +1,8 @@
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import DatabaseZap from 'lucide-react-native/icons/database-zap';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, ScrollView } from 'react-native';
+import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 
 import { getUserMessage } from '../../core/errors';
 import { Button } from '../../ui/Button';
@@ -17,24 +18,28 @@ interface Props {
 export function LaunchScreen({ error, onRetry }: Props): ReactNode {
   const colors = useColors();
   return (
-    <View style={{ flex: 1, backgroundColor: colors.background }}>
-      {error ? (
-        <EmptyState
-          icon={DatabaseZap}
-          title="Couldn’t open your data"
-          message={`Nothing was deleted. If the phone is full, free some space. ${getUserMessage(error)}`}
-        >
-          <Button label="Try again" onPress={onRetry} />
-        </EmptyState>
-      ) : (
-        <EmptyState
-          icon={ArchiveRestore}
-          title="Opening your data…"
-          message="Recovering a long, interrupted recording can take a minute."
-        >
-          <ActivityIndicator color={colors.primary} />
-        </EmptyState>
-      )}
-    </View>
+    <SafeAreaProvider>
+      <SafeAreaView style={{ flex: 1, backgroundColor: colors.background }}>
+        <ScrollView contentContainerStyle={{ flexGrow: 1 }}>
+          {error ? (
+            <EmptyState
+              icon={DatabaseZap}
+              title="Couldn’t open your data"
+              message={`Nothing was deleted. If the phone is full, free some space. ${getUserMessage(error)}`}
+            >
+              <Button label="Try again" onPress={onRetry} />
+            </EmptyState>
+          ) : (
+            <EmptyState
+              icon={ArchiveRestore}
+              title="Opening your data…"
+              message="Recovering a long, interrupted recording can take a minute."
+            >
+              <ActivityIndicator color={colors.primary} />
+            </EmptyState>
+          )}
+        </ScrollView>
+      </SafeAreaView>
+    </SafeAreaProvider>
   );
 }

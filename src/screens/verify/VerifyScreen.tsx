@@ -26,7 +26,7 @@ export function VerifyScreen(): ReactNode {
             <Button label="Choose a map" onPress={() => router.dismissTo('/verify')} />
           </EmptyState>
         ) : (
-          <ActivityIndicator aria-label="Loading" color={CAMERA_COLORS.text} />
+          <ActivityIndicator accessible accessibilityLabel="Loading" color={CAMERA_COLORS.text} />
         )}
       </View>
     </ColorsContext>

@@ -8,10 +8,13 @@ import { useAppRuntime, useToolkit } from '../AppRuntime';
 import { Badge } from '../Badge';
 import type { Figure } from '../FigureGrid';
 import { IconButton } from '../IconButton';
-import { CAMERA_COLORS, ColorsContext, SPACING } from '../theme';
+import { CAMERA_COLORS, ColorsContext, MaxFontScaleContext, SPACING } from '../theme';
 import { CameraFailure } from './CameraFailure';
 import { StatusStrip } from './StatusStrip';
 import { useArSessionState } from './useArSessionState';
+
+/** The controls do not scroll, and larger text would push Stop off a small screen. */
+const MAX_CAMERA_FONT_SCALE = 1.3;
 
 interface Props {
   statuses: Figure[];
@@ -34,32 +37,35 @@ export function CameraScreen({ statuses, overlay, children, controls }: Props): 
     <ColorsContext value={CAMERA_COLORS}>
       <View style={[styles.screen, { paddingTop: top, paddingBottom: bottom }]}>
         <ArPreview style={StyleSheet.absoluteFill} />
-        {isRunning ? overlay : <View style={[StyleSheet.absoluteFill, styles.screen]} />}
-        <View style={styles.header}>
-          <IconButton hasBackground label="Back" icon={ArrowLeft} onPress={router.back} />
-          {isRunning && <StatusStrip statuses={statuses} />}
-        </View>
-        {state.status === 'failed' && <CameraFailure failure={state.failure} />}
-        {state.status === 'stopped' && (
-          <ActivityIndicator
-            aria-label="Starting the camera"
-            color={CAMERA_COLORS.text}
-            style={styles.body}
-          />
-        )}
-        {isRunning && (
-          <>
-            <View style={styles.body}>
-              {toolkit.isSimulated && (
-                <View style={styles.simulatedBadge}>
-                  <Badge label="Simulated" color="warning" />
-                </View>
-              )}
-              {children}
-            </View>
-            <View style={styles.controls}>{controls}</View>
-          </>
-        )}
+        <MaxFontScaleContext value={MAX_CAMERA_FONT_SCALE}>
+          {isRunning ? overlay : <View style={[StyleSheet.absoluteFill, styles.screen]} />}
+          <View style={styles.header}>
+            <IconButton hasBackground label="Back" icon={ArrowLeft} onPress={router.back} />
+            {isRunning && <StatusStrip statuses={statuses} />}
+          </View>
+          {state.status === 'failed' && <CameraFailure failure={state.failure} />}
+          {state.status === 'stopped' && (
+            <ActivityIndicator
+              accessible
+              accessibilityLabel="Starting the camera"
+              color={CAMERA_COLORS.text}
+              style={styles.body}
+            />
+          )}
+          {isRunning && (
+            <>
+              <View style={styles.body}>
+                {toolkit.isSimulated && (
+                  <View style={styles.simulatedBadge}>
+                    <Badge label="Simulated" color="warning" />
+                  </View>
+                )}
+                {children}
+              </View>
+              <View style={styles.controls}>{controls}</View>
+            </>
+          )}
+        </MaxFontScaleContext>
       </View>
     </ColorsContext>
   );

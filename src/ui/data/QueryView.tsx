@@ -14,7 +14,14 @@ export function QueryView<Data>({ query, children }: Props<Data>): ReactNode {
   const colors = useColors();
   if (query.error) return <ErrorBanner error={query.error} onRetry={query.refetch} />;
   if (query.data !== undefined) return children(query.data);
-  return <ActivityIndicator aria-label="Loading" color={colors.primary} style={styles.spinner} />;
+  return (
+    <ActivityIndicator
+      accessible
+      accessibilityLabel="Loading"
+      color={colors.primary}
+      style={styles.spinner}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
