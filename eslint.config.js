@@ -18,6 +18,44 @@ const FRAMEWORK_MODULES = {
   message: 'src/core imports neither React nor Expo.',
 };
 
+const UNSUPPORTED = 'It may be missing on a phone, which tests in Node and Chromium do not show.';
+const UNSUPPORTED_GLOBALS = [
+  'Buffer',
+  'CompressionStream',
+  'DecompressionStream',
+  'Iterator',
+  'MessageChannel',
+  'SharedArrayBuffer',
+  'WebAssembly',
+  'crypto',
+  'document',
+  'localStorage',
+  'navigator',
+  'window',
+];
+const UNSUPPORTED_PROPERTIES = [
+  ...['toSorted', 'throwIfAborted'].map((property) => ({ property })),
+  ...['DisplayNames', 'ListFormat', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'].map(
+    (property) => ({ object: 'Intl', property }),
+  ),
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'signal', property: 'reason' },
+];
+const SET_IMMEDIATE = {
+  name: 'setImmediate',
+  message: 'React Native runs it as a microtask, so it does not yield. Use TimeSlice.',
+};
+const ITERATOR_HELPER = {
+  selector:
+    'MemberExpression[property.name!="next"] > CallExpression.object[arguments.length=0][callee.property.name=/^(entries|keys|values)$/]',
+  message: 'Hermes may lack iterator helpers. Spread the iterator into an array first.',
+};
+const IGNORED_ARIA_PROP = {
+  selector:
+    'JSXOpeningElement[name.name=/^(ActivityIndicator|Slider|Switch)$/] > JSXAttribute[name.name=/^aria-/]',
+  message: 'This component ignores aria-* on a phone. Use the accessibility* prop.',
+};
+
 function restrictImports(files, patterns) {
   return {
     files,
@@ -74,8 +112,17 @@ module.exports = defineConfig([
           ],
         },
       ],
-      'no-restricted-globals': ['error', '__DEV__', 'Buffer', 'WebAssembly', 'document', 'window'],
-      'no-restricted-properties': ['error', { property: 'toSorted', message: 'Hermes lacks it.' }],
+      'no-restricted-globals': [
+        'error',
+        '__DEV__',
+        SET_IMMEDIATE,
+        ...UNSUPPORTED_GLOBALS.map((name) => ({ name, message: UNSUPPORTED })),
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...UNSUPPORTED_PROPERTIES.map((entry) => ({ ...entry, message: UNSUPPORTED })),
+      ],
+      'no-restricted-syntax': ['error', ITERATOR_HELPER, IGNORED_ARIA_PROP],
     },
   },
   restrictImports(['src/**'], [ICON_BARREL, NODE_MODULES, DEVICE_MODULES]),
