@@ -17,6 +17,8 @@ export class CheckpointTimer {
   running: RunningCheckpoint | null = null;
   completedCount = 0;
 
+  private hasNotFoundAtCheckpoint = false;
+
   constructor(
     private readonly sessionWriter: SessionWriter,
     private readonly notices: NoticeSlot,
@@ -24,6 +26,7 @@ export class CheckpointTimer {
 
   start(name: string, worldFromCamera: Pose): void {
     this.running = { name, worldFromCamera, elapsedMs: 0 };
+    this.hasNotFoundAtCheckpoint = false;
   }
 
   addTime(durationMs: number): void {
@@ -34,12 +37,18 @@ export class CheckpointTimer {
 
   addFix(worldFromQueryCamera: Pose): void {
     if (!this.running) return;
-    const { worldFromCamera, elapsedMs } = this.running;
-    if (computeDistanceM(worldFromCamera, worldFromQueryCamera) > CHECKPOINT_RADIUS_M) {
-      this.interrupt('moved');
+    if (isAtCheckpoint(this.running, worldFromQueryCamera)) {
+      this.complete(this.running, Math.round(this.running.elapsedMs));
     } else {
-      this.complete(this.running, Math.round(elapsedMs));
+      this.interrupt('moved');
     }
+  }
+
+  addNotFound(worldFromQueryCamera: Pose): void {
+    // Until the time runs, a result belongs to a request from before the checkpoint.
+    if (!this.running || this.running.elapsedMs === 0) return;
+    this.hasNotFoundAtCheckpoint ||= isAtCheckpoint(this.running, worldFromQueryCamera);
+    if (!this.hasNotFoundAtCheckpoint) this.interrupt('moved');
   }
 
   interrupt(reason: CheckpointInterruption): void {
@@ -54,4 +63,8 @@ export class CheckpointTimer {
     this.running = null;
     this.completedCount++;
   }
+}
+
+function isAtCheckpoint(checkpoint: RunningCheckpoint, worldFromQueryCamera: Pose): boolean {
+  return computeDistanceM(checkpoint.worldFromCamera, worldFromQueryCamera) <= CHECKPOINT_RADIUS_M;
 }

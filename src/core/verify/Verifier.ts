@@ -188,6 +188,7 @@ export class Verifier {
     this.diagnostics.addRequest(completed);
     this.annotations.setMapOrigin(this.localizer.mapOrigin);
     if (this.loop.status.fix) this.checkpoints.addFix(queryFrame.worldFromCamera);
+    if (attempt.result === 'not_found') this.checkpoints.addNotFound(queryFrame.worldFromCamera);
     if (deviation && isDrift(deviation)) this.reportDrift(deviation.translationM);
   }
 

@@ -88,6 +88,14 @@ test.each([
   expect(verifier.getSnapshot().notice).toMatchObject(expectedNotice);
 });
 
+test('does not fail if its only not_found results are from more than 2 m away', async () => {
+  const { readCheckpointsAt } = await startCheckpoint({
+    source: createWalkWithStatus('excessive_motion', 1, 7),
+    script: answerNotFound,
+  });
+  expect(await readCheckpointsAt(12)).toEqual([]);
+});
+
 test('cannot start without a camera pose', async () => {
   const { verifier, restartCamera } = await startVerifier();
   restartCamera();
