@@ -52,13 +52,13 @@ test.each([
   expect((await compareResults(resultsA, resultsB)).verdict.title).toBe(expectedTitle);
 });
 
-test('the verdict says that the test with more fixes has more pose jumps', async () => {
+test('the verdict says that the test with more fixes has more drift events', async () => {
   const { toolkit, service, runTest } = recording;
   const sessionIdA = await runTest(['not_found']);
   const falseFix = { status: 'localized', mapFromCamera: [50, 0, 0, 0, 0, 0, 1] };
   jest.spyOn(service, 'localize').mockResolvedValueOnce(falseFix);
   const { verdict } = await loadComparison(toolkit, sessionIdA, await runTest());
-  expect(verdict.title).toBe('B localized 1 more image, but has 1 more pose jump');
+  expect(verdict.title).toBe('B localized 1 more image, but has 1 more drift event');
 });
 
 test('does not count an error as a change', async () => {

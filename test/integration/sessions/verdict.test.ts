@@ -55,6 +55,12 @@ test('a fix in the right position that faces the wrong way is a finding', async 
   expect(await listFindings({ requests })).toEqual(['Orientation jump of 180°: At 0:02']);
 });
 
+test('the verdict counts drift events and orientation jumps separately', async () => {
+  const requests = [FIRST_FIX, createFix(0.6, 0), createFix(0.1, 180)];
+  const { message } = describeVerdict(await createTestReport({ requests }));
+  expect(message).toContain('Problems: 1 drift event, 1 orientation jump.');
+});
+
 test('says that the images of a gap show the floor', async () => {
   const worldFromCamera = createPose([0, 0, 0], createRotation([1, 0, 0], -60));
   const { verifier, toolkit, advanceTo } = await startVerifier({

@@ -38,9 +38,9 @@ export function describeKeyFigures({ session, figures }: SessionReport): ReportT
     ],
     note:
       'A fix is a position that the service found in the map. Each fix counts as time localized ' +
-      `for up to ${ANSWER_VALIDITY_MS / 1000} s, unless the next answer is “not found” or a pose jump. Drift is a fix ` +
-      `more than ${DRIFT_THRESHOLD_M} m from where tracking expected it; either of them can be wrong. ` +
-      'A dash means that there were too few answers to measure it.',
+      `for up to ${ANSWER_VALIDITY_MS / 1000} s, unless the next answer is “not found” or contradicts it. Drift is a fix ` +
+      `more than ${DRIFT_THRESHOLD_M} m from where tracking expected it; either of them can be wrong.` +
+      (figures.driftCount === null ? ' Measuring drift takes two fixes.' : ''),
   };
 }
 

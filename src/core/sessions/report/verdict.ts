@@ -90,11 +90,13 @@ function describeUntestedTime({ session, figures }: SessionReport): string {
   return `Not tested: ${untestedTime} of ${formatElapsedTime(session.durationMs)}.`;
 }
 
-function describeFindingCounts({ findings }: SessionReport): string {
+function describeFindingCounts({ figures, findings }: SessionReport): string {
   const { gapCount, jumpCount, failedCheckpointCount } = findings;
+  const driftCount = figures.driftCount ?? 0;
   const counts = [
     gapCount > 0 && `not found on ${formatCount(gapCount, 'part')} of the walk`,
-    jumpCount > 0 && formatCount(jumpCount, 'pose jump'),
+    driftCount > 0 && formatCount(driftCount, 'drift event'),
+    jumpCount > driftCount && formatCount(jumpCount - driftCount, 'orientation jump'),
     failedCheckpointCount > 0 && formatCount(failedCheckpointCount, 'failed checkpoint'),
   ].filter(Boolean);
   return counts.length > 0 ? `Problems: ${counts.join(', ')}.` : '';

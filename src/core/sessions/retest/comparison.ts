@@ -64,8 +64,8 @@ export async function loadComparison(
     reports: [reportA, reportB],
     plans: [planA, planB],
     verdict: describePairs(pairs, longerReport.requests.length - pairs.length, {
-      A: reportA.findings.jumpCount,
-      B: reportB.findings.jumpCount,
+      A: reportA.figures.driftCount ?? 0,
+      B: reportB.figures.driftCount ?? 0,
     }),
     caveats: listComparisonCaveats([reportA.session, reportB.session]),
     listedChanges: longestChanges.map((change) => ({
@@ -116,7 +116,7 @@ function listComparisonCaveats(sessions: VerifySession[]): Statement[] {
 function describePairs(
   pairs: RequestPair[],
   unpairedCount: number,
-  jumpCounts: CountByTest,
+  driftCounts: CountByTest,
 ): Statement {
   if (pairs.length === 0) {
     const message = 'No image was answered in both tests.';
@@ -132,7 +132,7 @@ function describePairs(
   const exclusion = ` Not compared: ${formatCount(unpairedCount, 'image')} with an error or not sent in one test.`;
   return {
     tone: 'primary',
-    title: describeDifference(onlyACount, onlyBCount, jumpCounts),
+    title: describeDifference(onlyACount, onlyBCount, driftCounts),
     message: unpairedCount > 0 ? counts + exclusion : counts,
   };
 }
@@ -140,7 +140,7 @@ function describePairs(
 function describeDifference(
   onlyACount: number,
   onlyBCount: number,
-  jumpCounts: CountByTest,
+  driftCounts: CountByTest,
 ): string {
   if (onlyACount === onlyBCount) {
     return onlyACount === 0 ? 'No result changed' : 'Equally many fixes, in different places';
@@ -149,7 +149,7 @@ function describeDifference(
   const testName = onlyBCount > onlyACount ? 'B' : 'A';
   const title = `${testName} localized ${difference}`;
   // A service that returns wrong poses also localizes more images.
-  const extraJumpCount = jumpCounts[testName] - Math.min(jumpCounts.A, jumpCounts.B);
-  if (extraJumpCount === 0) return title;
-  return `${title}, but has ${formatCount(extraJumpCount, 'more pose jump')}`;
+  const extraDriftCount = driftCounts[testName] - Math.min(driftCounts.A, driftCounts.B);
+  if (extraDriftCount === 0) return title;
+  return `${title}, but has ${formatCount(extraDriftCount, 'more drift event')}`;
 }
