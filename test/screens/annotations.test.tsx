@@ -3,7 +3,7 @@ import { screen } from 'expo-router/testing-library';
 import { addDemoProfile } from '../../dev/fakes/addDemoProfile';
 import { FakeLocalizationService } from '../../dev/fakes/FakeLocalizationService';
 import { RequestError } from '../../src/core/network/RequestError';
-import { listProfiles } from '../../src/core/profiles/profileStorage';
+import { listProfiles, setMapOrigin } from '../../src/core/profiles/profileStorage';
 import { saveProfile } from '../../src/core/profiles/saveProfile';
 import {
   createAnnotationEntries,
@@ -55,6 +55,15 @@ test('shows a download error beside the cached annotations', async () => {
 test('offers no Refresh for a map without a URL', async () => {
   await openAnnotations((toolkit) => saveProfile(toolkit, createProfileInput('immersal')));
   expect(screen.getByRole('button', { name: /Refresh|Import/ })).toHaveTextContent('Import file');
+});
+
+test('says why a georeferenced map hides an imported annotation', async () => {
+  const { importEntries } = await openAnnotations(async (toolkit) => {
+    const { maps } = await addDemoProfile(toolkit);
+    await setMapOrigin(toolkit, maps[0].id, { latitudeDeg: 47, longitudeDeg: 8, heightM: 400 });
+  });
+  await importEntries([createAnnotationEntry('door')]);
+  expect(screen.getByText(/Hidden: it needs a “geoOrigin”/)).toBeOnTheScreen();
 });
 
 test('reports what an import changed', async () => {

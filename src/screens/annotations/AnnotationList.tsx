@@ -8,6 +8,7 @@ import {
   deleteAnnotation,
   deleteAnnotationsFromSource,
 } from '../../core/annotations/annotationStorage';
+import { hasMapPosition } from '../../core/annotations/mapFrame';
 import type { MapRef } from '../../core/profiles/Profile';
 import { formatCount } from '../../core/text/format';
 import { useToolkit } from '../../ui/AppRuntime';
@@ -64,14 +65,18 @@ export function AnnotationList({ map, annotations }: Props): ReactNode {
         data={annotations}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
-          <AnnotationRow annotation={item} onDelete={() => confirmDeletion(item)} />
+          <AnnotationRow map={map} annotation={item} onDelete={() => confirmDeletion(item)} />
         )}
         ListHeaderComponent={
           <View style={styles.header}>
+            <Text role="heading" variant="title">
+              {map.displayName}
+            </Text>
             <MapSummary map={map} annotations={annotations} />
             {importedCount > 1 && (
               <Button
-                variant="danger"
+                variant="secondary"
+                icon={Trash2}
                 label="Delete all imported"
                 onPress={confirmDeletionOfImported}
               />
@@ -84,7 +89,7 @@ export function AnnotationList({ map, annotations }: Props): ReactNode {
             title="No annotations yet"
             message={
               map.annotationsUrl === null
-                ? 'Import a JSON file, or place one in Verify once you are localized.'
+                ? 'Import a JSON list with an id, a label and a position in each entry. Or place one in Verify once you are localized.'
                 : 'Refresh to download them from this map’s URL, or import a JSON file.'
             }
           />
@@ -97,10 +102,9 @@ export function AnnotationList({ map, annotations }: Props): ReactNode {
 }
 
 function MapSummary({ map, annotations }: Props): ReactNode {
-  const { displayName, annotationsUrl, origin } = map;
+  const { annotationsUrl, origin } = map;
   return (
     <RowSection>
-      <ValueRow label="Map" value={displayName} />
       <ValueRow label="Annotations" value={String(annotations.length)} />
       {annotationsUrl !== null && (
         <ValueRow label="Downloads from" value={new URL(annotationsUrl).host} />
@@ -115,7 +119,19 @@ function MapSummary({ map, annotations }: Props): ReactNode {
   );
 }
 
-function AnnotationRow(props: { annotation: StoredAnnotation; onDelete: () => void }): ReactNode {
+function describeAnnotation(annotation: StoredAnnotation, { origin }: MapRef): string {
+  const sourceLabel = SOURCE_LABELS[annotation.source];
+  if (hasMapPosition(annotation, origin)) return sourceLabel;
+  return origin
+    ? `${sourceLabel}. Hidden: it needs a “geoOrigin” on this georeferenced map.`
+    : `${sourceLabel}. Hidden until the map gives a georeferenced fix.`;
+}
+
+function AnnotationRow(props: {
+  map: MapRef;
+  annotation: StoredAnnotation;
+  onDelete: () => void;
+}): ReactNode {
   const { label, position, source } = props.annotation;
   const coordinates = [position.x, position.y, position.z].map((valueM) => valueM.toFixed(2));
   // The next download would restore an annotation that came from the URL.
@@ -124,13 +140,13 @@ function AnnotationRow(props: { annotation: StoredAnnotation; onDelete: () => vo
     <RuledRow>
       <ListRow
         title={label}
-        subtitle={SOURCE_LABELS[source]}
+        subtitle={describeAnnotation(props.annotation, props.map)}
         trailing={
           isDeletable && (
             <IconButton
               label={`Delete ${label}`}
               icon={Trash2}
-              color="danger"
+              color="secondary"
               onPress={props.onDelete}
             />
           )
