@@ -19,7 +19,6 @@ const MAX_MARKER_COUNT = 100;
 /** What is drawn for one fix and one list of annotations. */
 interface Scene {
   mapFromWorld: Pose;
-  labelSelector: LabelSelector;
   /** Null until the markers have been drawn. */
   markedAnnotations: readonly Annotation[] | null;
 }
@@ -31,6 +30,7 @@ export class MapOverlay {
   /** The size of the label layer. Null until it has been laid out. */
   private viewSize: Size | null = null;
   private scene: Scene | null = null;
+  private labelSelector = new LabelSelector([]);
 
   constructor(private readonly arSession: ArSession) {}
 
@@ -51,7 +51,7 @@ export class MapOverlay {
         state.format.imageRotationDeg,
         viewSize,
       );
-      labeledAnnotations = scene.labelSelector.updateSelection(camera, frame.timestampUs);
+      labeledAnnotations = this.labelSelector.updateSelection(camera, frame.timestampUs);
       this.publishLabels(projectLabels(labeledAnnotations, camera));
     }
     const isSmallMap = annotations.length <= MAX_MARKER_COUNT;
@@ -61,6 +61,7 @@ export class MapOverlay {
   hide(): void {
     if (!this.scene) return;
     this.scene = null;
+    this.labelSelector.clearSelection();
     for (const axis of ORIGIN_AXES) this.arSession.removeMesh(axis.meshId);
     this.arSession.removeMesh(MARKER_MESH_ID);
     this.publishLabels([]);
@@ -68,16 +69,14 @@ export class MapOverlay {
 
   private updateScene(mapFromWorld: Pose, annotations: readonly Annotation[]): Scene {
     const previous = this.scene;
-    const hasSameAnnotations = previous?.labelSelector.annotations === annotations;
-    if (hasSameAnnotations && previous.mapFromWorld === mapFromWorld) return previous;
+    const hasSameAnnotations = this.labelSelector.annotations === annotations;
+    if (hasSameAnnotations && previous?.mapFromWorld === mapFromWorld) return previous;
     for (const axis of ORIGIN_AXES) {
       this.arSession.setMesh(axis.meshId, createAxisMesh(axis, invertPose(mapFromWorld)));
     }
     // A new fix keeps the selection, so that the labels do not disappear until the next search.
-    const labelSelector = hasSameAnnotations
-      ? previous.labelSelector
-      : new LabelSelector(annotations);
-    this.scene = { mapFromWorld, labelSelector, markedAnnotations: null };
+    if (!hasSameAnnotations) this.labelSelector = new LabelSelector(annotations);
+    this.scene = { mapFromWorld, markedAnnotations: null };
     return this.scene;
   }
 

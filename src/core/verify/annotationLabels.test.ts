@@ -73,3 +73,33 @@ test('keeps a selection for half a second', () => {
   expect(selector.updateSelection(reversedCamera, 499_999)).toHaveLength(1);
   expect(selector.updateSelection(reversedCamera, 500_000)).toHaveLength(0);
 });
+
+test('selects the same annotations from clusters as from one pass over all of them', () => {
+  const pointsArbitrary = fc.array(pointArbitrary, { maxLength: 1500, size: 'max' });
+  const focalLengthArbitrary = fc.constantFrom(100, 600, 3000);
+  fc.assert(
+    fc.property(poseArbitrary, pointsArbitrary, focalLengthArbitrary, (pose, points, fx) => {
+      const intrinsics = { ...INTRINSICS, fx, fy: fx };
+      const camera = { cameraFromWorld: invertPose(pose), intrinsics };
+      const measureDistanceM = ({ position }) => computeDistanceM(pose, Object.values(position));
+      // A flat map has small clusters, so that many of them are out of view.
+      const annotations = createAnnotations(points.map(([x, y, z]) => [x, pose[1] + y / 20, z]));
+      const selector = new LabelSelector(annotations);
+
+      const selections = Array.from({ length: 10 }, () => selector.updateSelection(camera, 0));
+
+      expectNumbersClose(
+        selections.at(-1).map(measureDistanceM),
+        selectLabelledAnnotations(annotations, camera).map(measureDistanceM),
+      );
+    }),
+    { numRuns: 60 },
+  );
+});
+
+test('searches again after the selection is cleared, although the clock has restarted', () => {
+  const selector = new LabelSelector(createAnnotations([[0, 0, -2]]));
+  selector.updateSelection(CAMERA, 60e6);
+  selector.clearSelection();
+  expect(selector.updateSelection(CAMERA, 0)).toHaveLength(1);
+});

@@ -3,7 +3,7 @@ import { invertPose, rotateVector } from '../geometry/pose';
 import { projectPoint, type PinholeCamera } from '../geometry/projection';
 
 export const LABEL_SELECTION_INTERVAL_MS = 500;
-const MAX_LABEL_COUNT = 30;
+export const MAX_LABEL_COUNT = 30;
 
 /** `x` and `y` are the annotation's position, measured from the top left corner of the view. */
 export interface PositionedLabel {
