@@ -48,13 +48,11 @@ export function encodeLocalHeader(entry: ZipEntry): Uint8Array {
 
 export function encodeCentralHeader(entry: ZipEntry): Uint8Array {
   const extra = needsZip64(entry) ? encodeZip64Extra(entry.headerOffset) : new Uint8Array();
-  const header = CENTRAL_HEADER.encode({
-    ...createHeaderFields(SIGNATURES.centralHeader, entry),
-    versionMadeBy: ZIP64_VERSION,
-    extraLength: extra.length,
-    headerOffset: Math.min(entry.headerOffset, MAX_UINT32),
-  });
-  return concatBytes([header, encodeUtf8(entry.name), extra]);
+  const fields = createHeaderFields(SIGNATURES.centralHeader, entry);
+  fields.versionMadeBy = ZIP64_VERSION;
+  fields.extraLength = extra.length;
+  fields.headerOffset = Math.min(entry.headerOffset, MAX_UINT32);
+  return concatBytes([CENTRAL_HEADER.encode(fields), encodeUtf8(entry.name), extra]);
 }
 
 /** Returns null if no local header starts at `headerOffset`. The entry's data may be incomplete. */

@@ -83,8 +83,7 @@ export class RecordingFiles {
   /** Resolves when the entry has been written. */
   addEntry(name: string, bytes: Uint8Array): Promise<void> {
     this.pendingEntries.push({ name, bytes });
-    return this.runTask(this.writeMutex, async () => {
-      const timeSlice = new TimeSlice();
+    return this.runTask(this.writeMutex, async (timeSlice) => {
       for (const entry of this.pendingEntries.splice(0)) {
         await timeSlice.yieldIfExpired();
         await this.zipWriter.addEntry(entry.name, entry.bytes);
@@ -94,8 +93,7 @@ export class RecordingFiles {
 
   /** Resolves when every entry and record added so far has been written. */
   flush(): Promise<void> {
-    return this.runTask(this.writeMutex, async () => {
-      const timeSlice = new TimeSlice();
+    return this.runTask(this.writeMutex, async (timeSlice) => {
       for (const name of JOURNAL_NAMES) await this.journals[name].flush(timeSlice);
     });
   }
@@ -129,9 +127,11 @@ export class RecordingFiles {
     });
   }
 
-  private runTask(mutex: Mutex, task: () => Promise<void>): Promise<void> {
+  private runTask(mutex: Mutex, task: (timeSlice: TimeSlice) => Promise<void>): Promise<void> {
+    // The slice starts now, because what runs before the task's turn blocks the thread too.
+    const timeSlice = new TimeSlice();
     return mutex.runExclusive(async () => {
-      if (!this.hasFailed) await task().catch((error) => this.reportFailure(error));
+      if (!this.hasFailed) await task(timeSlice).catch((error) => this.reportFailure(error));
     });
   }
 
