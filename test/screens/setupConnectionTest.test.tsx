@@ -12,9 +12,9 @@ async function getStoredResult(toolkit: Toolkit) {
   return (await listProfiles(toolkit))[0].lastTestResult;
 }
 
-async function testWithError(error: Error) {
+async function testWithError(error: Error, buttonName = 'Test connection') {
   jest.spyOn(FakeLocalizationService.prototype, 'getToken').mockRejectedValueOnce(error);
-  await pressControl('Test connection');
+  await pressControl(buttonName);
 }
 
 test('shows OK and the time of the test', async () => {
@@ -101,4 +101,32 @@ test('withdraws a network error when the endpoint is edited', async () => {
   await testWithError(new RequestError('network', 'No connection.'));
   await enterText('Endpoint', 'https://other.invalid');
   expect(screen.queryByText('No connection.')).toBeNull();
+});
+
+describe('a profile that was saved without a test', () => {
+  async function saveUntestedProfile(secret = FAKE_APP_SECRET) {
+    const app = await openNewProfileForm();
+    await fillProfileForm({ 'Client secret': secret });
+    await pressControl('Save');
+    return app;
+  }
+
+  test('can be tested from the list', async () => {
+    const { toolkit } = await saveUntestedProfile();
+    await pressControl('Test now');
+    expect(await getStoredResult(toolkit)).toBe('ok');
+  });
+
+  test('leads back to its form after a rejection', async () => {
+    await saveUntestedProfile('wrong');
+    await pressControl('Test now');
+    await pressControl('Edit');
+    expect(screen.getByLabelText('Client secret')).toHaveDisplayValue('wrong');
+  });
+
+  test('shows a network error in the list', async () => {
+    await saveUntestedProfile();
+    await testWithError(new RequestError('network', 'No connection.'), 'Test now');
+    expect(screen.getByText('No connection.')).toBeOnTheScreen();
+  });
 });

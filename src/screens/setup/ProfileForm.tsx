@@ -2,7 +2,8 @@ import { valibotResolver } from '@hookform/resolvers/valibot';
 import { router } from 'expo-router';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useEffect, useState, type ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
+import * as v from 'valibot';
 
 import { ProfileSchema, type ProfileInput } from '../../core/profiles/profileSchema';
 import { deleteProfile } from '../../core/profiles/profileStorage';
@@ -20,7 +21,7 @@ import { FormTextField } from '../../ui/TextField';
 import { ConnectionFields } from './ConnectionFields';
 import { ConnectionTestPanel } from './ConnectionTestPanel';
 import { MapListFields } from './MapListFields';
-import type { InitialProfileForm } from './profileFormValues';
+import type { InitialProfileForm, ProfileFormState } from './profileFormValues';
 
 export function ProfileForm({ values, storedTest }: InitialProfileForm): ReactNode {
   const toolkit = useToolkit();
@@ -43,7 +44,7 @@ export function ProfileForm({ values, storedTest }: InitialProfileForm): ReactNo
   }, [isFinished]);
 
   const profileId = values.id;
-  const { isSubmitted, isDirty, errors } = form.formState;
+  const { isSubmitted, isDirty } = form.formState;
   return (
     <Screen
       title={profileId ? 'Edit profile' : 'New profile'}
@@ -60,11 +61,7 @@ export function ProfileForm({ values, storedTest }: InitialProfileForm): ReactNo
       footer={
         <>
           <ErrorBanner error={saveAction.error} />
-          {isSubmitted && Object.keys(errors).length > 0 && (
-            <Text variant="caption" color="danger">
-              Not saved. Correct the marked fields.
-            </Text>
-          )}
+          {isSubmitted && <FirstFieldError form={form} />}
           <Button
             label="Save"
             onPress={form.handleSubmit(saveAction.run)}
@@ -90,6 +87,17 @@ export function ProfileForm({ values, storedTest }: InitialProfileForm): ReactNo
         />
       )}
     </Screen>
+  );
+}
+
+/** Repeats the message beside Save, because the footer or the keyboard can cover it at its field. */
+function FirstFieldError({ form }: { form: ProfileFormState }): ReactNode {
+  const { issues } = v.safeParse(ProfileSchema, useWatch({ control: form.control }));
+  if (!issues) return null;
+  return (
+    <Text variant="caption" color="danger">
+      Not saved. {issues[0].message}
+    </Text>
   );
 }
 
