@@ -9,7 +9,6 @@ async function saveWithName(name: string) {
 }
 
 async function exportItem(name: string) {
-  await pressButton(/^Library/);
   await pressButton(new RegExp(`^${name}`));
   const { fileName, bytes } = await downloadFile('Export');
   expect(fileName).toBe(`${name}.zip`);
@@ -23,6 +22,7 @@ test('Record exports every frame with a decodable image', async () => {
   await pressButton('Stop');
   await saveWithName('hall a');
   await pressButton('Back');
+  await pressButton(/^Library/);
 
   const { manifest, entries, imageTimestampsUs, gyroscopeTimestampsUs } =
     await exportItem('hall a');
@@ -63,6 +63,7 @@ test('Verify exports a diagnostic recording that begins before its trigger', asy
   await page.getByRole('button', { name: 'Share HTML' }).waitFor();
   await page.getByRole('link', { name: /back/i }).click();
   await page.getByRole('link', { name: /^Home/ }).click();
+  await pressButton(/^Library/);
 
   const { manifest, events, queryTimestampsUs } = await exportItem('lobby-drift');
   expect(manifest.type).toBe('diagnostic_recording');

@@ -3,8 +3,9 @@ import { screen } from 'expo-router/testing-library';
 import { createTestServices } from '../support/createTestServices';
 import { createWalk } from '../support/createWalk';
 import { listItemNames } from '../support/libraryItems';
+import { openVerify } from '../support/openVerify';
 import { openRecord, recordForDuration, saveWithName } from '../support/recordFlow';
-import { enterText, pressControl, pressControlTwice } from '../support/renderApp';
+import { advanceTime, enterText, pressControl, pressControlTwice } from '../support/renderApp';
 
 const DEFAULT_NAME_PATTERN = /^Recording \d{4}-\d\d-\d\d \d\d-\d\d-\d\d$/;
 
@@ -82,4 +83,37 @@ test('reports the stream, length and time of a gap', async () => {
   );
   await openSaveSheet({ ...walk, gyroscope });
   expect(screen.getByText('Gyroscope: 0.8 s at 0:01')).toBeOnTheScreen();
+});
+
+describe('the confirmation in the tool', () => {
+  test('names the saved item', async () => {
+    await openSaveSheet();
+    await advanceTime(5000);
+    await saveWithName('hall a');
+    expect(screen.getByRole('alert', { name: /^Saved in the Library/ })).toHaveTextContent(
+      /hall a/,
+    );
+  });
+
+  test('is shown in Verify too', async () => {
+    await openVerify();
+    await pressControl('Start diagnostic recording');
+    await pressControl(/^Stop/);
+    await saveWithName('fault');
+    expect(screen.getByText('Saved in the Library')).toBeOnTheScreen();
+  });
+
+  test('disappears after 4 s', async () => {
+    await openSaveSheet();
+    await saveWithName('hall a');
+    await advanceTime(4000);
+    expect(screen.queryByText('Saved in the Library')).toBeNull();
+  });
+
+  test('is not shown for a discarded item', async () => {
+    await openSaveSheet();
+    await pressControl('Discard');
+    await pressControl('Delete');
+    expect(screen.queryByText('Saved in the Library')).toBeNull();
+  });
 });

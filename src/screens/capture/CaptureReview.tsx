@@ -20,8 +20,8 @@ import { FloorPlan } from './FloorPlan';
 const PLAN_HEIGHT = 280;
 
 const QUALITY_EXPLANATIONS = {
-  fair: 'Quality is fair: you averaged 1 m/s or more, or tracking was normal less than 90 % of the time.',
-  poor: 'Quality is poor: tracking was normal less than 70 % of the time.',
+  fair: 'Quality is fair: you averaged 1 m/s or more, or tracking was normal less than 90% of the time.',
+  poor: 'Quality is poor: tracking was normal less than 70% of the time.',
 };
 
 /** The figures, the plan and the findings of a saved capture. */
@@ -72,7 +72,7 @@ function listFigures(item: Item, stats: CaptureStats): Figure[] {
     { label: 'Duration', value: formatDuration(item.durationS) },
     { label: 'Keyframes', value: `${stats.keyframeCount}` },
     { label: 'Path length', value: `${stats.pathLengthM.toFixed(1)} m` },
-    { label: 'Coverage', value: `${Math.round(stats.coveragePct)} %` },
+    { label: 'Coverage', value: `${Math.round(stats.coveragePct)}%` },
     { label: 'Covered area', value: formatArea(stats.coveredAreaM2) },
   ];
 }

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import FileX from 'lucide-react-native/icons/file-x';
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 
 import { Button } from '../../ui/Button';
 import { QueryView } from '../../ui/data/QueryView';
@@ -14,9 +14,7 @@ import { CaptureReview } from './CaptureReview';
 export function CaptureSummaryScreen(): ReactNode {
   const itemQuery = useRouteItem();
   const itemId = itemQuery.data?.id;
-  const continueButton = itemId !== undefined && (
-    <Button label="Continue" onPress={() => router.replace(`/save/${itemId}`)} />
-  );
+  const continueButton = itemId !== undefined && <ContinueButton itemId={itemId} />;
   return (
     <Screen title="Capture summary" footer={continueButton}>
       <QueryView query={itemQuery}>
@@ -33,4 +31,16 @@ export function CaptureSummaryScreen(): ReactNode {
       </QueryView>
     </Screen>
   );
+}
+
+/** The Save sheet closes to the Library, which shows the saved capture and leads to its export. */
+function ContinueButton({ itemId }: { itemId: string }): ReactNode {
+  const [wasPressed, setWasPressed] = useState(false);
+  // An effect, so that a double tap navigates once.
+  useEffect(() => {
+    if (!wasPressed) return;
+    router.replace('/library');
+    router.push(`/save/${itemId}`);
+  }, [wasPressed, itemId]);
+  return <Button label="Continue" onPress={() => setWasPressed(true)} />;
 }

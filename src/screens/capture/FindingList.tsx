@@ -27,6 +27,8 @@ export function FindingList({
     <RowSection title={title}>
       {findings.map((finding, index) => {
         const { title, remedy } = describeFinding(finding);
+        // The plan's callout is enough for a single spot on the only floor.
+        const needsLocationText = finding.locationCount > (hasOtherFloors ? 0 : 1);
         const callout = (
           <View style={[styles.callout, { backgroundColor: colors.text }]}>
             <Text variant="code" color="background">
@@ -36,7 +38,7 @@ export function FindingList({
         );
         return (
           <ListRow key={finding.type} title={title} subtitle={remedy} leading={callout}>
-            {finding.locationCount > 0 && (
+            {needsLocationText && (
               <Text variant="label" color="secondary">
                 {describeLocations(finding, hasOtherFloors)}
               </Text>

@@ -14,7 +14,7 @@ import { formatArea } from './captureFigures';
 export function LiveFigures({ snapshot }: { snapshot: CaptureSnapshot }): ReactNode {
   const { coveragePct, coveredAreaM2, durationS, imageCount, remainingMinutes, status } = snapshot;
   const colors = useColors();
-  const coverageText = `${Math.round(coveragePct)} % · ${formatArea(coveredAreaM2)}`;
+  const coverageText = `${Math.round(coveragePct)}% · ${formatArea(coveredAreaM2)}`;
   if (status === 'paused') {
     return (
       <View accessible style={[styles.row, { backgroundColor: colors.warning }]}>

@@ -7,7 +7,7 @@ import { FindingList } from './FindingList';
 import { FindingsBanner, formatFindingCount } from './FindingsBanner';
 import { FloorPlan } from './FloorPlan';
 
-const PLAN_HEIGHT_FRACTION = 0.36;
+const PLAN_HEIGHT_FRACTION = 0.32;
 /** Leaves the first finding in view. */
 const PAUSED_PLAN_HEIGHT_FRACTION = 0.27;
 

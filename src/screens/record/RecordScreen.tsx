@@ -13,6 +13,7 @@ import { useRecorderResult } from '../../ui/camera/useRecorderResult';
 import { useAction } from '../../ui/data/useAction';
 import { useLiveState } from '../../ui/data/useLiveState';
 import type { Figure } from '../../ui/FigureGrid';
+import { SavedItemBanner } from '../save/SavedItemBanner';
 import { IdleFigures, LiveFigures } from './RecordFigures';
 import { RecordWarnings } from './RecordWarnings';
 
@@ -22,8 +23,15 @@ export function RecordScreen(): ReactNode {
   const snapshot = useLiveState(session);
   const { status, trackingState, durationS } = snapshot;
   const isRecording = status === 'recording';
-  const start = useAction(() => session.start());
-  const saveError = useRecorderResult(session.recorder, (item) => router.push(`/save/${item.id}`));
+  const [savedItemId, setSavedItemId] = useState<string | null>(null);
+  const start = useAction(
+    () => session.start(),
+    () => setSavedItemId(null),
+  );
+  const saveError = useRecorderResult(session.recorder, (item) => {
+    setSavedItemId(item.id);
+    router.push(`/save/${item.id}`);
+  });
   const timeFigure: Figure = isRecording
     ? { label: 'Recording', value: formatDuration(durationS), tone: 'danger' }
     : { label: 'Record', value: status === 'saving' ? 'Saving…' : 'Ready' };
@@ -47,6 +55,7 @@ export function RecordScreen(): ReactNode {
         ) : (
           <ErrorBanner error={start.error ?? saveError} />
         )}
+        {savedItemId !== null && <SavedItemBanner itemId={savedItemId} />}
       </CameraScreen>
       <RecordingLeaveGuard recorder={session.recorder} />
     </>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import type { RecordSnapshot } from '../../core/recording/RecordSession';
 import { Banner } from '../../ui/Banner';
+import { HINT_TEXTS } from '../../ui/camera/hintTexts';
 import { isStorageLow } from '../../ui/camera/storageFigure';
 
 export function RecordWarnings({ snapshot }: { snapshot: RecordSnapshot }): ReactNode {
@@ -19,7 +20,7 @@ export function RecordWarnings({ snapshot }: { snapshot: RecordSnapshot }): Reac
         />
       )}
       {(thermalState === 'serious' || thermalState === 'critical') && (
-        <Banner tone="warning" title="Phone too hot – finish soon and let it cool" />
+        <Banner tone="warning" title={HINT_TEXTS.overheating} />
       )}
     </>
   );

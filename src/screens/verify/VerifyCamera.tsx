@@ -10,6 +10,7 @@ import { useRecorderResult } from '../../ui/camera/useRecorderResult';
 import { useAction } from '../../ui/data/useAction';
 import { useLiveState } from '../../ui/data/useLiveState';
 import { CAMERA_COLORS, ColorsContext } from '../../ui/theme';
+import { SavedItemBanner } from '../save/SavedItemBanner';
 import { AnnotationsDrawer } from './AnnotationsDrawer';
 import { CheckpointProgress } from './CheckpointProgress';
 import { EndVerifyGuard } from './EndVerifyGuard';
@@ -30,8 +31,13 @@ export function VerifyCamera({ verifier }: { verifier: Verifier }): ReactNode {
   const [isNamingCheckpoint, setIsNamingCheckpoint] = useState(false);
   const [mapFromNewAnnotation, setMapFromNewAnnotation] = useState<Pose | null>(null);
   const [isEnding, setIsEnding] = useState(false);
-  const startRecording = useAction(() => verifier.startRecording());
+  const [savedItemId, setSavedItemId] = useState<string | null>(null);
+  const startRecording = useAction(
+    () => verifier.startRecording(),
+    () => setSavedItemId(null),
+  );
   const recorderError = useRecorderResult(verifier.recorder, (item) => {
+    setSavedItemId(item.id);
     if (!isEnding) router.navigate(`/save/${item.id}`);
   });
 
@@ -86,6 +92,7 @@ export function VerifyCamera({ verifier }: { verifier: Verifier }): ReactNode {
       >
         {snapshot.fixAgeS !== null && <FixAge ageS={snapshot.fixAgeS} />}
         <ErrorBanner error={startRecording.error ?? recorderError} />
+        {savedItemId !== null && <SavedItemBanner itemId={savedItemId} />}
         {openDrawer !== null && noticePanel}
         <ProblemBanner
           snapshot={snapshot}
