@@ -52,3 +52,13 @@ test('removes the recovery banner after the recording has been opened', async ()
   await navigateBack();
   expect(screen.queryByText('Recording recovered')).toBeNull();
 });
+
+test.each([
+  [499e6, 1],
+  [500e6, 0],
+])('with %d free bytes, shows %d storage warnings', async (freeBytes, expectedCount) => {
+  const services = createTestServices();
+  services.files.freeBytes = freeBytes;
+  await renderApp({ services });
+  expect(screen.queryAllByText('Not enough storage to record')).toHaveLength(expectedCount);
+});

@@ -6,6 +6,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { listProfiles } from '../../core/profiles/profileStorage';
+import { MIN_FREE_BYTES_TO_START } from '../../core/recording/limits';
 import { formatBytes, formatCount } from '../../core/text/format';
 import { useToolkit } from '../../ui/AppRuntime';
 import { ArCoreDisclosure } from '../../ui/ArCoreDisclosure';
@@ -29,6 +30,7 @@ export function HomeScreen(): ReactNode {
     ),
     itemCount: await toolkit.library.countItems(),
     usedBytes: await toolkit.library.getUsedBytes(),
+    lacksStorage: (await toolkit.files.getFreeBytes()) < MIN_FREE_BYTES_TO_START,
   }));
   const lacksCredentials = data?.hasValidProfile === false;
   return (
@@ -37,6 +39,13 @@ export function HomeScreen(): ReactNode {
       <ScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>
         <ErrorBanner error={error} onRetry={refetch} />
         <RecoveryBanners />
+        {data?.lacksStorage && (
+          <Banner
+            tone="warning"
+            title="Not enough storage to record"
+            message={`Record and Capture need ${MIN_FREE_BYTES_TO_START / 1e6} MB free. Export and delete items in the Library.`}
+          />
+        )}
         {lacksCredentials && (
           <Banner
             tone="warning"

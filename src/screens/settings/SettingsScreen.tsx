@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import Bug from 'lucide-react-native/icons/bug';
+import FileArchive from 'lucide-react-native/icons/file-archive';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactNode } from 'react';
 
@@ -28,7 +28,7 @@ export function SettingsScreen(): ReactNode {
         <ListRow
           title="Diagnostic dump"
           subtitle="Logs and requests, for support"
-          icon={Bug}
+          icon={FileArchive}
           onPress={() => router.navigate('/diagnostics')}
         />
       </RowSection>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { MIN_FREE_BYTES_TO_START } from '../../core/recording/limits';
 import { formatBytes } from '../../core/text/format';
 import { useToolkit } from '../../ui/AppRuntime';
 import { QueryView } from '../../ui/data/QueryView';
@@ -13,13 +14,20 @@ export function StorageSection(): ReactNode {
     Promise.all([library.getUsedBytes(), files.getFreeBytes()]),
   );
   return (
-    <Section title="Storage">
+    <Section
+      title="Storage"
+      note={`Recording needs ${MIN_FREE_BYTES_TO_START / 1e6} MB free to start.`}
+    >
       <QueryView query={storage}>
         {([usedBytes, freeBytes]) => (
           <FigureGrid
             figures={[
               { label: 'Used', value: formatBytes(usedBytes) },
-              { label: 'Free', value: formatBytes(freeBytes) },
+              {
+                label: 'Free',
+                value: formatBytes(freeBytes),
+                tone: freeBytes < MIN_FREE_BYTES_TO_START ? 'danger' : undefined,
+              },
             ]}
           />
         )}
