@@ -51,7 +51,7 @@ const styles = StyleSheet.create({
   button: {
     minHeight: 52,
     paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.xs,
+    paddingVertical: 2,
     borderWidth: 1,
     flexDirection: 'row',
     alignItems: 'center',

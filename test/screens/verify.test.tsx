@@ -50,6 +50,14 @@ describe('status', () => {
     expect(screen.getByText('Not found – look around slowly')).toBeOnTheScreen();
   });
 
+  test('shows not_found while an earlier fix is still in use', async () => {
+    await openScriptedVerify(
+      new ScriptedLocalizationService((index) => (index > 0 ? { result: 'not_found' } : undefined)),
+    );
+    await advanceTime(10_000);
+    expect(screen.getByText('Not found – using the last fix')).toBeOnTheScreen();
+  });
+
   test('names the tracking problem that prevents a request', async () => {
     await openScriptedVerify(undefined, createWalkWithStatus('insufficient_light', 0, 10));
     expect(screen.getByText(/^Too dark/)).toBeOnTheScreen();

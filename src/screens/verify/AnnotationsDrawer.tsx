@@ -46,7 +46,7 @@ export function AnnotationsDrawer({ mapAnnotations, snapshot, onAdd }: Props): R
             <IconButton
               label={`Delete ${item.label}`}
               icon={Trash}
-              color="danger"
+              color="secondary"
               onPress={() => setAnnotationToDelete(item)}
             />
           </View>

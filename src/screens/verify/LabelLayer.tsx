@@ -37,11 +37,15 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     pointerEvents: 'none',
   },
-  crosshair: { padding: 2, backgroundColor: CAMERA_COLORS.surface },
+  crosshair: { position: 'absolute' },
 });
 
+// A light stroke on a wider dark one is visible on any image, and leaves the target uncovered.
 const CROSSHAIR = (
-  <View style={styles.crosshair}>
-    <Crosshair size={22} color={CAMERA_COLORS.text} />
+  <View>
+    <Crosshair size={40} strokeWidth={3.5} color={CAMERA_COLORS.background} />
+    <View style={styles.crosshair}>
+      <Crosshair size={40} strokeWidth={1.5} color={CAMERA_COLORS.text} />
+    </View>
   </View>
 );

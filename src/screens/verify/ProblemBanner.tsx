@@ -4,17 +4,15 @@ import { getUserMessage } from '../../core/errors';
 import type { TrackingStatus } from '../../core/tracking/trackingState';
 import type { VerifySnapshot } from '../../core/verify/VerifySnapshot';
 import { Banner } from '../../ui/Banner';
+import { HINT_TEXTS } from '../../ui/camera/hintTexts';
 import { Dialog } from '../../ui/Dialog';
 
 const ANNOTATION_ERROR_TITLE = 'Annotations not updated';
 
 const TRACKING_HINTS: Record<Exclude<TrackingStatus, 'normal'>, string> = {
-  initializing: 'Move slowly to start tracking',
-  relocalizing: 'Tracking lost – return to last area',
-  unavailable: 'Tracking lost – return to last area',
-  excessive_motion: 'Move slower',
-  insufficient_features: 'Aim at furniture or signs',
-  insufficient_light: 'Too dark – turn on more light',
+  ...HINT_TEXTS,
+  relocalizing: HINT_TEXTS.tracking_lost,
+  unavailable: HINT_TEXTS.tracking_lost,
 };
 
 interface Props {
@@ -72,12 +70,14 @@ function describeLocalizationProblem(
   if (requestErrorMessage !== null) {
     return { tone: 'warning', title: 'Request failed – retrying', message: requestErrorMessage };
   }
-  if (snapshot.localizationState === 'localized') return null;
-  if (trackingStatus !== 'normal')
+  const isLocalized = snapshot.localizationState === 'localized';
+  if (!isLocalized && trackingStatus !== 'normal') {
     return { tone: 'warning', title: TRACKING_HINTS[trackingStatus] };
+  }
   // During a checkpoint, the last result may be from before its start.
   if (snapshot.requests.at(0)?.result === 'not_found' && !snapshot.runningCheckpoint) {
-    return { tone: 'warning', title: 'Not found – look around slowly' };
+    const title = isLocalized ? 'Not found – using the last fix' : 'Not found – look around slowly';
+    return { tone: 'warning', title };
   }
   return null;
 }
