@@ -1,5 +1,6 @@
 import { screen } from 'expo-router/testing-library';
 
+import { createDiagnosticDump } from '../../src/core/diagnostics/createDiagnosticDump';
 import { createTestServices } from '../support/createTestServices';
 import { addCapture, addRecording, listAllItems } from '../support/libraryItems';
 import { openRecord, recordForDuration, saveWithName } from '../support/recordFlow';
@@ -23,6 +24,16 @@ test('shows the position of a tagged item', async () => {
 test('shows the statistics of a capture', async () => {
   await openDetail((toolkit) => addCapture(toolkit, 'hall a'));
   expect(screen.getByLabelText('Quality: Good')).toBeOnTheScreen();
+});
+
+test('shows the reason and the ticket of a dump', async () => {
+  await openDetail(async (toolkit) => {
+    const form = { reason: 'Labels drift', ticketReference: 'SUP-17' };
+    const { id } = await createDiagnosticDump(toolkit, form);
+    return toolkit.library.renameItem(id, 'hall a');
+  });
+  expect(screen.getByText('Labels drift')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Support ticket: SUP-17')).toBeOnTheScreen();
 });
 
 describe('rename', () => {
@@ -55,6 +66,13 @@ describe('export', () => {
     const { services } = await openDetail();
     await pressControlTwice('Export');
     expect(services.shareSheet.sharedFiles).toHaveLength(1);
+  });
+
+  test('can be repeated', async () => {
+    const { services } = await openDetail();
+    await pressControl('Export');
+    await pressControl('Export again');
+    expect(services.shareSheet.sharedFiles).toHaveLength(2);
   });
 
   test('can be retried after a failure', async () => {

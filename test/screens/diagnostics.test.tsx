@@ -35,7 +35,7 @@ test('lists the location while tagging is on', async () => {
 
 test('saves a dump with the typed reason and ticket', async () => {
   const { toolkit, services } = await openDiagnostics();
-  await enterText('Support ticket (optional)', ' SUP-17 ');
+  await enterText('Support ticket', ' SUP-17 ');
   await createDump('Labels drift');
   const [{ filePath }] = await listDumps(toolkit);
   const reasonJson = strFromU8(unzipSync(services.files.getBytes(filePath))['reason.json']);

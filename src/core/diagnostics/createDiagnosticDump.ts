@@ -2,6 +2,7 @@ import type { Item } from '../library/Item';
 import { encodeUtf8 } from '../text/utf8';
 import type { Toolkit } from '../Toolkit';
 import type { DumpForm } from './dumpForm';
+import { REASON_ENTRY_NAME } from './dumpReason';
 import { readRequestHistory } from './requestHistory';
 
 /** Saves a dump to the library. Without `sessionId`, it covers the most recent sessions. */
@@ -14,7 +15,7 @@ export async function createDiagnosticDump(
   const sessions = histories.map(({ session, errorCounts }) => ({ ...session, errorCounts }));
   const entries = [
     {
-      name: 'reason.json',
+      name: REASON_ENTRY_NAME,
       bytes: encodeJson({ reason, ticketReference: ticketReference || null }),
     },
     { name: 'device.json', bytes: encodeJson(await readDeviceState(toolkit)) },

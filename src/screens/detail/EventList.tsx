@@ -1,45 +1,53 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import { FlatList, Pressable, StyleSheet } from 'react-native';
 
 import type { RecordingEvent } from '../../core/recording/events';
-import { formatDuration } from '../../core/text/format';
-import { Button } from '../../ui/Button';
-import { ListRow } from '../../ui/ListRow';
-import { RowSection } from '../../ui/Section';
+import { formatCount, formatDuration } from '../../core/text/format';
+import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
+import { SPACING, useColors } from '../../ui/theme';
 
-const PAGE_SIZE = 10;
+const THERMAL_TEXTS: Partial<Record<string, string>> = {
+  nominal: 'Phone cool',
+  fair: 'Phone warm',
+  serious: 'Phone too hot',
+  critical: 'Phone critically hot',
+};
 
 interface Props {
   events: RecordingEvent[];
   onSelect: (event: RecordingEvent) => void;
 }
 
+/** Horizontal, so that the player above it stays in view whichever event is selected. */
 export function EventList({ events, onSelect }: Props): ReactNode {
-  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  const colors = useColors();
   return (
-    <>
-      <RowSection title="Events">
-        {events.slice(0, visibleCount).map((event, index) => (
-          <ListRow
-            key={index}
-            title={describeEvent(event)}
-            leading={
-              <Text variant="code" color="secondary">
-                {formatDuration(event.timestampUs / 1e6)}
-              </Text>
-            }
+    <Section title={formatCount(events.length, 'event')}>
+      <FlatList
+        horizontal
+        data={events}
+        contentContainerStyle={styles.list}
+        renderItem={({ item: event }) => (
+          <Pressable
+            role="button"
             onPress={() => onSelect(event)}
-          />
-        ))}
-      </RowSection>
-      {events.length > visibleCount && (
-        <Button
-          variant="secondary"
-          label="Show more events"
-          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
-        />
-      )}
-    </>
+            style={({ pressed }) => [
+              styles.event,
+              {
+                backgroundColor: pressed ? colors.pressed : colors.surface,
+                borderColor: colors.outline,
+              },
+            ]}
+          >
+            <Text variant="code" color="primary">
+              {formatDuration(event.timestampUs / 1e6)}
+            </Text>
+            <Text variant="control">{describeEvent(event)}</Text>
+          </Pressable>
+        )}
+      />
+    </Section>
   );
 }
 
@@ -49,7 +57,7 @@ function describeEvent(event: RecordingEvent): string {
       if (event.result === 'error') return `Request failed (${event.errorCode})`;
       return event.result === 'localized' ? 'Localized' : 'Not found';
     case 'drift':
-      return `Drift of ${event.translationM.toFixed(2)} m and ${event.rotationDeg.toFixed(1)}°`;
+      return `Drift of ${event.translationM.toFixed(2)} m, ${event.rotationDeg.toFixed(1)}°`;
     case 'marker':
       return 'Marker';
     case 'pause':
@@ -57,6 +65,11 @@ function describeEvent(event: RecordingEvent): string {
     case 'resume':
       return 'Resumed';
     case 'thermal':
-      return `Phone temperature: ${event.state}`;
+      return THERMAL_TEXTS[event.state] ?? `Phone temperature: ${event.state}`;
   }
 }
+
+const styles = StyleSheet.create({
+  list: { gap: SPACING.xs },
+  event: { padding: SPACING.sm, borderWidth: 1 },
+});

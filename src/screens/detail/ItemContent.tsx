@@ -9,6 +9,7 @@ import { RowSection } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
 import { ValueRow } from '../../ui/ValueRow';
+import { DumpReason } from './DumpReason';
 import { RecordingContent } from './RecordingContent';
 
 export function ItemContent({ item }: { item: Item }): ReactNode {
@@ -17,12 +18,14 @@ export function ItemContent({ item }: { item: Item }): ReactNode {
   return (
     <>
       <View style={styles.heading}>
-        <Text role="heading" variant="title" style={styles.name}>
-          {item.name}
-        </Text>
+        <View style={styles.name}>
+          <Text role="heading" variant="title">
+            {item.name}
+          </Text>
+        </View>
         <Badge {...ITEM_STATE_BADGES[item.state]} />
       </View>
-      {isRecording && <RecordingContent item={item} />}
+      {isRecording ? <RecordingContent item={item} /> : <DumpReason item={item} />}
       <RowSection title="Details">
         <ValueRow label="Created" value={formatDateTime(item.createdAt)} />
         {isRecording && <ValueRow label="Duration" value={formatDuration(item.durationS)} />}

@@ -9,20 +9,22 @@ import { PlanLegend } from '../../ui/plan/PlanLegend';
 import { useColors } from '../../ui/theme';
 import { EventList } from './EventList';
 import { PlayerControls } from './PlayerControls';
-import { PlayerView, PLAYER_HEIGHT } from './PlayerView';
+import { PlayerView, usePlayerHeight } from './PlayerView';
 import { usePlayback } from './usePlayback';
 
 export function PlaybackSection({ item }: { item: Item }): ReactNode {
   const colors = useColors();
+  const playerHeight = usePlayerHeight();
   const { playback, error } = usePlayback(item.filePath);
   if (error)
     return <Banner tone="danger" title="This item can’t be played" message={error.message} />;
   if (!playback) {
     return (
       <ActivityIndicator
-        aria-label="Opening playback"
+        accessible
+        accessibilityLabel="Opening playback"
         color={colors.primary}
-        style={{ height: PLAYER_HEIGHT }}
+        style={{ height: playerHeight }}
       />
     );
   }

@@ -1,5 +1,5 @@
 import { memo, useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { Player } from '../../core/playback/Player';
@@ -8,25 +8,31 @@ import { PlanView } from '../../ui/plan/PlanView';
 import { CAMERA_COLORS } from '../../ui/theme';
 import { UprightImage } from './UprightImage';
 
-export const PLAYER_HEIGHT = 340;
+/** Leaves room for the name and the controls on a small phone. */
+const WINDOW_HEIGHT_FRACTION = 0.4;
 /** The image's share of the width in portrait, and of the height in landscape. */
 const MAX_IMAGE_FRACTION = 0.62;
 /** Redrawing the plan for every image would slow the playback down. */
 const PLAN_UPDATE_INTERVAL_US = 250_000;
 
+export function usePlayerHeight(): number {
+  return Math.round(useWindowDimensions().height * WINDOW_HEIGHT_FRACTION);
+}
+
 /** The image, with the plan beside a portrait recording and below a landscape one. */
 export function PlayerView({ player }: { player: Player }): ReactNode {
   const image = useStore(player.store, (state) => state.image);
   const error = useStore(player.store, (state) => state.error);
-  const [width, setWidth] = useState(PLAYER_HEIGHT);
+  const height = usePlayerHeight();
+  const [width, setWidth] = useState(height);
   const aspectRatio = player.playback.computeUprightAspectRatio();
   const isPortrait = aspectRatio < 1;
   const imageBounds = isPortrait
     ? {
-        width: Math.min(PLAYER_HEIGHT * aspectRatio, width * MAX_IMAGE_FRACTION),
-        height: PLAYER_HEIGHT,
+        width: Math.min(height * aspectRatio, width * MAX_IMAGE_FRACTION),
+        height,
       }
-    : { width, height: Math.min(width / aspectRatio, PLAYER_HEIGHT * MAX_IMAGE_FRACTION) };
+    : { width, height: Math.min(width / aspectRatio, height * MAX_IMAGE_FRACTION) };
   return (
     <>
       <View
@@ -39,7 +45,7 @@ export function PlayerView({ player }: { player: Player }): ReactNode {
         <View style={isPortrait && styles.fill}>
           <PositionPlan
             player={player}
-            height={isPortrait ? PLAYER_HEIGHT : PLAYER_HEIGHT - imageBounds.height}
+            height={isPortrait ? height : height - imageBounds.height}
           />
         </View>
       </View>

@@ -41,7 +41,8 @@ export function DiagnosticsScreen(): ReactNode {
           <FormTextField
             control={control}
             name="ticketReference"
-            label="Support ticket (optional)"
+            label="Support ticket"
+            placeholder="Optional"
             autoCapitalize="none"
             returnKeyType="done"
           />
