@@ -14,6 +14,10 @@ async function addSampleItems(toolkit) {
   for (const name of ['item hall', 'item Straße', 'item roof']) await addRecording(toolkit, name);
 }
 
+async function addTwoPagesOfItems(toolkit) {
+  for (let index = 0; index < 35; index++) await addRecording(toolkit, `item ${index}`, 0.1);
+}
+
 async function openLibrary(prepareData = addSampleItems) {
   const app = await renderApp({ prepareData });
   await pressControl(/^Library/);
@@ -51,9 +55,7 @@ test('shows an upright thumbnail', async () => {
 });
 
 test('loads more items at the end of the list', async () => {
-  await openLibrary(async (toolkit) => {
-    for (let index = 0; index < 35; index++) await addRecording(toolkit, `item ${index}`, 0.1);
-  });
+  await openLibrary(addTwoPagesOfItems);
   expect(screen.getByTestId('item-list').props.data).toHaveLength(30);
   fireEvent(screen.getByTestId('item-list'), 'endReached');
   await advanceTime(300);
@@ -83,12 +85,27 @@ describe('selection', () => {
     expect(listVisibleNames()).toEqual(['item Straße']);
   });
 
-  test('says how many of the selected items have not been exported', async () => {
-    await openLibrary();
+  test.each([
+    [0, /^None of them has been exported/],
+    [1, /^2 of them haven’t been exported/],
+  ])('warns if only %d of 3 items have been exported', async (exportedCount, expectedText) => {
+    await openLibrary(async (toolkit) => {
+      for (let index = 0; index < 3; index++) {
+        const { id } = await addRecording(toolkit, `item ${index}`);
+        if (index < exportedCount) await toolkit.library.exportItem(id);
+      }
+    });
     await selectItems();
     await pressControl('Select all');
     await pressControl('Delete 3 items');
-    expect(screen.getByText(/^3 of them haven’t been exported/)).toBeOnTheScreen();
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test('offers only the loaded items of a longer list', async () => {
+    await openLibrary(addTwoPagesOfItems);
+    await selectItems();
+    await pressControl('Select first 30');
+    expect(screen.getByRole('button', { name: 'Delete 30 items' })).toBeEnabled();
   });
 
   test('does not delete a selected item that the search hides', async () => {

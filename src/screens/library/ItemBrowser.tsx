@@ -44,7 +44,13 @@ export function ItemBrowser({ initialTab }: { initialTab: LibraryTab }): ReactNo
       isScrollable={false}
       headerRight={headerButton}
       footer={
-        selection.isActive && <SelectionActions selection={selection} listedItems={listedItems} />
+        selection.isActive && (
+          <SelectionActions
+            selection={selection}
+            listedItems={listedItems}
+            hasNextPage={list.hasNextPage}
+          />
+        )
       }
     >
       <View style={styles.filters}>

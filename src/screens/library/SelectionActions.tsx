@@ -10,22 +10,24 @@ import type { ItemSelection } from './useItemSelection';
 interface Props {
   selection: ItemSelection;
   listedItems: Item[];
+  hasNextPage: boolean;
 }
 
-export function SelectionActions({ selection, listedItems }: Props): ReactNode {
+export function SelectionActions({ selection, listedItems, hasNextPage }: Props): ReactNode {
   const [isConfirming, setIsConfirming] = useState(false);
+  const selectedCount = selection.items.length;
   return (
     <>
       <Columns>
         <Button
           variant="secondary"
-          label="Select all"
+          label={hasNextPage ? `Select first ${listedItems.length}` : 'Select all'}
           onPress={() => selection.setItems(listedItems)}
         />
         <Button
           variant="danger"
-          label={`Delete ${formatCount(selection.items.length, 'item')}`}
-          isDisabled={selection.items.length === 0}
+          label={selectedCount === 0 ? 'Delete' : `Delete ${formatCount(selectedCount, 'item')}`}
+          isDisabled={selectedCount === 0}
           onPress={() => setIsConfirming(true)}
         />
       </Columns>

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import FileText from 'lucide-react-native/icons/file-text';
+import FileArchive from 'lucide-react-native/icons/file-archive';
 import ImageIcon from 'lucide-react-native/icons/image';
 import type { ReactNode } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
@@ -19,7 +19,7 @@ export function Thumbnail({ item }: { item: Item }): ReactNode {
     enabled: item.thumbnailRotationDeg !== null,
     staleTime: 'static',
   });
-  const Icon = item.type === 'diagnostic_dump' ? FileText : ImageIcon;
+  const Icon = item.type === 'diagnostic_dump' ? FileArchive : ImageIcon;
   return (
     <View style={[styles.frame, { backgroundColor: colors.pressed }]}>
       {uri ? (

@@ -7,6 +7,7 @@ export interface PagedList<Row> {
   data: Row[] | undefined;
   error: Error | null;
   refetch: () => unknown;
+  hasNextPage: boolean;
   loadNextPage: () => void;
 }
 
@@ -27,5 +28,5 @@ export function usePagedList<Row>(
   function loadNextPage(): void {
     if (hasNextPage && !isFetching) void fetchNextPage();
   }
-  return { data: data?.pages.flat(), error, refetch, loadNextPage };
+  return { data: data?.pages.flat(), error, refetch, hasNextPage, loadNextPage };
 }

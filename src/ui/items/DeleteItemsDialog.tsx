@@ -34,5 +34,6 @@ function describeUnexportedItems(items: Item[]): string {
   const count = items.filter((item) => item.state !== 'exported').length;
   if (count === 0) return '';
   if (items.length === 1) return 'It hasn’t been exported. ';
+  if (count === items.length) return 'None of them has been exported. ';
   return `${count} of them ${count === 1 ? 'hasn’t' : 'haven’t'} been exported. `;
 }
