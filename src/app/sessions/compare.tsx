@@ -1,1 +1,1 @@
-export { ComparisonScreen as default } from '../../screens/retest/ComparisonScreen';
+export { ComparisonScreen as default } from '../../screens/mapTest/ComparisonScreen';

@@ -10,7 +10,7 @@ export const ANSWER_VALIDITY_MS = 12_000;
 export type LocalizationState = 'idle' | 'requesting' | 'localized' | 'failed';
 export type RequestResult = 'localized' | 'not_found' | 'error';
 
-/** Every reason except `completed` ends the test of a recording before its last image. */
+/** Every reason except `completed` ends a map test before its last image. */
 export type SessionEndReason =
   'completed' | 'cancelled' | 'unauthorized' | 'repeated_errors' | 'internal_error';
 
@@ -29,7 +29,7 @@ export interface SessionProgress {
   errorCount: number;
 }
 
-/** A walk with Verify or a test of a recording. Names are those at the start of the session. */
+/** A walk with Verify or a map test. Names are those at the start of the session. */
 export interface VerifySession extends SessionProgress {
   id: string;
   profileId: string;
@@ -43,7 +43,7 @@ export interface VerifySession extends SessionProgress {
   deviceOs: string;
   appVersion: string;
   isSimulated: boolean;
-  /** The recording that was tested. Null for a live session. */
+  /** The recording of a map test. Null for a live session. */
   sourceItemId: string | null;
   sourceItemName: string | null;
   startedAt: string;

@@ -63,7 +63,7 @@ export function listSessions(
   return querySessions(storage, clauses, [limit, offset]);
 }
 
-/** The tests of one recording that sent a request, newest first. */
+/** The map tests of one recording that sent a request, newest first. */
 export function listSessionsOfItem(storage: Storage, itemId: string): Promise<VerifySession[]> {
   const clauses = `WHERE sourceItemId = ? AND ${HAS_REQUESTS} ${NEWEST_FIRST}`;
   return querySessions(storage, clauses, [itemId]);

@@ -8,7 +8,7 @@ import { useStoredData } from '../../ui/data/useStoredData';
 import { StopNotice } from '../../ui/items/StopNotice';
 import { StreamGapNotice } from '../../ui/items/StreamGapNotice';
 import { CaptureReview } from '../capture/CaptureReview';
-import { RecordingTests } from '../retest/RecordingTests';
+import { MapTestSection } from '../mapTest/MapTestSection';
 import { PlaybackSection } from './PlaybackSection';
 
 export function RecordingContent({ item }: { item: Item }): ReactNode {
@@ -34,7 +34,7 @@ export function RecordingContent({ item }: { item: Item }): ReactNode {
             ) : (
               <StreamGapNotice itemId={item.id} />
             )}
-            {item.thumbnailRotationDeg !== null && <RecordingTests item={item} />}
+            {item.thumbnailRotationDeg !== null && <MapTestSection item={item} />}
           </>
         )
       }

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { TEST_NAMES, type Comparison } from '../../core/mapTest/comparison';
 import {
   describeConsistency,
   describeKeyFigures,
   describeRequests,
 } from '../../core/sessions/report/tables';
-import { TEST_NAMES, type Comparison } from '../../core/sessions/retest/comparison';
 import { RowSection } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';

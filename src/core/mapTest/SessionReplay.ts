@@ -3,17 +3,17 @@ import {
   computeMapFromWorld,
   isDrift,
   type Deviation,
-} from '../../localization/drift';
-import type { LocalizationAttempt } from '../../localization/MapLocalizer';
-import type { FrameRow } from '../../recording/frameRows';
-import { TimeSlice } from '../../TimeSlice';
-import { isTracked } from '../../tracking/segments';
+} from '../localization/drift';
+import type { LocalizationAttempt } from '../localization/MapLocalizer';
+import type { FrameRow } from '../recording/frameRows';
+import type { SessionWriter } from '../sessions/SessionWriter';
+import { TimeSlice } from '../TimeSlice';
+import { isTracked } from '../tracking/segments';
 import {
   INITIAL_LOCALIZATION_STATUS,
   reduceLocalizationStatus,
   type LocalizationEvent,
-} from '../../verify/localizationStatus';
-import type { SessionWriter } from '../SessionWriter';
+} from '../verify/localizationStatus';
 import type { QueryFrame } from './RecordingInput';
 
 const FRAMES_PER_TIME_CHECK = 100;

@@ -1,5 +1,5 @@
 import { addDemoProfile } from '../../dev/fakes/addDemoProfile';
-import { RecordingTest } from '../../src/core/sessions/retest/RecordingTest';
+import { MapTest } from '../../src/core/mapTest/MapTest';
 import { openToolkit } from '../../src/core/Toolkit';
 import { createTestServices } from './createTestServices';
 import { createWalk } from './createWalk';
@@ -10,7 +10,7 @@ import { ScriptedLocalizationService } from './ScriptedLocalizationService';
 const MAX_TEST_DURATION_MS = 120_000;
 
 /** An installation with the demo profile and a recording of `source`, under fake timers. */
-export async function setUpRecording(source = createWalk(11), addItem = addRecording) {
+export async function setUpMapTest(source = createWalk(11), addItem = addRecording) {
   jest.useFakeTimers();
   jest.clearAllTimers();
   const service = new ScriptedLocalizationService();
@@ -27,13 +27,13 @@ export async function setUpRecording(source = createWalk(11), addItem = addRecor
 
   function startTest(results: string[] = []) {
     setResults(results);
-    const recordingTest = new RecordingTest(toolkit, item.id);
-    const completion = recordingTest.run(mapRefId);
+    const mapTest = new MapTest(toolkit, item.id);
+    const completion = mapTest.run(mapRefId);
     async function waitForSessionId() {
       await Promise.all([completion, jest.advanceTimersByTimeAsync(MAX_TEST_DURATION_MS)]);
       return completion;
     }
-    return { recordingTest, waitForSessionId };
+    return { mapTest, waitForSessionId };
   }
 
   const runTest = (results?: string[]) => startTest(results).waitForSessionId();

@@ -1,9 +1,9 @@
+import { countMapTestRequests } from '../../../src/core/mapTest/RecordingInput';
 import { RecordSession } from '../../../src/core/recording/RecordSession';
 import { loadReport } from '../../../src/core/sessions/report/SessionReport';
-import { countTestRequests } from '../../../src/core/sessions/retest/RecordingInput';
 import { getSession, listRequests } from '../../../src/core/sessions/sessionStorage';
 import { createPortraitPose, createWalk } from '../../support/createWalk';
-import { setUpRecording } from '../../support/recordingTests';
+import { setUpMapTest } from '../../support/setUpMapTest';
 import { listMarkerPositions } from '../../support/storedSessions';
 
 const LATENCY_MS = 200;
@@ -22,7 +22,7 @@ async function addPausedRecording(toolkit) {
 
 describe('the images of a test', () => {
   test('are one per 2 s of recording time', async () => {
-    const { service, runTest } = await setUpRecording();
+    const { service, runTest } = await setUpMapTest();
     const localize = jest.spyOn(service, 'localize');
     await runTest();
     const images = localize.mock.calls.map(([, query]) =>
@@ -32,8 +32,8 @@ describe('the images of a test', () => {
   });
 
   test('are counted without a request', async () => {
-    const { toolkit, service, item } = await setUpRecording();
-    expect(await countTestRequests(toolkit, item.id)).toBe(6);
+    const { toolkit, service, item } = await setUpMapTest();
+    expect(await countMapTestRequests(toolkit, item.id)).toBe(6);
     expect(service.requestTimesMs).toEqual([]);
   });
 
@@ -41,7 +41,7 @@ describe('the images of a test', () => {
     const source = createWalk(7, (timeS) =>
       timeS > 1 && timeS < 4.5 ? { trackingStatus: 'excessive_motion' } : undefined,
     );
-    const { toolkit, runTest } = await setUpRecording(source);
+    const { toolkit, runTest } = await setUpMapTest(source);
     const requests = await listRequests(toolkit, await runTest());
     expect(requests.map(({ frameTimestampUs }) => frameTimestampUs / 1e6)).toEqual([0, 4.5, 6]);
   });
@@ -49,7 +49,7 @@ describe('the images of a test', () => {
 
 describe('the report of a test', () => {
   test('has the figures of the recording', async () => {
-    const { toolkit, item, runTest } = await setUpRecording();
+    const { toolkit, item, runTest } = await setUpMapTest();
     const { session, figures } = await loadReport(toolkit, await runTest(['not_found']));
     expect(session).toMatchObject({ sourceItemName: item.name, endReason: 'completed' });
     expect(figures.timeToFirstFixMs).toBe(2000 + LATENCY_MS);
@@ -58,7 +58,7 @@ describe('the report of a test', () => {
   });
 
   test('marks each result where its image was taken', async () => {
-    const { toolkit, runTest } = await setUpRecording();
+    const { toolkit, runTest } = await setUpMapTest();
     const report = await loadReport(toolkit, await runTest(['localized', 'http_500', 'not_found']));
     expect(listMarkerPositions(report.plans[0].plan, 'error')).toEqual([[0, -1]]);
     expect(listMarkerPositions(report.plans[0].plan, 'not_found')).toEqual([[0, -2]]);
@@ -68,19 +68,19 @@ describe('the report of a test', () => {
     const source = createWalk(7, (timeS) => ({
       worldFromCamera: createPortraitPose([timeS < 3 ? 0 : 1.5, 0, -0.5 * timeS]),
     }));
-    const { toolkit, runTest } = await setUpRecording(source);
+    const { toolkit, runTest } = await setUpMapTest(source);
     const { findings } = await loadReport(toolkit, await runTest());
     expect(findings.listed).toMatchObject([{ title: 'Drift of 1.50 m', detail: 'At 0:04' }]);
   });
 
   test('excludes the time for which the recording was paused', async () => {
-    const { toolkit, runTest } = await setUpRecording(createWalk(11), addPausedRecording);
+    const { toolkit, runTest } = await setUpMapTest(createWalk(11), addPausedRecording);
     const session = await getSession(toolkit, await runTest());
     expect(session.durationMs / 1000).toBeCloseTo(6, 0);
   });
 
   test('outlives the recording', async () => {
-    const { toolkit, item, runTest } = await setUpRecording();
+    const { toolkit, item, runTest } = await setUpMapTest();
     const sessionId = await runTest();
     await toolkit.library.deleteItems([item.id]);
     expect((await loadReport(toolkit, sessionId)).requests).toHaveLength(6);
@@ -89,22 +89,22 @@ describe('the report of a test', () => {
 
 describe('a running test', () => {
   test('reports its progress by result', async () => {
-    const { startTest } = await setUpRecording();
-    const { recordingTest } = startTest(['not_found']);
+    const { startTest } = await setUpMapTest();
+    const { mapTest } = startTest(['not_found']);
     await jest.advanceTimersByTimeAsync(3.5 * LATENCY_MS);
-    const { resultCounts } = recordingTest.getSnapshot();
+    const { resultCounts } = mapTest.getSnapshot();
     expect(resultCounts).toEqual({ localized: 2, not_found: 1, error: 0 });
   });
 
   test('prevents the deletion of its recording', async () => {
-    const { toolkit, item, startTest } = await setUpRecording();
+    const { toolkit, item, startTest } = await setUpMapTest();
     startTest();
     await jest.advanceTimersByTimeAsync(LATENCY_MS);
     await expect(toolkit.library.deleteItems([item.id])).rejects.toThrow('in use');
   });
 
   test('keeps the screen awake until it ends', async () => {
-    const { services, startTest } = await setUpRecording();
+    const { services, startTest } = await setUpMapTest();
     const { waitForSessionId } = startTest();
     await jest.advanceTimersByTimeAsync(LATENCY_MS);
     expect(services.setKeepAwake.mock.calls).toEqual([[true]]);
@@ -113,10 +113,10 @@ describe('a running test', () => {
   });
 
   test('sends nothing after a cancellation, and keeps the answers so far', async () => {
-    const { toolkit, service, startTest } = await setUpRecording();
-    const { recordingTest, waitForSessionId } = startTest();
+    const { toolkit, service, startTest } = await setUpMapTest();
+    const { mapTest, waitForSessionId } = startTest();
     await jest.advanceTimersByTimeAsync(2.5 * LATENCY_MS);
-    recordingTest.cancel();
+    mapTest.cancel();
     const session = await getSession(toolkit, await waitForSessionId());
     expect(session).toMatchObject({ endReason: 'cancelled', localizedCount: 2, errorCount: 0 });
     expect(service.requestTimesMs).toHaveLength(3);
@@ -125,7 +125,7 @@ describe('a running test', () => {
 
 describe('a lost connection', () => {
   async function startTestAndDisconnect() {
-    const setup = await setUpRecording();
+    const setup = await setUpMapTest();
     const runningTest = setup.startTest(['localized', 'network']);
     await jest.advanceTimersByTimeAsync(1.5 * LATENCY_MS);
     setup.services.network.setValue(false);
@@ -146,8 +146,8 @@ describe('a lost connection', () => {
   });
 
   test('does not prevent a cancellation', async () => {
-    const { toolkit, recordingTest, waitForSessionId } = await startTestAndDisconnect();
-    recordingTest.cancel();
+    const { toolkit, mapTest, waitForSessionId } = await startTestAndDisconnect();
+    mapTest.cancel();
     expect((await getSession(toolkit, await waitForSessionId())).endReason).toBe('cancelled');
   });
 });
@@ -155,7 +155,7 @@ describe('a lost connection', () => {
 describe('a minute in the background', () => {
   /** The second request is in flight when the app leaves, and ends with `result` 5 s later. */
   async function runInterruptedTest(result) {
-    const { toolkit, services, service, startTest } = await setUpRecording();
+    const { toolkit, services, service, startTest } = await setUpMapTest();
     const { waitForSessionId } = startTest();
     service.script = (index) => (index === 1 ? { result, latencyMs: 5000 } : undefined);
     await jest.advanceTimersByTimeAsync(1.5 * LATENCY_MS);
@@ -178,7 +178,7 @@ describe('a minute in the background', () => {
 
 describe('a clock that is set back by an hour', () => {
   async function runTestWithClockChange(changeAtMs, results?) {
-    const { toolkit, startTest } = await setUpRecording();
+    const { toolkit, startTest } = await setUpMapTest();
     const { waitForSessionId } = startTest(results);
     await jest.advanceTimersByTimeAsync(changeAtMs);
     jest.setSystemTime(Date.now() - 3_600_000);
@@ -197,7 +197,7 @@ describe('a clock that is set back by an hour', () => {
 
 describe('a test that fails', () => {
   test('backs off, and stops after six consecutive errors', async () => {
-    const { toolkit, service, runTest } = await setUpRecording(createWalk(15));
+    const { toolkit, service, runTest } = await setUpMapTest(createWalk(15));
     const session = await getSession(toolkit, await runTest(Array(8).fill('http_429')));
     const timesMs = service.requestTimesMs;
     const delaysMs = timesMs.slice(1).map((timeMs, index) => timeMs - timesMs[index] - LATENCY_MS);
@@ -206,13 +206,13 @@ describe('a test that fails', () => {
   });
 
   test('stops when the credentials are rejected', async () => {
-    const { toolkit, runTest } = await setUpRecording();
+    const { toolkit, runTest } = await setUpMapTest();
     const session = await getSession(toolkit, await runTest(Array(6).fill('unauthorized')));
     expect(session).toMatchObject({ endReason: 'unauthorized', errorCount: 1 });
   });
 
   test('releases a damaged recording and the screen', async () => {
-    const { toolkit, services, item, runTest } = await setUpRecording();
+    const { toolkit, services, item, runTest } = await setUpMapTest();
     await services.files.truncateFile(item.filePath, 100);
     await expect(runTest()).rejects.toMatchObject({ name: 'ArchiveFormatError' });
     await toolkit.library.deleteItems([item.id]);

@@ -1,11 +1,11 @@
-import { UserFacingError } from '../../errors';
-import type { Pose } from '../../geometry/pose';
-import type { Item } from '../../library/Item';
-import type { FrameRow } from '../../recording/frameRows';
-import { RecordingReader } from '../../recording/RecordingReader';
-import { TimeSlice } from '../../TimeSlice';
-import type { Toolkit } from '../../Toolkit';
-import { visitItems } from '../report/lists';
+import { UserFacingError } from '../errors';
+import type { Pose } from '../geometry/pose';
+import type { Item } from '../library/Item';
+import type { FrameRow } from '../recording/frameRows';
+import { RecordingReader } from '../recording/RecordingReader';
+import { visitItems } from '../sessions/report/lists';
+import { TimeSlice } from '../TimeSlice';
+import type { Toolkit } from '../Toolkit';
 
 export const QUERY_INTERVAL_S = 2;
 
@@ -43,7 +43,7 @@ export async function processRecording<Result>(
   }
 }
 
-export function countTestRequests(
+export function countMapTestRequests(
   toolkit: Dependencies,
   itemId: string,
   signal?: AbortSignal,

@@ -1,10 +1,10 @@
-import { computeBackoffMs } from '../../localization/backoff';
-import { MapLocalizer, type LocalizationAttempt } from '../../localization/MapLocalizer';
-import { getMapTarget } from '../../profiles/profileStorage';
-import type { RecordingReader } from '../../recording/RecordingReader';
-import type { Toolkit } from '../../Toolkit';
-import { SessionWriter } from '../SessionWriter';
-import type { RequestResult, SessionEndReason } from '../VerifySession';
+import { computeBackoffMs } from '../localization/backoff';
+import { MapLocalizer, type LocalizationAttempt } from '../localization/MapLocalizer';
+import { getMapTarget } from '../profiles/profileStorage';
+import type { RecordingReader } from '../recording/RecordingReader';
+import { SessionWriter } from '../sessions/SessionWriter';
+import type { RequestResult, SessionEndReason } from '../sessions/VerifySession';
+import type { Toolkit } from '../Toolkit';
 import { processRecording, type QueryFrame, type RecordingInput } from './RecordingInput';
 import { SessionReplay } from './SessionReplay';
 
@@ -13,7 +13,7 @@ const MAX_CONSECUTIVE_ERROR_COUNT = 6;
 const POLL_INTERVAL_MS = 100;
 const NO_RESULTS = { localized: 0, not_found: 0, error: 0 };
 
-export interface RecordingTestProgress {
+export interface MapTestSnapshot {
   resultCounts: Record<RequestResult, number>;
   isOffline: boolean;
   /** The error of the last request, while the test backs off from it. */
@@ -21,7 +21,7 @@ export interface RecordingTestProgress {
 }
 
 /** Sends a recording's images to a map, one at a time, and stores the answers as a session. */
-export class RecordingTest {
+export class MapTest {
   private abortController = new AbortController();
   private resultCounts = NO_RESULTS;
   private backoffMessage: string | null = null;
@@ -57,7 +57,7 @@ export class RecordingTest {
     this.abortController.abort();
   }
 
-  getSnapshot(): RecordingTestProgress {
+  getSnapshot(): MapTestSnapshot {
     const { resultCounts, backoffMessage } = this;
     return { resultCounts, backoffMessage, isOffline: !this.toolkit.network.isOnline() };
   }

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { loadComparison, TEST_NAMES, type Comparison } from '../../core/sessions/retest/comparison';
+import { loadComparison, TEST_NAMES, type Comparison } from '../../core/mapTest/comparison';
 import type { VerifySession } from '../../core/sessions/VerifySession';
 import { formatDateTime } from '../../core/text/format';
 import { useToolkit } from '../../ui/AppRuntime';

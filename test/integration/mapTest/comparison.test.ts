@@ -1,11 +1,11 @@
-import { loadComparison } from '../../../src/core/sessions/retest/comparison';
-import { setUpRecording } from '../../support/recordingTests';
+import { loadComparison } from '../../../src/core/mapTest/comparison';
+import { setUpMapTest } from '../../support/setUpMapTest';
 import { listMarkerPositions, storeSession } from '../../support/storedSessions';
 
 let recording;
 
 beforeAll(async () => {
-  recording = await setUpRecording();
+  recording = await setUpMapTest();
 });
 
 /** The recording has six images. Image `i` was taken at `2 * i` s from z = `-i` m. */

@@ -14,8 +14,8 @@ import { RowSection, Section } from '../../ui/Section';
 import { SessionRow } from '../sessions/SessionRow';
 import { CompareDialog } from './CompareDialog';
 
-/** The section of Detail that starts a test of `item`, and lists and compares its reports. */
-export function RecordingTests({ item }: { item: Item }): ReactNode {
+/** The section of Detail that starts a map test of `item`, and lists and compares its reports. */
+export function MapTestSection({ item }: { item: Item }): ReactNode {
   const toolkit = useToolkit();
   const query = useStoredData(['itemSessions', item.id], () =>
     listSessionsOfItem(toolkit, item.id),
@@ -32,7 +32,7 @@ export function RecordingTests({ item }: { item: Item }): ReactNode {
         variant="secondary"
         label="Test against a map"
         icon={ScanSearch}
-        onPress={() => router.navigate(`/retest/${item.id}`)}
+        onPress={() => router.navigate(`/map-test/${item.id}`)}
       />
     </Section>
   );

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
+import { QUERY_INTERVAL_S } from '../../core/mapTest/RecordingInput';
 import type { MapTarget } from '../../core/profiles/Profile';
-import { QUERY_INTERVAL_S } from '../../core/sessions/retest/RecordingInput';
 import { formatCount } from '../../core/text/format';
 import { useToolkit } from '../../ui/AppRuntime';
 import { Banner, ErrorBanner } from '../../ui/Banner';
@@ -23,7 +23,7 @@ interface Props {
 }
 
 /** Shows what a test will send, and asks for its map. */
-export function RetestForm(props: Props): ReactNode {
+export function MapTestForm(props: Props): ReactNode {
   const { requestCount, target, onTargetChange, isOffline, error, onStart } = props;
   const { settings } = useToolkit();
   const [isAskingConsent, setIsAskingConsent] = useState(false);

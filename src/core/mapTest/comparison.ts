@@ -1,12 +1,12 @@
-import { UserFacingError } from '../../errors';
-import { getPlanPoint, type Plan, type PlanMarker } from '../../plan/Plan';
-import { formatCount } from '../../text/format';
-import type { Toolkit } from '../../Toolkit';
-import { formatTimeRange } from '../report/formatValues';
-import { getMiddleItem, groupConsecutive, selectLargest } from '../report/lists';
-import { loadReport, type SessionReport } from '../report/SessionReport';
-import { SIMULATION_CAVEAT, type Statement } from '../report/verdict';
-import type { LocalizationRequest, VerifySession } from '../VerifySession';
+import { UserFacingError } from '../errors';
+import { getPlanPoint, type Plan, type PlanMarker } from '../plan/Plan';
+import { formatTimeRange } from '../sessions/report/formatValues';
+import { getMiddleItem, groupConsecutive, selectLargest } from '../sessions/report/lists';
+import { loadReport, type SessionReport } from '../sessions/report/SessionReport';
+import { SIMULATION_CAVEAT, type Statement } from '../sessions/report/verdict';
+import type { LocalizationRequest, VerifySession } from '../sessions/VerifySession';
+import { formatCount } from '../text/format';
+import type { Toolkit } from '../Toolkit';
 
 const MAX_LISTED_CHANGE_COUNT = 20;
 
@@ -14,7 +14,7 @@ export const TEST_NAMES = ['A', 'B'] as const;
 
 type CountByTest = Record<(typeof TEST_NAMES)[number], number>;
 
-/** Two tests of one recording. */
+/** Two map tests of one recording. */
 export interface Comparison {
   reports: [a: SessionReport, b: SessionReport];
   /** Each test's results, with the changed positions marked and numbered. */

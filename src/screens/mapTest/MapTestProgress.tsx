@@ -1,7 +1,7 @@
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useState, type ReactNode } from 'react';
 
-import type { RecordingTestProgress } from '../../core/sessions/retest/RecordingTest';
+import type { MapTestSnapshot } from '../../core/mapTest/MapTest';
 import { formatCount } from '../../core/text/format';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
@@ -13,14 +13,14 @@ import { Text } from '../../ui/Text';
 
 interface Props {
   mapName: string;
-  progress: RecordingTestProgress;
+  progress: MapTestSnapshot;
   requestCount: number;
   isRunning: boolean;
   onStop: () => void;
 }
 
 /** A running test. The Stop button and back navigation both ask before they end it. */
-export function RetestProgress(props: Props): ReactNode {
+export function MapTestProgress(props: Props): ReactNode {
   const { mapName, progress, requestCount, isRunning, onStop } = props;
   const { resultCounts, isOffline, backoffMessage } = progress;
   const sentCount = resultCounts.localized + resultCounts.not_found + resultCounts.error;

@@ -2,10 +2,10 @@ import { router, useLocalSearchParams } from 'expo-router';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useEffect, useState, type ReactNode } from 'react';
 
+import { MapTest } from '../../core/mapTest/MapTest';
+import { countMapTestRequests } from '../../core/mapTest/RecordingInput';
 import type { MapTarget, Profile } from '../../core/profiles/Profile';
 import { listProfiles } from '../../core/profiles/profileStorage';
-import { countTestRequests } from '../../core/sessions/retest/RecordingInput';
-import { RecordingTest } from '../../core/sessions/retest/RecordingTest';
 import { useToolkit } from '../../ui/AppRuntime';
 import { Button } from '../../ui/Button';
 import { QueryView } from '../../ui/data/QueryView';
@@ -15,16 +15,16 @@ import { useStoredData } from '../../ui/data/useStoredData';
 import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
 import { useImmutableData } from '../sessions/useImmutableData';
-import { RetestForm } from './RetestForm';
-import { RetestProgress } from './RetestProgress';
+import { MapTestForm } from './MapTestForm';
+import { MapTestProgress } from './MapTestProgress';
 
-export function RetestScreen(): ReactNode {
+export function MapTestScreen(): ReactNode {
   const { itemId } = useLocalSearchParams<{ itemId: string }>();
   const toolkit = useToolkit();
-  const query = useImmutableData(['testRequestCount', itemId], ({ signal }) =>
-    countTestRequests(toolkit, itemId, signal),
+  const query = useImmutableData(['mapTestRequestCount', itemId], ({ signal }) =>
+    countMapTestRequests(toolkit, itemId, signal),
   );
-  if (query.data) return <Retest itemId={itemId} requestCount={query.data} />;
+  if (query.data) return <MapTestContent itemId={itemId} requestCount={query.data} />;
   return (
     <Screen title="Test against a map">
       <QueryView query={query}>
@@ -42,34 +42,40 @@ export function RetestScreen(): ReactNode {
   );
 }
 
-function Retest({ itemId, requestCount }: { itemId: string; requestCount: number }): ReactNode {
+function MapTestContent({
+  itemId,
+  requestCount,
+}: {
+  itemId: string;
+  requestCount: number;
+}): ReactNode {
   const toolkit = useToolkit();
-  const [test] = useState(() => new RecordingTest(toolkit, itemId));
+  const [mapTest] = useState(() => new MapTest(toolkit, itemId));
   const [selectedTarget, setSelectedTarget] = useState<MapTarget | null>(null);
   const { data: profiles = [] } = useStoredData(['profiles'], () => listProfiles(toolkit));
   const target = selectedTarget ?? findOnlyTarget(profiles);
-  const progress = useLiveState(test);
-  const testRun = useAction((mapRefId: string) => test.run(mapRefId));
+  const progress = useLiveState(mapTest);
+  const testRun = useAction((mapRefId: string) => mapTest.run(mapRefId));
   const sessionId = testRun.result;
-  useEffect(() => () => test.cancel(), [test]);
-  // An effect, because `RetestProgress` blocks navigation until it has rendered as ended.
+  useEffect(() => () => mapTest.cancel(), [mapTest]);
+  // An effect, because `MapTestProgress` blocks navigation until it has rendered as ended.
   useEffect(() => {
     if (sessionId) router.replace(`/sessions/${sessionId}`);
   }, [sessionId]);
 
   if (target && (testRun.isPending || sessionId)) {
     return (
-      <RetestProgress
+      <MapTestProgress
         mapName={target.map.displayName}
         progress={progress}
         requestCount={requestCount}
         isRunning={testRun.isPending}
-        onStop={() => test.cancel()}
+        onStop={() => mapTest.cancel()}
       />
     );
   }
   return (
-    <RetestForm
+    <MapTestForm
       requestCount={requestCount}
       target={target}
       onTargetChange={setSelectedTarget}

@@ -2,7 +2,6 @@ import { screen } from 'expo-router/testing-library';
 
 import { addDemoProfile } from '../../dev/fakes/addDemoProfile';
 import { createWalk } from '../support/createWalk';
-import { setUpRecording } from '../support/recordingTests';
 import {
   advanceTime,
   navigateBack,
@@ -10,10 +9,11 @@ import {
   pressControl,
   renderApp,
 } from '../support/renderApp';
+import { setUpMapTest } from '../support/setUpMapTest';
 
 /** Opens Detail of a recording that has been tested once per element of `resultsByTest`. */
 async function openDetail(resultsByTest: string[][] = [], source = createWalk(21)) {
-  const { services, service, item, runTest, setResults } = await setUpRecording(source);
+  const { services, service, item, runTest, setResults } = await setUpMapTest(source);
   for (const results of resultsByTest) await runTest(results);
   setResults([]);
   await renderApp({ services });
@@ -41,10 +41,10 @@ describe('before a test', () => {
   });
 
   test('one of several maps must be chosen', async () => {
-    const { toolkit, services, item } = await setUpRecording();
+    const { toolkit, services, item } = await setUpMapTest();
     await addDemoProfile(toolkit);
     await renderApp({ services });
-    await openRoute(`/retest/${item.id}`);
+    await openRoute(`/map-test/${item.id}`);
     await advanceTime(300);
     expect(screen.getByRole('button', { name: 'Send 6 requests' })).toBeDisabled();
   });
@@ -109,7 +109,7 @@ describe('a test', () => {
     await submitForm();
     await navigateBack();
     expect(screen.getByText('Stop this test?')).toBeOnTheScreen();
-    expect(screen).toHavePathname(`/retest/${item.id}`);
+    expect(screen).toHavePathname(`/map-test/${item.id}`);
   });
 
   test('says that it waits for a connection', async () => {

@@ -1,0 +1,1 @@
+export { MapTestScreen as default } from '../../screens/mapTest/MapTestScreen';

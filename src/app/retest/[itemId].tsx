@@ -1,1 +1,0 @@
-export { RetestScreen as default } from '../../screens/retest/RetestScreen';
