@@ -1,7 +1,7 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 
-import { createLogEntry } from '../test/support/createLogEntry';
+import { createLogEntry } from '../test/support/logging/createLogEntry';
 import { setUpTestDatabase } from '../test/support/logServer/setUpTestDatabase';
 import { startServerProcess } from '../test/support/logServer/startServerProcess';
 

@@ -2,13 +2,13 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { createHttpsLogSink } from '../src/core/logging/HttpsLogSink';
 import { setUpHttpsServer } from '../test/support/httpsServer';
-import { setUpTestDatabase } from '../test/support/logServer/setUpTestDatabase';
-import { startServerProcess } from '../test/support/logServer/startServerProcess';
 import {
   createServicesWithLogSink,
   openTestLog,
   readLogEntries,
-} from '../test/support/openTestLog';
+} from '../test/support/logging/openTestLog';
+import { setUpTestDatabase } from '../test/support/logServer/setUpTestDatabase';
+import { startServerProcess } from '../test/support/logServer/startServerProcess';
 
 const WAIT_TIMEOUT_MS = 30_000;
 

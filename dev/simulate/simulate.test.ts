@@ -2,7 +2,7 @@ import { mkdtempSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { readArchive } from '../../test/support/readArchive';
+import { readArchive } from '../../test/support/recording/readArchive';
 import { parseCommand } from './parseCommand';
 import { runCommand } from './runCommand';
 

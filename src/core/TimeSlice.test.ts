@@ -1,5 +1,5 @@
 import { createTestServices } from '../../test/support/createTestServices';
-import { launchApp } from '../../test/support/openRecorder';
+import { launchApp } from '../../test/support/recording/openRecorder';
 import { TimeSlice } from './TimeSlice';
 
 let appLifecycle;

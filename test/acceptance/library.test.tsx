@@ -1,6 +1,6 @@
 import { screen } from 'expo-router/testing-library';
 
-import { addCapture, addRecording } from '../support/libraryItems';
+import { addCapture, addRecording } from '../support/recording/libraryItems';
 import { navigateBack, pressControl, renderApp } from '../support/renderApp';
 
 test('Export passes the archive of a capture to the share sheet', async () => {

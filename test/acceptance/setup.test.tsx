@@ -1,8 +1,8 @@
 import { screen } from 'expo-router/testing-library';
 
 import { listProfiles } from '../../src/core/profiles/profileStorage';
-import { fillProfileForm, openNewProfileForm } from '../support/profileForm';
 import { navigateBack, pressControl, renderApp } from '../support/renderApp';
+import { fillProfileForm, openNewProfileForm } from '../support/screens/profileForm';
 
 test('a fresh installation offers every tool except Verify', async () => {
   await renderApp();

@@ -1,9 +1,9 @@
 import { screen } from 'expo-router/testing-library';
 
 import { createTestServices } from '../support/createTestServices';
-import { listItemNames } from '../support/libraryItems';
-import { openRecord, recordForDuration, saveWithName } from '../support/recordFlow';
+import { listItemNames } from '../support/recording/libraryItems';
 import { advanceTime, pressControl, renderApp } from '../support/renderApp';
+import { openRecord, recordForDuration, saveWithName } from '../support/screens/recordFlow';
 
 test('Library lists a 30 s recording with its duration and size', async () => {
   await openRecord();

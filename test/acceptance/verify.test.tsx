@@ -3,9 +3,9 @@ import { screen } from 'expo-router/testing-library';
 import { FakeLocalizationService } from '../../dev/fakes/FakeLocalizationService';
 import { createTestServices } from '../support/createTestServices';
 import { createWalk } from '../support/createWalk';
-import { openVerify } from '../support/openVerify';
-import { saveWithName } from '../support/recordFlow';
 import { advanceTime, openRoute, pressControl } from '../support/renderApp';
+import { openVerify } from '../support/screens/openVerify';
+import { saveWithName } from '../support/screens/recordFlow';
 
 async function openRequestsTab() {
   await pressControl('Info');

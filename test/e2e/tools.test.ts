@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 
-import { readArchive } from '../support/readArchive';
+import { readArchive } from '../support/recording/readArchive';
 import { downloadFile, page, pressButton } from './browserApp';
 
 async function saveWithName(name: string) {

@@ -14,7 +14,7 @@ import {
   createProfileInput,
   createQueryResponder,
   PROVIDER_RESPONDERS,
-} from '../support/providerResponders';
+} from '../support/localization/providerResponders';
 
 const TOKEN_PATH = '/v1/m2m/token';
 const QUERY_PATH = '/v1/vps/map/query-form';

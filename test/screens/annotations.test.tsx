@@ -9,8 +9,8 @@ import {
   createAnnotationEntries,
   createAnnotationEntry,
   encodeJson,
-} from '../support/annotationFiles';
-import { createProfileInput } from '../support/providerResponders';
+} from '../support/localization/annotationFiles';
+import { createProfileInput } from '../support/localization/providerResponders';
 import { advanceTime, openRoute, pressControl, renderApp } from '../support/renderApp';
 
 async function openAnnotations(prepareData = addDemoProfile) {

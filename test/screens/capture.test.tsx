@@ -2,8 +2,7 @@ import { act, screen } from 'expo-router/testing-library';
 
 import { createRouteWalk, type Leg } from '../support/createRouteWalk';
 import { createTestServices } from '../support/createTestServices';
-import { listItemNames } from '../support/libraryItems';
-import { saveWithName } from '../support/recordFlow';
+import { listItemNames } from '../support/recording/libraryItems';
 import {
   advanceTime,
   navigateBack,
@@ -11,6 +10,7 @@ import {
   pressControlTwice,
   renderApp,
 } from '../support/renderApp';
+import { saveWithName } from '../support/screens/recordFlow';
 
 const CORRIDOR: Leg[] = [{ durationS: 30, to: [0, 0, -27] }];
 

@@ -2,9 +2,9 @@ import { screen } from 'expo-router/testing-library';
 
 import { createDiagnosticDump } from '../../src/core/diagnostics/createDiagnosticDump';
 import { createTestServices } from '../support/createTestServices';
-import { addCapture, addRecording, listAllItems } from '../support/libraryItems';
-import { openRecord, recordForDuration, saveWithName } from '../support/recordFlow';
+import { addCapture, addRecording, listAllItems } from '../support/recording/libraryItems';
 import { navigateBack, pressControl, pressControlTwice, renderApp } from '../support/renderApp';
+import { openRecord, recordForDuration, saveWithName } from '../support/screens/recordFlow';
 
 async function openDetail(prepareData = (toolkit) => addRecording(toolkit, 'hall a', 2)) {
   const app = await renderApp({ prepareData });

@@ -1,8 +1,8 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 import { Keyboard, Modal, Platform } from 'react-native';
 
-import { openVerify } from '../support/openVerify';
 import { enterText, navigateBack, openRoute, pressControl } from '../support/renderApp';
+import { openVerify } from '../support/screens/openVerify';
 
 const SYSTEM_CLOSE_EVENT = Platform.OS === 'ios' ? 'accessibilityEscape' : 'requestClose';
 

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
-import { addCapture, addRecording, listItemNames } from '../support/libraryItems';
+import { addCapture, addRecording, listItemNames } from '../support/recording/libraryItems';
 import {
   advanceTime,
   enterText,

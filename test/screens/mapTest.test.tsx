@@ -9,7 +9,7 @@ import {
   pressControl,
   renderApp,
 } from '../support/renderApp';
-import { setUpMapTest } from '../support/setUpMapTest';
+import { setUpMapTest } from '../support/sessions/setUpMapTest';
 
 /** Opens Detail of a recording that has been tested once per element of `resultsByTest`. */
 async function openDetail(resultsByTest: string[][] = [], source = createWalk(21)) {

@@ -1,8 +1,6 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
-import { addRecording } from '../support/libraryItems';
-import { openVerify } from '../support/openVerify';
-import { saveWithName } from '../support/recordFlow';
+import { addRecording } from '../support/recording/libraryItems';
 import {
   advanceTime,
   navigateBack,
@@ -10,6 +8,8 @@ import {
   pressControl,
   renderApp,
 } from '../support/renderApp';
+import { openVerify } from '../support/screens/openVerify';
+import { saveWithName } from '../support/screens/recordFlow';
 
 async function openPlayback(changeArchive = async (_files, _path) => {}) {
   const app = await renderApp({

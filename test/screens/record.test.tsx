@@ -2,9 +2,9 @@ import { act, screen } from 'expo-router/testing-library';
 
 import { createTestServices } from '../support/createTestServices';
 import { createWalk } from '../support/createWalk';
-import { listAllItems } from '../support/libraryItems';
-import { openRecord } from '../support/recordFlow';
+import { listAllItems } from '../support/recording/libraryItems';
 import { advanceTime, navigateBack, pressControl } from '../support/renderApp';
+import { openRecord } from '../support/screens/recordFlow';
 
 async function startRecording(services = createTestServices()) {
   const app = await openRecord(services);

@@ -2,10 +2,10 @@ import { screen } from 'expo-router/testing-library';
 
 import { createTestServices } from '../support/createTestServices';
 import { createWalk } from '../support/createWalk';
-import { listItemNames } from '../support/libraryItems';
-import { openVerify } from '../support/openVerify';
-import { openRecord, recordForDuration, saveWithName } from '../support/recordFlow';
+import { listItemNames } from '../support/recording/libraryItems';
 import { advanceTime, enterText, pressControl, pressControlTwice } from '../support/renderApp';
+import { openVerify } from '../support/screens/openVerify';
+import { openRecord, recordForDuration, saveWithName } from '../support/screens/recordFlow';
 
 const DEFAULT_NAME_PATTERN = /^Recording \d{4}-\d\d-\d\d \d\d-\d\d-\d\d$/;
 

@@ -2,15 +2,15 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { listSessions } from '../../src/core/sessions/sessionStorage';
 import { decodeUtf8 } from '../../src/core/text/utf8';
-import { openVerify } from '../support/openVerify';
 import { advanceTime, openRoute, pressControl, renderApp } from '../support/renderApp';
+import { openVerify } from '../support/screens/openVerify';
 import {
   CONSISTENT_FIX,
   FIRST_FIX,
   NOT_FOUND,
   storeSession,
   TIMEOUT,
-} from '../support/storedSessions';
+} from '../support/sessions/storedSessions';
 
 const LOBBY_SESSION = {
   mapName: 'Lobby',

@@ -3,7 +3,7 @@ import { screen } from 'expo-router/testing-library';
 import { addDemoProfile } from '../../dev/fakes/addDemoProfile';
 import { listProfiles } from '../../src/core/profiles/profileStorage';
 import { createTestServices } from '../support/createTestServices';
-import { createServicesWithLogSink, getEventNames } from '../support/openTestLog';
+import { createServicesWithLogSink, getEventNames } from '../support/logging/openTestLog';
 import { advanceTime, enterText, pressControl, renderApp } from '../support/renderApp';
 
 const CONFIRMATION_LABEL = 'Type “DELETE” to confirm';

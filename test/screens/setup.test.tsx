@@ -2,8 +2,12 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { addDemoProfile } from '../../dev/fakes/addDemoProfile';
 import { listProfiles } from '../../src/core/profiles/profileStorage';
-import { openDemoProfileForm, openNewProfileForm, fillProfileForm } from '../support/profileForm';
 import { enterText, navigateBack, openRoute, pressControl, renderApp } from '../support/renderApp';
+import {
+  openDemoProfileForm,
+  openNewProfileForm,
+  fillProfileForm,
+} from '../support/screens/profileForm';
 
 describe('list', () => {
   test('explains what a profile is when there is none', async () => {

@@ -5,8 +5,12 @@ import { createUnauthorizedError } from '../../src/core/localization/Localizatio
 import { RequestError } from '../../src/core/network/RequestError';
 import { listProfiles } from '../../src/core/profiles/profileStorage';
 import type { Toolkit } from '../../src/core/Toolkit';
-import { fillProfileForm, openDemoProfileForm, openNewProfileForm } from '../support/profileForm';
 import { enterText, pressControl } from '../support/renderApp';
+import {
+  fillProfileForm,
+  openDemoProfileForm,
+  openNewProfileForm,
+} from '../support/screens/profileForm';
 
 async function getStoredResult(toolkit: Toolkit) {
   return (await listProfiles(toolkit))[0].lastTestResult;

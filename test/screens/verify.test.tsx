@@ -4,9 +4,9 @@ import { RequestError } from '../../src/core/network/RequestError';
 import { listSessions } from '../../src/core/sessions/sessionStorage';
 import { createTestServices } from '../support/createTestServices';
 import { createDriftingWalk, createWalkWithStatus } from '../support/faultyWalks';
-import { openVerify } from '../support/openVerify';
+import { ScriptedLocalizationService } from '../support/localization/ScriptedLocalizationService';
 import { advanceTime, enterText, navigateBack, pressControl } from '../support/renderApp';
-import { ScriptedLocalizationService } from '../support/ScriptedLocalizationService';
+import { openVerify } from '../support/screens/openVerify';
 
 function openScriptedVerify(service = new ScriptedLocalizationService(), source = undefined) {
   return openVerify({ ...createTestServices(source), createLocalizationService: () => service });

@@ -1,16 +1,16 @@
 import { MemorySecretStore } from '../../../dev/fakes/MemorySecretStore';
 import { openNodeSqlConnection } from '../../../dev/node/openNodeSqlConnection';
+import { setUpHttpsServer, type TestResponse } from '../../../test/support/httpsServer';
 import {
   createAnnotationEntries,
   createAnnotationEntry,
   encodeJson,
-} from '../../../test/support/annotationFiles';
-import { setUpHttpsServer, type TestResponse } from '../../../test/support/httpsServer';
+} from '../../../test/support/localization/annotationFiles';
 import {
   createProfileInput,
   TEST_APP_KEY,
   TEST_APP_SECRET,
-} from '../../../test/support/providerResponders';
+} from '../../../test/support/localization/providerResponders';
 import { openDatabase } from '../database/openDatabase';
 import { createLocalizationService } from '../localization/providers/registry';
 import type { MapTarget } from '../profiles/Profile';

@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 
+import { poseArbitrary } from '../../../test/support/geometry/arbitraries';
 import {
   createAnnotationEntries,
   createAnnotationEntry,
   encodeJson,
-} from '../../../test/support/annotationFiles';
-import { poseArbitrary } from '../../../test/support/arbitraries';
+} from '../../../test/support/localization/annotationFiles';
 import { UserFacingError } from '../errors';
 import { encodeUtf8 } from '../text/utf8';
 import { parseAnnotations } from './parseAnnotations';

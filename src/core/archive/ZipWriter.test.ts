@@ -3,7 +3,7 @@ import { unzipSync } from 'fflate';
 import { crc32 } from 'node:zlib';
 
 import { MemoryFileSystem } from '../../../dev/fakes/MemoryFileSystem';
-import { readZipEntries } from '../../../test/support/readArchive';
+import { readZipEntries } from '../../../test/support/recording/readArchive';
 import { ZipIndex } from './ZipIndex';
 import { ZipReader } from './ZipReader';
 import { completeZipFile, createMemoryEntry, ZipWriter } from './ZipWriter';

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { mat4, vec3 } from 'gl-matrix';
 
-import { poseArbitrary } from '../../../test/support/arbitraries';
 import { createFrame, TEST_INTRINSICS } from '../../../test/support/createWalk';
-import { expectNumbersClose } from '../../../test/support/expectGeometry';
+import { poseArbitrary } from '../../../test/support/geometry/arbitraries';
+import { expectNumbersClose } from '../../../test/support/geometry/expectGeometry';
 import { transformPoint, type Pose } from '../geometry/pose';
 import { MappingEntries } from './MappingEntries';
 

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
-import { poseArbitrary } from '../../../test/support/arbitraries';
-import { expectPosesClose } from '../../../test/support/expectGeometry';
+import { poseArbitrary } from '../../../test/support/geometry/arbitraries';
+import { expectPosesClose } from '../../../test/support/geometry/expectGeometry';
 import { computeUprightRotationDeg, rotateCameraPose, rotateIntrinsics } from './imageRotation';
 import { resizeIntrinsics } from './intrinsics';
 import { createPose, createRotation } from './pose';

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { pointArbitrary } from '../../../test/support/arbitraries';
+import { pointArbitrary } from '../../../test/support/geometry/arbitraries';
 import { createLinePositions } from './mesh';
 import { computeDistanceM } from './pose';
 

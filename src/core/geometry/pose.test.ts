@@ -1,7 +1,10 @@
 import fc from 'fast-check';
 
-import { pointArbitrary, poseArbitrary } from '../../../test/support/arbitraries';
-import { expectNumbersClose, expectPosesClose } from '../../../test/support/expectGeometry';
+import { pointArbitrary, poseArbitrary } from '../../../test/support/geometry/arbitraries';
+import {
+  expectNumbersClose,
+  expectPosesClose,
+} from '../../../test/support/geometry/expectGeometry';
 import {
   composePoses,
   computeAngleDeg,

@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 
-import { poseArbitrary } from '../../../test/support/arbitraries';
 import { createTestServices } from '../../../test/support/createTestServices';
 import { createFrame } from '../../../test/support/createWalk';
-import { expectPosesClose } from '../../../test/support/expectGeometry';
-import { createProfileInput } from '../../../test/support/providerResponders';
+import { poseArbitrary } from '../../../test/support/geometry/arbitraries';
+import { expectPosesClose } from '../../../test/support/geometry/expectGeometry';
+import { createProfileInput } from '../../../test/support/localization/providerResponders';
 import { openDatabase } from '../database/openDatabase';
 import { composePoses, IDENTITY_POSE } from '../geometry/pose';
 import { getMapTarget, setTestResult } from '../profiles/profileStorage';

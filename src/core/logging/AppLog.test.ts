@@ -1,7 +1,11 @@
 import fc from 'fast-check';
 import * as v from 'valibot';
 
-import { getEventNames, openTestLog, readLogEntries } from '../../../test/support/openTestLog';
+import {
+  getEventNames,
+  openTestLog,
+  readLogEntries,
+} from '../../../test/support/logging/openTestLog';
 import { decodeUtf8 } from '../text/utf8';
 import { LogEntrySchema } from './LogEntry';
 

@@ -1,5 +1,5 @@
-import { createLogEntry } from '../../../test/support/createLogEntry';
 import { setUpHttpsServer } from '../../../test/support/httpsServer';
+import { createLogEntry } from '../../../test/support/logging/createLogEntry';
 import { createHttpsLogSink } from './HttpsLogSink';
 
 const server = setUpHttpsServer();

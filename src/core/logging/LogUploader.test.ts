@@ -3,7 +3,7 @@ import {
   getEventNames,
   openTestLog,
   readLogEntries,
-} from '../../../test/support/openTestLog';
+} from '../../../test/support/logging/openTestLog';
 
 const BATCH_DELAY_MS = 15_000;
 const HOUR_MS = 60 * 60 * 1000;

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
-import { pointArbitrary } from '../../../test/support/arbitraries';
 import { createPortraitPose } from '../../../test/support/createWalk';
-import { expectNumbersClose } from '../../../test/support/expectGeometry';
+import { pointArbitrary } from '../../../test/support/geometry/arbitraries';
+import { expectNumbersClose } from '../../../test/support/geometry/expectGeometry';
 import { drawPlan } from './drawPlan';
 import { computePlanDistanceM, type Plan, type PlanMarker, type PlanPoint } from './Plan';
 

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { createTestServices } from '../../../test/support/createTestServices';
 import { createWalk } from '../../../test/support/createWalk';
-import { addRecording } from '../../../test/support/libraryItems';
+import { addRecording } from '../../../test/support/recording/libraryItems';
 import { openToolkit } from '../Toolkit';
 import { findLastIndexAtOrBefore } from './findLastIndexAtOrBefore';
 import { Playback } from './Playback';

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import * as v from 'valibot';
 
-import { createProfileInput } from '../../../test/support/providerResponders';
+import { createProfileInput } from '../../../test/support/localization/providerResponders';
 import { PROVIDER_IDS, PROVIDERS, type ProviderId } from '../localization/providers/registry';
 import { ProfileSchema } from './profileSchema';
 

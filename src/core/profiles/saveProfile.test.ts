@@ -1,6 +1,9 @@
 import { MemorySecretStore } from '../../../dev/fakes/MemorySecretStore';
 import { openNodeSqlConnection } from '../../../dev/node/openNodeSqlConnection';
-import { createProfileInput, TEST_APP_SECRET } from '../../../test/support/providerResponders';
+import {
+  createProfileInput,
+  TEST_APP_SECRET,
+} from '../../../test/support/localization/providerResponders';
 import { addAnnotation, listAnnotations } from '../annotations/annotationStorage';
 import { openDatabase } from '../database/openDatabase';
 import { IDENTITY_POSE } from '../geometry/pose';

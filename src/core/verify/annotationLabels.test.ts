@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
-import { pointArbitrary, poseArbitrary } from '../../../test/support/arbitraries';
-import { expectNumbersClose } from '../../../test/support/expectGeometry';
-import { REFERENCE_POSE } from '../../../test/support/providerResponders';
+import { pointArbitrary, poseArbitrary } from '../../../test/support/geometry/arbitraries';
+import { expectNumbersClose } from '../../../test/support/geometry/expectGeometry';
+import { REFERENCE_POSE } from '../../../test/support/localization/providerResponders';
 import { computeDistanceM, IDENTITY_POSE, invertPose } from '../geometry/pose';
 import { projectPoint } from '../geometry/projection';
 import { projectLabels, selectLabelledAnnotations } from './annotationLabels';

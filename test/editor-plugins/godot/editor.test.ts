@@ -1,7 +1,7 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { expectNumbersClose } from '../../support/expectGeometry';
+import { expectNumbersClose } from '../../support/geometry/expectGeometry';
 import { createTestPath } from '../support/testDirectory';
 import { inspectImage } from '../support/testImages';
 import { writeTestArchive } from '../support/testRecording';

@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 
-import { expectNumbersClose } from '../../support/expectGeometry';
+import { expectNumbersClose } from '../../support/geometry/expectGeometry';
 import { defineArchiveTests } from '../support/archiveTests';
 import { definePlaybackTests } from '../support/playbackTests';
 import type { ReplayEngine } from '../support/ReplayEngine';

@@ -1,6 +1,7 @@
 import { readSiteCoverage } from '../../../src/core/capture/readSiteCoverage';
 import type { Leg } from '../../support/createRouteWalk';
-import { launchApp, listAllItems } from '../../support/openRecorder';
+import { listAllItems } from '../../support/recording/libraryItems';
+import { launchApp } from '../../support/recording/openRecorder';
 import { captureWalk, startCapture } from './startCapture';
 
 const LEGS: Leg[] = [
@@ -26,7 +27,7 @@ async function startPausedCapture() {
 async function recoverCapture() {
   const { services, advanceTo, readItemArchive } = await startPausedCapture();
   await advanceTo(17);
-  const [item] = await listAllItems((await launchApp(services)).library);
+  const [item] = await listAllItems(await launchApp(services));
   return readItemArchive(item);
 }
 

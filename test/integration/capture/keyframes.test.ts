@@ -1,5 +1,5 @@
 import { createPortraitPose, createWalk } from '../../support/createWalk';
-import { expectNumbersClose } from '../../support/expectGeometry';
+import { expectNumbersClose } from '../../support/geometry/expectGeometry';
 import { captureWalk, startCapture } from './startCapture';
 
 const COORDINATES_PER_FRUSTUM = 8 * 4 * 9;

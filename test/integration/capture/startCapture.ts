@@ -2,7 +2,7 @@ import type { ReplaySource } from '../../../dev/replay/ReplaySource';
 import { CaptureSession } from '../../../src/core/capture/CaptureSession';
 import { createRouteWalk, type Leg } from '../../support/createRouteWalk';
 import { createTestServices } from '../../support/createTestServices';
-import { openRecorder } from '../../support/openRecorder';
+import { openRecorder } from '../../support/recording/openRecorder';
 
 /** A capture that starts at the first frame of `walk`, under fake timers. */
 export async function startCapture(walk: Leg[] | ReplaySource) {

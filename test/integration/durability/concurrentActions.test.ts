@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import { UserFacingError } from '../../../src/core/errors';
 import { createTestServices } from '../../support/createTestServices';
 import { createWalk } from '../../support/createWalk';
-import { openRecorder, RECORD_OPTIONS, startRecorder } from '../../support/openRecorder';
+import { openRecorder, RECORD_OPTIONS, startRecorder } from '../../support/recording/openRecorder';
 
 async function saveItem() {
   const app = await openRecorder();

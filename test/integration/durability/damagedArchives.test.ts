@@ -6,7 +6,7 @@ import { MemoryFileSystem } from '../../../dev/fakes/MemoryFileSystem';
 import { ArchiveFormatError } from '../../../src/core/archive/ArchiveFormatError';
 import { RecordingReader } from '../../../src/core/recording/RecordingReader';
 import { createTestServices } from '../../support/createTestServices';
-import { openRecorder } from '../../support/openRecorder';
+import { openRecorder } from '../../support/recording/openRecorder';
 import { SHORT_WALK, TOOL_SCRIPTS } from './toolScripts';
 
 const FUZZ_OPTIONS = { numRuns: 300 };

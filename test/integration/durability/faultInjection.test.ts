@@ -1,5 +1,6 @@
-import { launchApp, listAllItems, openRecorder } from '../../support/openRecorder';
-import { readArchive } from '../../support/readArchive';
+import { listAllItems } from '../../support/recording/libraryItems';
+import { launchApp, openRecorder } from '../../support/recording/openRecorder';
+import { readArchive } from '../../support/recording/readArchive';
 import { createFaultyServices, FAULT_TYPES } from './FaultyStorage';
 import { SHORT_WALK, TOOL_SCRIPTS } from './toolScripts';
 
@@ -87,7 +88,7 @@ async function runCase({ runTool, runPhase, reference, faultType }, writeIndex) 
   if (!files.hasFailed) return false;
 
   files.clearFault();
-  const items = await listAllItems((await launchApp(services)).library);
+  const items = await listAllItems(await launchApp(services));
   const itemPaths = files.listFilePaths().filter((path) => path.startsWith('items/'));
   expect(items.map((item) => item.state)).toEqual(frameCount === 0 ? [] : ['saved']);
   expect(itemPaths).toEqual(items.map((item) => item.filePath));

@@ -1,4 +1,5 @@
-import { launchApp, listAllItems, startRecorder } from '../../support/openRecorder';
+import { listAllItems } from '../../support/recording/libraryItems';
+import { launchApp, startRecorder } from '../../support/recording/openRecorder';
 import { createFaultyServices } from './FaultyStorage';
 
 test('an item that was saved at 200 MB free exports without another file', async () => {
@@ -29,7 +30,7 @@ describe('a disk that fills during a recording', () => {
 
   test('does not prevent a launch', async () => {
     const { services } = await fillDiskAtTwoSeconds();
-    expect(await listAllItems((await launchApp(services)).library)).toHaveLength(1);
+    expect(await listAllItems(await launchApp(services))).toHaveLength(1);
   });
 
   test('leaves an item that Export saves once there is space', async () => {

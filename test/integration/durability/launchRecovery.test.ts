@@ -1,13 +1,13 @@
 import { createTestServices } from '../../support/createTestServices';
 import { createWalk } from '../../support/createWalk';
+import { listAllItems } from '../../support/recording/libraryItems';
 import {
   launchApp,
-  listAllItems,
   openRecorder,
   RECORD_OPTIONS,
   startRecorder,
-} from '../../support/openRecorder';
-import { readZipEntries } from '../../support/readArchive';
+} from '../../support/recording/openRecorder';
+import { readZipEntries } from '../../support/recording/readArchive';
 import { createFaultyServices } from './FaultyStorage';
 import { SHORT_WALK, TOOL_SCRIPTS } from './toolScripts';
 
@@ -16,7 +16,7 @@ const neverSettle = () => new Promise<never>(() => {});
 async function relaunchApp(services) {
   const { library } = await launchApp(services);
   const itemPaths = services.files.listFilePaths().filter((path) => path.startsWith('items/'));
-  return { library, itemPaths, items: await listAllItems(library) };
+  return { library, itemPaths, items: await listAllItems({ library }) };
 }
 
 describe('an interrupted recording', () => {

@@ -1,7 +1,7 @@
 import { CaptureSession } from '../../../src/core/capture/CaptureSession';
 import { PreTriggerBuffer } from '../../../src/core/recording/PreTriggerBuffer';
 import { createWalk } from '../../support/createWalk';
-import { RECORD_OPTIONS } from '../../support/openRecorder';
+import { RECORD_OPTIONS } from '../../support/recording/openRecorder';
 
 /** Long enough for one periodic sync. */
 const DURATION_S = 2.4;

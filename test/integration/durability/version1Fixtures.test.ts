@@ -9,7 +9,7 @@ import { RecordingReader } from '../../../src/core/recording/RecordingReader';
 import * as sessionStorage from '../../../src/core/sessions/sessionStorage';
 import { openToolkit } from '../../../src/core/Toolkit';
 import { createTestServices } from '../../support/createTestServices';
-import { listAllItems } from '../../support/openRecorder';
+import { listAllItems } from '../../support/recording/libraryItems';
 
 // Every release must open what version 1 wrote. If a test fails, add a migration or correct the
 // reader; never replace the fixtures.
@@ -87,7 +87,7 @@ describe('the version 1 database', () => {
   });
 
   test('has its items', async () => {
-    expect(await listAllItems(toolkit.library)).toMatchObject([
+    expect(await listAllItems(toolkit)).toMatchObject([
       { type: 'map_capture', name: '東京 hall', state: 'saved', durationS: 3, location: LOCATION },
       {
         type: 'diagnostic_recording',
@@ -100,7 +100,7 @@ describe('the version 1 database', () => {
   });
 
   test('has the statistics of its capture', async () => {
-    const [capture] = await listAllItems(toolkit.library);
+    const [capture] = await listAllItems(toolkit);
     const { captureStats } = await toolkit.library.getItemFindings(capture.id);
     expect(captureStats).toMatchObject({ quality: 'good', frameCount: 91 });
   });

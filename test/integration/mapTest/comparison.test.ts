@@ -1,6 +1,6 @@
 import { loadComparison } from '../../../src/core/mapTest/comparison';
-import { setUpMapTest } from '../../support/setUpMapTest';
-import { listMarkerPositions, storeSession } from '../../support/storedSessions';
+import { setUpMapTest } from '../../support/sessions/setUpMapTest';
+import { listMarkerPositions, storeSession } from '../../support/sessions/storedSessions';
 
 let recording;
 

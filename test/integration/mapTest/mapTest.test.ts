@@ -3,8 +3,8 @@ import { RecordSession } from '../../../src/core/recording/RecordSession';
 import { loadReport } from '../../../src/core/sessions/report/SessionReport';
 import { getSession, listRequests } from '../../../src/core/sessions/sessionStorage';
 import { createPortraitPose, createWalk } from '../../support/createWalk';
-import { setUpMapTest } from '../../support/setUpMapTest';
-import { listMarkerPositions } from '../../support/storedSessions';
+import { setUpMapTest } from '../../support/sessions/setUpMapTest';
+import { listMarkerPositions } from '../../support/sessions/storedSessions';
 
 const LATENCY_MS = 200;
 

@@ -10,7 +10,7 @@ import { loadReport } from '../../../src/core/sessions/report/SessionReport';
 import { openToolkit } from '../../../src/core/Toolkit';
 import { Verifier } from '../../../src/core/verify/Verifier';
 import { createWalk } from '../../support/createWalk';
-import { createServicesWithLogSink } from '../../support/openTestLog';
+import { createServicesWithLogSink } from '../../support/logging/openTestLog';
 import { containsText } from './containsText';
 import { openDatabaseFile } from './storedData';
 

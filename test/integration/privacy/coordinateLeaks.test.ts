@@ -6,7 +6,7 @@ import {
   createProfileInput,
   createQueryResponder,
   PROVIDER_RESPONDERS,
-} from '../../support/providerResponders';
+} from '../../support/localization/providerResponders';
 import { findOutputsWithText, ObservedApp } from './ObservedApp';
 
 const LOCATION = { lat: 47.376912, lng: 108.541734 };

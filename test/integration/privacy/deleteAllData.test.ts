@@ -2,8 +2,8 @@ import { addDemoProfile } from '../../../dev/fakes/addDemoProfile';
 import { addAnnotation } from '../../../src/core/annotations/annotationStorage';
 import { deleteAllData } from '../../../src/core/settings/deleteAllData';
 import { openToolkit } from '../../../src/core/Toolkit';
-import { createServicesWithLogSink } from '../../support/openTestLog';
-import { storeSession } from '../../support/storedSessions';
+import { createServicesWithLogSink } from '../../support/logging/openTestLog';
+import { storeSession } from '../../support/sessions/storedSessions';
 import { addSession, openDatabaseFile } from './storedData';
 
 const UPLOAD_TIME_MS = 60_000;

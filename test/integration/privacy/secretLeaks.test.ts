@@ -7,7 +7,7 @@ import {
   IMMERSAL_FIX,
   MULTISET_FIX,
   OPENVPS_FIX,
-} from '../../support/providerResponders';
+} from '../../support/localization/providerResponders';
 import { containsText } from './containsText';
 import { findOutputsWithText, ObservedApp } from './ObservedApp';
 

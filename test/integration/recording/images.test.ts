@@ -1,6 +1,6 @@
 import { createTestServices } from '../../support/createTestServices';
 import { createWalk } from '../../support/createWalk';
-import { startRecorder } from '../../support/openRecorder';
+import { startRecorder } from '../../support/recording/openRecorder';
 
 const neverSettle = () => new Promise<never>(() => {});
 

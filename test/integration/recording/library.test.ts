@@ -1,6 +1,6 @@
 import { ITEM_TYPES } from '../../../src/core/library/Item';
-import { openRecorder } from '../../support/openRecorder';
-import { readZipEntries } from '../../support/readArchive';
+import { openRecorder } from '../../support/recording/openRecorder';
+import { readZipEntries } from '../../support/recording/readArchive';
 
 /** A library with one recording for each of `names`, oldest first. */
 async function openLibrary(...names) {

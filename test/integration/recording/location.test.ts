@@ -1,4 +1,4 @@
-import { openRecorder } from '../../support/openRecorder';
+import { openRecorder } from '../../support/recording/openRecorder';
 
 const LOCATION = { lat: 47.3769, lng: 8.5417 };
 

@@ -1,7 +1,7 @@
 import { PreTriggerBuffer } from '../../../src/core/recording/PreTriggerBuffer';
 import { createTestServices } from '../../support/createTestServices';
 import { createWalk } from '../../support/createWalk';
-import { openRecorder } from '../../support/openRecorder';
+import { openRecorder } from '../../support/recording/openRecorder';
 
 async function bufferUntil(timeS, walk = createWalk(60)) {
   const app = await openRecorder(createTestServices(walk));

@@ -1,7 +1,7 @@
 import { computeReservedBytes } from '../../../src/core/recording/limits';
 import { createTestServices } from '../../support/createTestServices';
 import { createFrame, createWalk } from '../../support/createWalk';
-import { openRecorder, RECORD_OPTIONS, startRecorder } from '../../support/openRecorder';
+import { openRecorder, RECORD_OPTIONS, startRecorder } from '../../support/recording/openRecorder';
 
 const DEFAULT_NAME = 'Recording 2027-01-07 14-05-09';
 const PARTIAL_ITEM = { state: 'saved', name: `${DEFAULT_NAME} partial` };

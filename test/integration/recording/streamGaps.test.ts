@@ -1,6 +1,6 @@
 import { createTestServices } from '../../support/createTestServices';
 import { createWalk } from '../../support/createWalk';
-import { openRecorder, RECORD_OPTIONS } from '../../support/openRecorder';
+import { openRecorder, RECORD_OPTIONS } from '../../support/recording/openRecorder';
 
 const WALK = createWalk(10);
 

@@ -1,7 +1,7 @@
 import { createTestServices } from '../../support/createTestServices';
 import { createWalk } from '../../support/createWalk';
 import { createJumpingWalk, createWalkWithStatus } from '../../support/faultyWalks';
-import { openRecorder, RECORD_OPTIONS, startRecorder } from '../../support/openRecorder';
+import { openRecorder, RECORD_OPTIONS, startRecorder } from '../../support/recording/openRecorder';
 
 async function recordWalk(walk, durationS = 3) {
   const { recordItem, readItemArchive } = await openRecorder(createTestServices(walk));

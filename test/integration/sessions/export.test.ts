@@ -15,7 +15,7 @@ import {
   NOT_FOUND,
   storeSession,
   TIMEOUT,
-} from '../../support/storedSessions';
+} from '../../support/sessions/storedSessions';
 
 jest.useFakeTimers();
 

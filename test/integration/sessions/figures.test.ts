@@ -1,7 +1,7 @@
 import { formatPercentage } from '../../../src/core/sessions/report/formatValues';
 import { loadReport } from '../../../src/core/sessions/report/SessionReport';
 import { createDriftingWalk } from '../../support/faultyWalks';
-import { startVerifier } from '../../support/startVerifier';
+import { startVerifier } from '../../support/sessions/startVerifier';
 import {
   createFix,
   createTestReport,
@@ -9,7 +9,7 @@ import {
   listMarkerPositions,
   NOT_FOUND,
   TIMEOUT,
-} from '../../support/storedSessions';
+} from '../../support/sessions/storedSessions';
 
 jest.useFakeTimers();
 

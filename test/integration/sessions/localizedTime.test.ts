@@ -1,8 +1,8 @@
 import { loadReport } from '../../../src/core/sessions/report/SessionReport';
 import { describeVerdict } from '../../../src/core/sessions/report/verdict';
 import { createWalkWithStatus } from '../../support/faultyWalks';
-import { startVerifier } from '../../support/startVerifier';
-import { CONSISTENT_FIX, createTestReport, TIMEOUT } from '../../support/storedSessions';
+import { startVerifier } from '../../support/sessions/startVerifier';
+import { CONSISTENT_FIX, createTestReport, TIMEOUT } from '../../support/sessions/storedSessions';
 
 jest.useFakeTimers();
 

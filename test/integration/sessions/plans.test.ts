@@ -12,7 +12,7 @@ import {
   listMarkerPositions,
   NOT_FOUND,
   TIMEOUT,
-} from '../../support/storedSessions';
+} from '../../support/sessions/storedSessions';
 
 jest.useFakeTimers();
 

@@ -9,13 +9,13 @@ import {
 import { openToolkit } from '../../../src/core/Toolkit';
 import { createTestServices } from '../../support/createTestServices';
 import { createFrame } from '../../support/createWalk';
-import { startVerifier } from '../../support/startVerifier';
+import { startVerifier } from '../../support/sessions/startVerifier';
 import {
   createAttempt,
   createSessionWriter,
   NOT_FOUND,
   storeSession,
-} from '../../support/storedSessions';
+} from '../../support/sessions/storedSessions';
 
 jest.useFakeTimers();
 

@@ -2,7 +2,7 @@ import { createPose, createRotation } from '../../../src/core/geometry/pose';
 import { loadReport } from '../../../src/core/sessions/report/SessionReport';
 import { describeVerdict } from '../../../src/core/sessions/report/verdict';
 import { createWalk } from '../../support/createWalk';
-import { startVerifier } from '../../support/startVerifier';
+import { startVerifier } from '../../support/sessions/startVerifier';
 import {
   CONSISTENT_FIX,
   createFix,
@@ -10,7 +10,7 @@ import {
   FIRST_FIX,
   NOT_FOUND,
   TIMEOUT,
-} from '../../support/storedSessions';
+} from '../../support/sessions/storedSessions';
 
 jest.useFakeTimers();
 

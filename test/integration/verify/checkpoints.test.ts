@@ -4,7 +4,7 @@ import {
   createJumpingWalk,
   createWalkWithStatus,
 } from '../../support/faultyWalks';
-import { startVerifier } from '../../support/startVerifier';
+import { startVerifier } from '../../support/sessions/startVerifier';
 
 /** Starts the checkpoint "Lobby" at 1 s, after the session's first request has been sent. */
 async function startCheckpoint(options = {}) {

@@ -3,11 +3,11 @@ import { unzipSync } from 'fflate';
 import { FAKE_MAP_FROM_WORLD } from '../../../dev/fakes/FakeLocalizationService';
 import { composePoses } from '../../../src/core/geometry/pose';
 import { RecordingReader } from '../../../src/core/recording/RecordingReader';
-import { expectPosesClose } from '../../support/expectGeometry';
 import { createDriftingWalk } from '../../support/faultyWalks';
-import { listAllItems } from '../../support/openRecorder';
-import { createAnnotationInWorld } from '../../support/ScriptedLocalizationService';
-import { startVerifier } from '../../support/startVerifier';
+import { expectPosesClose } from '../../support/geometry/expectGeometry';
+import { createAnnotationInWorld } from '../../support/localization/ScriptedLocalizationService';
+import { listAllItems } from '../../support/recording/libraryItems';
+import { startVerifier } from '../../support/sessions/startVerifier';
 
 async function startRecordingAt(startS, options = {}) {
   const session = await startVerifier(options);
@@ -140,7 +140,7 @@ test.each(['http_500', 'unauthorized'])('continues after the service error %s', 
 test('is saved when the session ends', async () => {
   const { verifier, toolkit } = await startRecordingAt(1);
   await verifier.finish();
-  const items = await listAllItems(toolkit.library);
+  const items = await listAllItems(toolkit);
   expect(items).toMatchObject([{ state: 'saved', stopReason: 'user' }]);
 });
 
@@ -148,5 +148,5 @@ test('has the pre-trigger content if the session ends during its start', async (
   const { verifier, toolkit, advanceTo } = await startVerifier();
   await advanceTo(20);
   await Promise.all([verifier.startRecording(), verifier.finish()]);
-  expect(await listAllItems(toolkit.library)).toMatchObject([{ state: 'saved', durationS: 20 }]);
+  expect(await listAllItems(toolkit)).toMatchObject([{ state: 'saved', durationS: 20 }]);
 });

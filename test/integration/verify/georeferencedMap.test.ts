@@ -3,8 +3,8 @@ import {
   listAnnotations,
 } from '../../../src/core/annotations/annotationStorage';
 import { Verifier } from '../../../src/core/verify/Verifier';
-import { createAnnotationEntry, encodeJson } from '../../support/annotationFiles';
-import { startVerifier } from '../../support/startVerifier';
+import { createAnnotationEntry, encodeJson } from '../../support/localization/annotationFiles';
+import { startVerifier } from '../../support/sessions/startVerifier';
 
 const MAP_ORIGIN = { latitudeDeg: 47, longitudeDeg: 8, heightM: 400 };
 

@@ -1,9 +1,9 @@
 import { FAKE_MAP_FROM_WORLD } from '../../../dev/fakes/FakeLocalizationService';
 import { transformPoint } from '../../../src/core/geometry/pose';
-import { expectNumbersClose } from '../../support/expectGeometry';
 import { createDriftingWalk, createWalkWithStatus } from '../../support/faultyWalks';
-import { createAnnotationInWorld } from '../../support/ScriptedLocalizationService';
-import { startVerifier } from '../../support/startVerifier';
+import { expectNumbersClose } from '../../support/geometry/expectGeometry';
+import { createAnnotationInWorld } from '../../support/localization/ScriptedLocalizationService';
+import { startVerifier } from '../../support/sessions/startVerifier';
 
 const MARKER_MESH_ID = 'annotation-markers';
 const COORDINATES_PER_MARKER = 8 * 3 * 3;

@@ -2,7 +2,7 @@ import { listProfiles } from '../../../src/core/profiles/profileStorage';
 import { listRequests } from '../../../src/core/sessions/sessionStorage';
 import { createWalk } from '../../support/createWalk';
 import { createWalkWithStatus } from '../../support/faultyWalks';
-import { startVerifier } from '../../support/startVerifier';
+import { startVerifier } from '../../support/sessions/startVerifier';
 
 const answerNotFound = () => ({ result: 'not_found' });
 

@@ -4,7 +4,7 @@ import {
   createJumpingWalk,
   createWalkWithStatus,
 } from '../../support/faultyWalks';
-import { startVerifier } from '../../support/startVerifier';
+import { startVerifier } from '../../support/sessions/startVerifier';
 
 const INTERRUPTED_WALKS = [
   ['a tracking loss', createWalkWithStatus('relocalizing', 1, 1.2)],

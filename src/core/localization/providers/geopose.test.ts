@@ -1,11 +1,17 @@
-import { expectNumbersClose, expectPosesClose } from '../../../../test/support/expectGeometry';
+import {
+  expectNumbersClose,
+  expectPosesClose,
+} from '../../../../test/support/geometry/expectGeometry';
 import { setUpHttpsServer, type TestResponse } from '../../../../test/support/httpsServer';
-import { localizeTestImage, TEST_IMAGE_BYTES } from '../../../../test/support/localizeTestImage';
+import {
+  localizeTestImage,
+  TEST_IMAGE_BYTES,
+} from '../../../../test/support/localization/localizeTestImage';
 import {
   createQueryResponder,
   OPENVPS_FIX,
   REFERENCE_POSE,
-} from '../../../../test/support/providerResponders';
+} from '../../../../test/support/localization/providerResponders';
 import { createPose, getPosition, getRotation } from '../../geometry/pose';
 import type { GeodeticPosition } from '../LocalizationService';
 

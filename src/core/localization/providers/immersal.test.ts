@@ -1,15 +1,18 @@
 import fc from 'fast-check';
 
-import { poseArbitrary } from '../../../../test/support/arbitraries';
-import { expectPosesClose } from '../../../../test/support/expectGeometry';
+import { poseArbitrary } from '../../../../test/support/geometry/arbitraries';
+import { expectPosesClose } from '../../../../test/support/geometry/expectGeometry';
 import { setUpHttpsServer } from '../../../../test/support/httpsServer';
-import { localizeTestImage, TEST_IMAGE_BYTES } from '../../../../test/support/localizeTestImage';
+import {
+  localizeTestImage,
+  TEST_IMAGE_BYTES,
+} from '../../../../test/support/localization/localizeTestImage';
 import {
   createQueryResponder,
   IMMERSAL_FIX,
   REFERENCE_POSE,
   TEST_APP_SECRET,
-} from '../../../../test/support/providerResponders';
+} from '../../../../test/support/localization/providerResponders';
 import { rotateVector } from '../../geometry/pose';
 
 const server = setUpHttpsServer();

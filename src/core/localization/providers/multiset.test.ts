@@ -1,12 +1,15 @@
-import { expectPosesClose } from '../../../../test/support/expectGeometry';
+import { expectPosesClose } from '../../../../test/support/geometry/expectGeometry';
 import { setUpHttpsServer, type TestResponse } from '../../../../test/support/httpsServer';
-import { localizeTestImage, TEST_IMAGE_BYTES } from '../../../../test/support/localizeTestImage';
+import {
+  localizeTestImage,
+  TEST_IMAGE_BYTES,
+} from '../../../../test/support/localization/localizeTestImage';
 import {
   createProfileInput,
   createQueryResponder,
   MULTISET_FIX,
   REFERENCE_POSE,
-} from '../../../../test/support/providerResponders';
+} from '../../../../test/support/localization/providerResponders';
 import { multiset } from './multiset';
 
 const server = setUpHttpsServer();

@@ -1,13 +1,13 @@
 import { inspect } from 'node:util';
 
 import { setUpHttpsServer, type TestResponse } from '../../../../test/support/httpsServer';
-import { localizeTestImage } from '../../../../test/support/localizeTestImage';
+import { localizeTestImage } from '../../../../test/support/localization/localizeTestImage';
 import {
   createProfileInput,
   createQueryResponder,
   PROVIDER_RESPONDERS,
   TEST_APP_SECRET,
-} from '../../../../test/support/providerResponders';
+} from '../../../../test/support/localization/providerResponders';
 import { testConnection } from '../../profiles/connectionTest';
 import { createLocalizationService, PROVIDER_IDS, PROVIDERS } from './registry';
 

@@ -1,13 +1,13 @@
-import { addDemoProfile } from '../../dev/fakes/addDemoProfile';
-import { FAKE_MAP_FROM_WORLD } from '../../dev/fakes/FakeLocalizationService';
-import { composePoses } from '../../src/core/geometry/pose';
-import type { Deviation } from '../../src/core/localization/drift';
-import { listProfiles } from '../../src/core/profiles/profileStorage';
-import { loadReport } from '../../src/core/sessions/report/SessionReport';
-import { SessionWriter } from '../../src/core/sessions/SessionWriter';
-import { openToolkit } from '../../src/core/Toolkit';
-import { createTestServices } from './createTestServices';
-import { createFrame } from './createWalk';
+import { addDemoProfile } from '../../../dev/fakes/addDemoProfile';
+import { FAKE_MAP_FROM_WORLD } from '../../../dev/fakes/FakeLocalizationService';
+import { composePoses } from '../../../src/core/geometry/pose';
+import type { Deviation } from '../../../src/core/localization/drift';
+import { listProfiles } from '../../../src/core/profiles/profileStorage';
+import { loadReport } from '../../../src/core/sessions/report/SessionReport';
+import { SessionWriter } from '../../../src/core/sessions/SessionWriter';
+import { openToolkit } from '../../../src/core/Toolkit';
+import { createTestServices } from '../createTestServices';
+import { createFrame } from '../createWalk';
 
 /** `result` is `localized`, `not_found` or an error code. */
 interface RequestOptions {

@@ -1,4 +1,4 @@
-import { computeAngleDeg, computeDistanceM, type Pose } from '../../src/core/geometry/pose';
+import { computeAngleDeg, computeDistanceM, type Pose } from '../../../src/core/geometry/pose';
 
 export function expectNumbersClose(
   actual: readonly number[],

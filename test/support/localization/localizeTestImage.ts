@@ -1,9 +1,9 @@
-import { IDENTITY_POSE } from '../../src/core/geometry/pose';
-import type { LocalizationQuery } from '../../src/core/localization/LocalizationService';
+import { IDENTITY_POSE } from '../../../src/core/geometry/pose';
+import type { LocalizationQuery } from '../../../src/core/localization/LocalizationService';
 import {
   createLocalizationService,
   type ProviderId,
-} from '../../src/core/localization/providers/registry';
+} from '../../../src/core/localization/providers/registry';
 import { createProfileInput } from './providerResponders';
 
 /** Includes a line break, a zero byte and bytes that are invalid in UTF-8. */

@@ -1,11 +1,11 @@
-import { FAKE_MAP_FROM_WORLD } from '../../dev/fakes/FakeLocalizationService';
-import type { Annotation } from '../../src/core/annotations/Annotation';
-import { composePoses, transformPoint, type Vector3 } from '../../src/core/geometry/pose';
+import { FAKE_MAP_FROM_WORLD } from '../../../dev/fakes/FakeLocalizationService';
+import type { Annotation } from '../../../src/core/annotations/Annotation';
+import { composePoses, transformPoint, type Vector3 } from '../../../src/core/geometry/pose';
 import {
   LocalizationError,
   type LocalizationQuery,
   type LocalizationService,
-} from '../../src/core/localization/LocalizationService';
+} from '../../../src/core/localization/LocalizationService';
 
 /** `result` is `localized`, `not_found` or an error code. */
 export type ResponseScript = (

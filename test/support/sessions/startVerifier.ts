@@ -1,9 +1,12 @@
-import { addDemoProfile } from '../../dev/fakes/addDemoProfile';
-import type { ReplaySource } from '../../dev/replay/ReplaySource';
-import { openToolkit } from '../../src/core/Toolkit';
-import { Verifier } from '../../src/core/verify/Verifier';
-import { createTestServices } from './createTestServices';
-import { ScriptedLocalizationService, type ResponseScript } from './ScriptedLocalizationService';
+import { addDemoProfile } from '../../../dev/fakes/addDemoProfile';
+import type { ReplaySource } from '../../../dev/replay/ReplaySource';
+import { openToolkit } from '../../../src/core/Toolkit';
+import { Verifier } from '../../../src/core/verify/Verifier';
+import { createTestServices } from '../createTestServices';
+import {
+  ScriptedLocalizationService,
+  type ResponseScript,
+} from '../localization/ScriptedLocalizationService';
 
 interface Options {
   source?: ReplaySource;

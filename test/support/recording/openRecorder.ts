@@ -1,9 +1,8 @@
-import { ITEM_TYPES } from '../../src/core/library/Item';
-import type { Library } from '../../src/core/library/Library';
-import type { RecordingOptions } from '../../src/core/recording/ActiveRecording';
-import { Recorder } from '../../src/core/recording/Recorder';
-import { openToolkit } from '../../src/core/Toolkit';
-import { createTestServices, type TestServices } from './createTestServices';
+import type { RecordingOptions } from '../../../src/core/recording/ActiveRecording';
+import { Recorder } from '../../../src/core/recording/Recorder';
+import { openToolkit } from '../../../src/core/Toolkit';
+import { createTestServices, type TestServices } from '../createTestServices';
+import { listAllItems } from './libraryItems';
 import { readArchive } from './readArchive';
 
 export const RECORD_OPTIONS: RecordingOptions = { type: 'sim_recording', imageMode: 'every_frame' };
@@ -15,10 +14,6 @@ export function launchApp(services: TestServices) {
   jest.clearAllTimers();
   jest.setSystemTime(new Date(2027, 0, 7, 14, 5, 9));
   return openToolkit(services);
-}
-
-export function listAllItems(library: Library) {
-  return library.listItems({ types: ITEM_TYPES, limit: 100, offset: 0 });
 }
 
 /** Launches the app without screens and opens the camera, whose first frame is at time 0. */
@@ -37,7 +32,7 @@ export async function openRecorder<Services extends TestServices>(
     openedAtMs,
     advanceTo: (timeS: number) =>
       jest.advanceTimersByTimeAsync(openedAtMs + Math.round(timeS * 1000) - Date.now()),
-    listItems: () => listAllItems(toolkit.library),
+    listItems: () => listAllItems(toolkit),
     readItemArchive: (item) => readArchive(services.files.getBytes(item.filePath)),
     async recordItem(durationS = 1, options = RECORD_OPTIONS) {
       await recorder.start(options);

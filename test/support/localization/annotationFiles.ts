@@ -1,4 +1,4 @@
-import { encodeUtf8 } from '../../src/core/text/utf8';
+import { encodeUtf8 } from '../../../src/core/text/utf8';
 
 export function createAnnotationEntry(id: string, overrides: Record<string, unknown> = {}) {
   return {

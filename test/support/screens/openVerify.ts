@@ -1,8 +1,8 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
-import { addDemoProfile } from '../../dev/fakes/addDemoProfile';
-import { createTestServices } from './createTestServices';
-import { advanceTime, pressControl, renderApp } from './renderApp';
+import { addDemoProfile } from '../../../dev/fakes/addDemoProfile';
+import { createTestServices } from '../createTestServices';
+import { advanceTime, pressControl, renderApp } from '../renderApp';
 
 /** Goes from Home to the AR view of the demo map, and waits for the first response. */
 export async function openVerify(services = createTestServices()) {

@@ -1,6 +1,6 @@
-import { addDemoProfile } from '../../dev/fakes/addDemoProfile';
-import { FAKE_APP_SECRET } from '../../dev/fakes/FakeLocalizationService';
-import { enterText, openRoute, pressControl, renderApp } from './renderApp';
+import { addDemoProfile } from '../../../dev/fakes/addDemoProfile';
+import { FAKE_APP_SECRET } from '../../../dev/fakes/FakeLocalizationService';
+import { enterText, openRoute, pressControl, renderApp } from '../renderApp';
 
 const VALID_TEXT_BY_LABEL = {
   'Profile name': 'Head office',

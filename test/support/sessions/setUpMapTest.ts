@@ -1,10 +1,10 @@
-import { addDemoProfile } from '../../dev/fakes/addDemoProfile';
-import { MapTest } from '../../src/core/mapTest/MapTest';
-import { openToolkit } from '../../src/core/Toolkit';
-import { createTestServices } from './createTestServices';
-import { createWalk } from './createWalk';
-import { addRecording } from './libraryItems';
-import { ScriptedLocalizationService } from './ScriptedLocalizationService';
+import { addDemoProfile } from '../../../dev/fakes/addDemoProfile';
+import { MapTest } from '../../../src/core/mapTest/MapTest';
+import { openToolkit } from '../../../src/core/Toolkit';
+import { createTestServices } from '../createTestServices';
+import { createWalk } from '../createWalk';
+import { ScriptedLocalizationService } from '../localization/ScriptedLocalizationService';
+import { addRecording } from '../recording/libraryItems';
 
 /** Longer than any test of a short recording, with every back-off. */
 const MAX_TEST_DURATION_MS = 120_000;

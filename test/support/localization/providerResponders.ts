@@ -1,6 +1,6 @@
-import type { Pose } from '../../src/core/geometry/pose';
-import type { ProviderId } from '../../src/core/localization/providers/registry';
-import type { Responder, TestResponse } from './httpsServer';
+import type { Pose } from '../../../src/core/geometry/pose';
+import type { ProviderId } from '../../../src/core/localization/providers/registry';
+import type { Responder, TestResponse } from '../httpsServer';
 
 export const TEST_APP_KEY = 'client-7d41';
 export const TEST_APP_SECRET = 'secret-c0a81f3e';

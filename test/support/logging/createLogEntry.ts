@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { LogEntry } from '../../src/core/logging/LogEntry';
+import type { LogEntry } from '../../../src/core/logging/LogEntry';
 
 export function createLogEntry(overrides = {}): LogEntry {
   return {

@@ -1,5 +1,5 @@
-import { createTestServices } from './createTestServices';
-import { advanceTime, enterText, pressControl, renderApp } from './renderApp';
+import { createTestServices } from '../createTestServices';
+import { advanceTime, enterText, pressControl, renderApp } from '../renderApp';
 
 export async function openRecord(services = createTestServices()) {
   const app = await renderApp({ services });

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { createPose } from '../../src/core/geometry/pose';
+import { createPose } from '../../../src/core/geometry/pose';
 
 const createRangeArbitrary = (limit: number) =>
   fc.integer({ min: -1e6, max: 1e6 }).map((value) => (value / 1e6) * limit);

@@ -1,7 +1,7 @@
-import { CaptureSession } from '../../src/core/capture/CaptureSession';
-import { ITEM_TYPES } from '../../src/core/library/Item';
-import { RecordSession } from '../../src/core/recording/RecordSession';
-import type { Toolkit } from '../../src/core/Toolkit';
+import { CaptureSession } from '../../../src/core/capture/CaptureSession';
+import { ITEM_TYPES } from '../../../src/core/library/Item';
+import { RecordSession } from '../../../src/core/recording/RecordSession';
+import type { Toolkit } from '../../../src/core/Toolkit';
 
 /** Runs a tool without its screen, under fake timers. */
 async function addItem(toolkit: Toolkit, session, name: string, durationS: number) {
@@ -21,7 +21,7 @@ export function addCapture(toolkit: Toolkit, name: string, durationS = 3) {
   return addItem(toolkit, new CaptureSession(toolkit), name, durationS);
 }
 
-export function listAllItems({ library }: Toolkit) {
+export function listAllItems({ library }: Pick<Toolkit, 'library'>) {
   return library.listItems({ types: ITEM_TYPES, limit: 1000, offset: 0 });
 }
 
