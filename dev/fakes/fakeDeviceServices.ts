@@ -4,7 +4,7 @@ import appConfig from '../../app.json';
 import type { FilePicker, PickedFile } from '../../src/core/files/FilePicker';
 import type { SharedFile, ShareSheet } from '../../src/core/files/ShareSheet';
 import type { GeoLocation, LocationProvider } from '../../src/core/library/LocationProvider';
-import type { NetworkMonitor } from '../../src/core/localization/NetworkMonitor';
+import type { NetworkMonitor } from '../../src/core/network/NetworkMonitor';
 import type { Services } from '../../src/core/Services';
 import type { Unsubscribe } from '../../src/core/subscription';
 import type { AppLifecycleState } from '../../src/core/tracking/AppLifecycle';

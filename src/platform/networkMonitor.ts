@@ -1,7 +1,7 @@
 import type * as Network from 'expo-network';
 import { createNanoEvents } from 'nanoevents';
 
-import type { NetworkMonitor } from '../core/localization/NetworkMonitor';
+import type { NetworkMonitor } from '../core/network/NetworkMonitor';
 import type { AppLifecycle } from '../core/tracking/AppLifecycle';
 
 /**

@@ -2,11 +2,11 @@ import { JSONParser, TokenType } from '@streamparser/json';
 import * as v from 'valibot';
 
 import { UserFacingError } from '../errors';
+import { LINE_FEED } from '../text/utf8';
 import { TimeSlice } from '../TimeSlice';
 import { AnnotationSchema, MAX_ANNOTATION_COUNT, type Annotation } from './Annotation';
 
 const CHUNK_SIZE_BYTES = 2048;
-const LINE_FEED = 0x0a;
 
 /** Rejects with a `UserFacingError` that names the first invalid entry and its field. */
 export async function parseAnnotations(fileBytes: Uint8Array): Promise<Annotation[]> {

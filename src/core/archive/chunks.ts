@@ -1,13 +1,12 @@
 import { concatBytes } from '../concatBytes';
 import type { ReadableFile } from '../files/FileSystem';
-import { decodeUtf8 } from '../text/utf8';
+import { decodeUtf8, LINE_FEED } from '../text/utf8';
 import type { TimeSlice } from '../TimeSlice';
 import { ArchiveFormatError } from './ArchiveFormatError';
 
 const FILE_CHUNK_BYTES = 512 * 1024;
 /** Parsing this much text takes a few milliseconds without a JIT. It also limits a line's size. */
 const TEXT_BLOCK_BYTES = 16 * 1024;
-const LINE_FEED = 0x0a;
 
 /** Bytes that need not fit in memory. Each call passes all of them to `handleChunk`, in order. */
 export type ChunkSource = (handleChunk: (chunk: Uint8Array) => Promise<void>) => Promise<void>;

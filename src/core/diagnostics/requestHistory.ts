@@ -1,3 +1,4 @@
+import { countErrorsByCode } from '../sessions/requestResults';
 import { getSession, listRequests, listSessions } from '../sessions/sessionStorage';
 import type { VerifySession } from '../sessions/VerifySession';
 import { encodeUtf8 } from '../text/utf8';
@@ -38,13 +39,15 @@ async function readSessionHistory(
   session: VerifySession,
   timeSlice: TimeSlice,
 ): Promise<SessionHistory> {
-  const errorCounts: Record<string, number> = {};
+  const requests = await listRequests(storage, session.id);
   const lines: string[] = [];
-  for (const request of await listRequests(storage, session.id)) {
-    const { errorCode } = request;
-    if (errorCode !== null) errorCounts[errorCode] = (errorCounts[errorCode] ?? 0) + 1;
+  for (const request of requests) {
     lines.push(`${JSON.stringify(request)}\n`);
     await timeSlice.yieldIfExpired();
   }
-  return { session, errorCounts, requestBytes: encodeUtf8(lines.join('')) };
+  return {
+    session,
+    errorCounts: Object.fromEntries(countErrorsByCode(requests)),
+    requestBytes: encodeUtf8(lines.join('')),
+  };
 }

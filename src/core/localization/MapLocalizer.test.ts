@@ -174,7 +174,7 @@ describe('profile', () => {
 
   test.each(['network', 'timeout', 'http_429', 'http_503'])('stays ok after %s', async (code) => {
     const { toolkit, profile, localizeFrame, service, getTarget } = await createLocalizer();
-    await setTestResult(toolkit, profile.id, 'ok');
+    await setTestResult(toolkit, profile.id, 'ok', new Date().toISOString());
     service.localize.mockRejectedValue(new LocalizationError(code, 'Failure'));
     await localizeFrame();
     expect((await getTarget()).profile.lastTestResult).toBe('ok');

@@ -7,8 +7,9 @@ import type { Pose } from '../geometry/pose';
 import { RequestError } from '../network/RequestError';
 import { runWithTimeout } from '../network/runWithTimeout';
 import { storeConnectionTest } from '../profiles/connectionTest';
-import type { MapRef, MapTarget, TestResult } from '../profiles/Profile';
+import type { MapRef, MapTarget, ConnectionTestResult } from '../profiles/Profile';
 import { getConnection, setMapOrigin } from '../profiles/profileStorage';
+import type { RequestResult } from '../sessions/VerifySession';
 import type { Toolkit } from '../Toolkit';
 import type { CapturedImage } from '../tracking/ArDevice';
 import { createQueryImage, type QueryImage } from './createQueryImage';
@@ -28,7 +29,7 @@ export interface LocalizationAttempt {
   sentAt: string;
   /** Includes a token request and the retry after a rejected token, but not image encoding. */
   latencyMs: number;
-  result: 'localized' | 'not_found' | 'error';
+  result: RequestResult;
   /** `unauthorized` if the credentials were rejected, and `cancelled` if the caller aborted. */
   errorCode: string | null;
   errorMessage: string | null;
@@ -49,7 +50,7 @@ type Dependencies = Pick<
 export class MapLocalizer {
   private readonly service: LocalizationService;
   private token: AccessToken | null = null;
-  private storedTestResult: TestResult | null = null;
+  private storedTestResult: ConnectionTestResult | null = null;
 
   private constructor(
     private readonly toolkit: Dependencies,
@@ -97,7 +98,7 @@ export class MapLocalizer {
     const format = this.service.imageFormat;
     const rotationDeg = computeUprightRotationDeg(image.frame.worldFromCamera, portraitRotationDeg);
     let queryImage: QueryImage | null = null;
-    // Unlike the system clock, this one cannot be set during a request.
+    // A monotonic clock, because the system clock can be set during a request.
     let startMs = performance.now();
     let outcome: Outcome;
     try {
@@ -163,7 +164,7 @@ export class MapLocalizer {
     return new RequestError('internal', 'The phone could not process this request.');
   }
 
-  private async storeTestResult(result: TestResult): Promise<void> {
+  private async storeTestResult(result: ConnectionTestResult): Promise<void> {
     if (result === this.storedTestResult) return;
     const test = { connection: this.connection, result, testedAt: new Date().toISOString() };
     try {

@@ -40,7 +40,6 @@ export function isDrift(deviation: Deviation): boolean {
 }
 
 /** Whether a fix contradicts the previous one in position or in orientation. */
-export function isPoseJump(deviation: Deviation | null): boolean {
-  if (!deviation) return false;
+export function isPoseJump(deviation: Deviation): boolean {
   return isDrift(deviation) || deviation.rotationDeg > MAX_ROTATION_DEVIATION_DEG;
 }

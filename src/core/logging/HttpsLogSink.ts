@@ -2,7 +2,11 @@ import * as v from 'valibot';
 
 import { appendUrlPath, HttpsUrlSchema } from '../network/httpsUrl';
 import { assertSuccessStatus, RequestError } from '../network/RequestError';
-import { sendHttpsRequest, type HttpsRequest } from '../network/sendHttpsRequest';
+import {
+  sendHttpsRequest,
+  type HttpsRequest,
+  type HttpsResponse,
+} from '../network/sendHttpsRequest';
 import { decodeUtf8 } from '../text/utf8';
 import type { LogSink } from './LogSink';
 import {
@@ -11,8 +15,6 @@ import {
   LOGS_PATH,
   UploadResponseSchema,
 } from './uploadProtocol';
-
-type HttpsResponse = Awaited<ReturnType<typeof sendHttpsRequest>>;
 
 /** Throws for an unusable `serverUrl`, because a failed upload is not shown to anyone. */
 export function createHttpsLogSink(serverUrl: string): LogSink {
@@ -43,17 +45,17 @@ export function createHttpsLogSink(serverUrl: string): LogSink {
   };
 }
 
-/** A misconfigured proxy answers every request with 400, which must not empty the queue. */
+/** A misconfigured proxy responds to every request with 400, which must not empty the queue. */
 function isRefusal(response: HttpsResponse): boolean {
   const { status } = response;
   return status === 413 || (status === 400 && hasJsonBody(ErrorResponseSchema, response));
 }
 
-/** The status is not enough: a captive portal or a proxy's default page also answers with 200. */
+/** The status is not enough: a captive portal or a proxy's default page also has status 200. */
 function assertAcknowledgement(schema: v.GenericSchema, response: HttpsResponse): void {
   assertSuccessStatus(response.status);
   if (hasJsonBody(schema, response)) return;
-  throw new RequestError('invalid_response', 'The answer is not from the log server.');
+  throw new RequestError('invalid_response', 'The response is not from the log server.');
 }
 
 function hasJsonBody(schema: v.GenericSchema, { bodyBytes }: HttpsResponse): boolean {

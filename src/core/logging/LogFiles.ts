@@ -1,14 +1,13 @@
 import { Mutex } from 'async-mutex';
 
 import type { FileSystem } from '../files/FileSystem';
-import { encodeUtf8 } from '../text/utf8';
+import { encodeUtf8, LINE_FEED } from '../text/utf8';
 
 const LOG_DIRECTORY = 'logs';
 const CURRENT_PATH = `${LOG_DIRECTORY}/current.jsonl`;
 const PREVIOUS_PATH = `${LOG_DIRECTORY}/previous.jsonl`;
 const MAX_FILE_BYTES = 1_000_000;
 const MAX_UNWRITTEN_LINE_COUNT = 500;
-const LINE_FEED = 0x0a;
 
 export interface LogFile {
   /** The path in the data directory. */

@@ -1,17 +1,9 @@
-/** The only fields that a log entry can hold. */
-export interface LogFields {
-  itemId?: string;
-  itemType?: string;
-  sessionId?: string;
-  provider?: string;
-  result?: string;
+import type { LogEntry } from './LogEntry';
+
+/** The allow-list of `LogFieldsSchema`, without the fields that only `logError` sets. */
+export type LogFields = Omit<LogEntry['fields'], 'errorCode' | 'errorName' | 'stackFrames'> & {
   errorCode?: string | null;
-  stopReason?: string;
-  latencyMs?: number;
-  durationMs?: number;
-  sizeBytes?: number;
-  count?: number;
-}
+};
 
 /** `eventName` is a constant in snake case. Neither method throws or blocks. */
 export interface Logger {

@@ -20,7 +20,7 @@ export interface MapTestSnapshot {
   backoffMessage: string | null;
 }
 
-/** Sends a recording's images to a map, one at a time, and stores the answers as a session. */
+/** Sends a recording's images to a map, one at a time, and stores the results as a session. */
 export class MapTest {
   private abortController = new AbortController();
   private resultCounts = NO_RESULTS;

@@ -12,13 +12,13 @@ import { isTracked } from '../tracking/segments';
 import {
   INITIAL_LOCALIZATION_STATUS,
   reduceLocalizationStatus,
-  type LocalizationEvent,
+  type LocalizationStatusEvent,
 } from '../verify/localizationStatus';
 import type { QueryFrame } from './RecordingInput';
 
 const FRAMES_PER_TIME_CHECK = 100;
 
-/** Writes a recording's frames and the answers to its images as a session, with Verify's states. */
+/** Writes a recording's frames and the results of its images as a session, with Verify's states. */
 export class SessionReplay {
   private readonly timeSlice = new TimeSlice();
   private status = INITIAL_LOCALIZATION_STATUS;
@@ -39,7 +39,7 @@ export class SessionReplay {
     }
   }
 
-  /** The answer takes effect at its query frame, so that latency does not affect a comparison. */
+  /** The result takes effect at its query frame, so that latency does not affect a comparison. */
   addAttempt(attempt: LocalizationAttempt, queryFrame: QueryFrame): void {
     const { mapFromCamera } = attempt;
     let deviation: Deviation | null = null;
@@ -68,7 +68,7 @@ export class SessionReplay {
     this.writer.addFrame(frame, { localizationState: this.status.state });
   }
 
-  private dispatchEvent(event: LocalizationEvent): void {
+  private dispatchEvent(event: LocalizationStatusEvent): void {
     this.status = reduceLocalizationStatus(this.status, event);
   }
 }

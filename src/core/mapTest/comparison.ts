@@ -4,6 +4,7 @@ import { formatTimeRange } from '../sessions/report/formatValues';
 import { getMiddleItem, groupConsecutive, selectLargest } from '../sessions/report/lists';
 import { loadReport, type SessionReport } from '../sessions/report/SessionReport';
 import { SIMULATION_CAVEAT, type Statement } from '../sessions/report/verdict';
+import { isConclusive } from '../sessions/requestResults';
 import type { LocalizationRequest, VerifySession } from '../sessions/VerifySession';
 import { formatCount } from '../text/format';
 import type { Toolkit } from '../Toolkit';
@@ -12,7 +13,8 @@ const MAX_LISTED_CHANGE_COUNT = 20;
 
 export const TEST_NAMES = ['A', 'B'] as const;
 
-type CountByTest = Record<(typeof TEST_NAMES)[number], number>;
+type TestName = (typeof TEST_NAMES)[number];
+type CountByTest = Record<TestName, number>;
 
 /** Two map tests of one recording. */
 export interface Comparison {
@@ -26,10 +28,10 @@ export interface Comparison {
   changeCount: number;
 }
 
-/** An image that both tests got an answer for. */
+/** An image that has a conclusive result in both tests. */
 interface RequestPair extends Pick<LocalizationRequest, 'elapsedMs' | 'worldFromCamera'> {
   /** The only test that localized the image. Null if the results are equal. */
-  localizedOnlyIn: 'A' | 'B' | null;
+  localizedOnlyIn: TestName | null;
 }
 
 export async function loadComparison(
@@ -43,30 +45,21 @@ export async function loadComparison(
   if (sourceItemId === null || sourceItemId !== reportB.session.sourceItemId) {
     throw new UserFacingError('Only two tests of the same recording can be compared.');
   }
-  const pairs = pairRequests(reportA.requests, reportB.requests);
+  const pairs = pairRequests(
+    reportA.requests.filter(isConclusive),
+    reportB.requests.filter(isConclusive),
+  );
   const changes = groupConsecutive(
     pairs,
     (previous, next) => previous.localizedOnlyIn === next.localizedOnlyIn,
   ).filter((group) => group[0].localizedOnlyIn !== null);
   const longestChanges = selectLargest(changes, MAX_LISTED_CHANGE_COUNT, (change) => change.length);
-  const changeMarkers = [
-    ...longestChanges.flatMap((change, index) => markPair(getMiddleItem(change), `${index + 1}`)),
-    ...changes.flat().flatMap((pair) => markPair(pair)),
-  ];
-  const longerReport = reportA.requests.length > reportB.requests.length ? reportA : reportB;
-  // One path gives both plans the same scale, also if a test is incomplete.
-  const { paths } = getPlan(longerReport);
-  const [planA, planB] = [reportA, reportB].map((report) => {
-    const resultMarkers = getPlan(report).markers.filter((marker) => marker.label === undefined);
-    return { paths, markers: [...changeMarkers, ...resultMarkers] };
-  });
+  const unpairedCount = Math.max(reportA.requests.length, reportB.requests.length) - pairs.length;
+  const driftCounts = { A: reportA.figures.driftCount ?? 0, B: reportB.figures.driftCount ?? 0 };
   return {
     reports: [reportA, reportB],
-    plans: [planA, planB],
-    verdict: describePairs(pairs, longerReport.requests.length - pairs.length, {
-      A: reportA.figures.driftCount ?? 0,
-      B: reportB.figures.driftCount ?? 0,
-    }),
+    plans: createComparisonPlans(reportA, reportB, listChangeMarkers(changes, longestChanges)),
+    verdict: describePairs(pairs, unpairedCount, driftCounts),
     caveats: listComparisonCaveats([reportA.session, reportB.session]),
     listedChanges: longestChanges.map((change) => ({
       title: `Only ${change[0].localizedOnlyIn} localized`,
@@ -76,7 +69,6 @@ export async function loadComparison(
   };
 }
 
-/** An error is no result, so an image that has one in either test has no pair. */
 function pairRequests(
   requestsA: LocalizationRequest[],
   requestsB: LocalizationRequest[],
@@ -85,7 +77,7 @@ function pairRequests(
   const pairs: RequestPair[] = [];
   for (const { frameTimestampUs, result: resultB, elapsedMs, worldFromCamera } of requestsB) {
     const resultA = resultsA.get(frameTimestampUs);
-    if (resultA === undefined || resultA === 'error' || resultB === 'error') continue;
+    if (resultA === undefined) continue;
     const localizedTest = resultA === 'localized' ? 'A' : 'B';
     const localizedOnlyIn = resultA === resultB ? null : localizedTest;
     pairs.push({ elapsedMs, worldFromCamera, localizedOnlyIn });
@@ -93,9 +85,37 @@ function pairRequests(
   return pairs;
 }
 
+function listChangeMarkers(
+  changes: RequestPair[][],
+  numberedChanges: RequestPair[][],
+): PlanMarker[] {
+  return [
+    ...numberedChanges.flatMap((change, index) => markPair(getMiddleItem(change), `${index + 1}`)),
+    ...changes.flat().flatMap((pair) => markPair(pair)),
+  ];
+}
+
 function markPair({ worldFromCamera }: RequestPair, label?: string): PlanMarker[] {
   if (!worldFromCamera) return [];
   return [{ kind: 'changed', position: getPlanPoint(worldFromCamera), label }];
+}
+
+/** Both plans have the longer path, so their scale is the same even if a test is incomplete. */
+function createComparisonPlans(
+  reportA: SessionReport,
+  reportB: SessionReport,
+  changeMarkers: PlanMarker[],
+): Comparison['plans'] {
+  const longerReport = reportA.requests.length > reportB.requests.length ? reportA : reportB;
+  const { paths } = getPlan(longerReport);
+  return [
+    { paths, markers: [...changeMarkers, ...listUnlabeledMarkers(reportA)] },
+    { paths, markers: [...changeMarkers, ...listUnlabeledMarkers(reportB)] },
+  ];
+}
+
+function listUnlabeledMarkers(report: SessionReport): PlanMarker[] {
+  return getPlan(report).markers.filter((marker) => marker.label === undefined);
 }
 
 /** A recording has one world frame, so its report has at most one plan. */

@@ -19,7 +19,7 @@ export interface HttpsRequest extends TimeoutOptions {
   maxResponseBytes?: number;
 }
 
-interface HttpsResponse {
+export interface HttpsResponse {
   status: number;
   bodyBytes: Uint8Array;
 }

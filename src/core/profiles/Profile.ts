@@ -1,7 +1,7 @@
 import type { GeodeticPosition, ServiceConnection } from '../localization/LocalizationService';
 
 /** `failed` means that the service rejected the credentials. No other error is a result. */
-export type TestResult = 'ok' | 'failed';
+export type ConnectionTestResult = 'ok' | 'failed';
 
 /** A map of a provider. `id` is the app's identifier and `mapId` is the provider's. */
 export interface MapRef {
@@ -20,7 +20,7 @@ export interface Profile extends Omit<ServiceConnection, 'appSecret'> {
   name: string;
   createdAt: string;
   lastTestedAt: string | null;
-  lastTestResult: TestResult | 'untested';
+  lastTestResult: ConnectionTestResult | 'untested';
   maps: MapRef[];
 }
 

@@ -1,13 +1,13 @@
 import { isUnauthorizedError, type ServiceConnection } from '../localization/LocalizationService';
 import { runWithTimeout } from '../network/runWithTimeout';
 import type { Toolkit } from '../Toolkit';
-import type { Profile, TestResult } from './Profile';
+import type { Profile, ConnectionTestResult } from './Profile';
 import { getConnection, getProfile, setTestResult, type ProfileStores } from './profileStorage';
 
 /** A result holds only for the `connection` that produced it. */
 export interface ConnectionTest {
   connection: ServiceConnection;
-  result: TestResult;
+  result: ConnectionTestResult;
   testedAt: string;
 }
 

@@ -1,7 +1,7 @@
 import { UserFacingError } from '../errors';
 import type { GeodeticPosition, ServiceConnection } from '../localization/LocalizationService';
 import type { Toolkit } from '../Toolkit';
-import type { MapRef, MapTarget, Profile, TestResult } from './Profile';
+import type { MapRef, MapTarget, Profile, ConnectionTestResult } from './Profile';
 
 /** A profile's secret is stored under the profile's ID. */
 export type ProfileStores = Pick<Toolkit, 'database' | 'secretStore'>;
@@ -49,8 +49,8 @@ export async function getConnection(
 export function setTestResult(
   { database }: Pick<Toolkit, 'database'>,
   profileId: string,
-  result: TestResult,
-  testedAt = new Date().toISOString(),
+  result: ConnectionTestResult,
+  testedAt: string,
 ): Promise<void> {
   return database.execute('UPDATE profiles SET lastTestResult = ?, lastTestedAt = ? WHERE id = ?', [
     result,
@@ -70,7 +70,7 @@ export function setMapOrigin(
   ]);
 }
 
-/** Also deletes its secret, maps and annotations. The profile stays if its secret does. */
+/** Also deletes its secret, maps and annotations. If the secret store fails, nothing is deleted. */
 export function deleteProfile(
   { database, secretStore }: ProfileStores,
   profileId: string,

@@ -1,5 +1,5 @@
-import { isPoseJump } from '../localization/drift';
-import { ANSWER_VALIDITY_MS, type LocalizationRequest } from './VerifySession';
+import { hasPoseJump, isConclusive } from './requestResults';
+import { RESULT_VALIDITY_MS, type LocalizationRequest } from './VerifySession';
 
 /**
  * Counts the time in the `localized` state that fixes support. The state alone would overstate it,
@@ -7,7 +7,7 @@ import { ANSWER_VALIDITY_MS, type LocalizationRequest } from './VerifySession';
  */
 export class LocalizedTimeCounter {
   private confirmedMs = 0;
-  /** The time since the last fix. The next answer confirms or cancels it. */
+  /** The time since the last fix. The next conclusive result confirms or cancels it. */
   private unconfirmedMs = 0;
   private validUntilElapsedMs = 0;
 
@@ -20,11 +20,11 @@ export class LocalizedTimeCounter {
     this.unconfirmedMs += Math.min(durationMs, remainingValidityMs);
   }
 
-  addRequest({ result, elapsedMs, deviation }: LocalizationRequest): void {
-    if (result === 'error') return;
-    const isProblem = result === 'not_found' || isPoseJump(deviation);
-    if (!isProblem) this.confirmedMs += this.unconfirmedMs;
+  addRequest(request: LocalizationRequest): void {
+    if (!isConclusive(request)) return;
+    const isFix = request.result === 'localized';
+    if (isFix && !hasPoseJump(request)) this.confirmedMs += this.unconfirmedMs;
     this.unconfirmedMs = 0;
-    this.validUntilElapsedMs = result === 'localized' ? elapsedMs + ANSWER_VALIDITY_MS : 0;
+    this.validUntilElapsedMs = isFix ? request.elapsedMs + RESULT_VALIDITY_MS : 0;
   }
 }

@@ -177,7 +177,7 @@ export class SessionWriter {
   }
 
   /** The world frame and the frame clock start again with the next frame. */
-  addCameraRestart(): void {
+  addCameraStop(): void {
     if (this.lastTimestampUs === null) return;
     this.lastTimestampUs = null;
     this.runIndex++;

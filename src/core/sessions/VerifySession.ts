@@ -4,8 +4,8 @@ import type { ProviderId } from '../localization/providers/registry';
 import type { TrackingState } from '../tracking/trackingState';
 
 export const CHECKPOINT_TIMEOUT_MS = 10_000;
-/** How long an answer stands for the walk: Verify's 10 s between checks, and 2 s for a late one. */
-export const ANSWER_VALIDITY_MS = 12_000;
+/** How long a conclusive result is valid: Verify's check interval of 10 s, and a margin of 2 s. */
+export const RESULT_VALIDITY_MS = 12_000;
 
 export type LocalizationState = 'idle' | 'requesting' | 'localized' | 'failed';
 export type RequestResult = 'localized' | 'not_found' | 'error';

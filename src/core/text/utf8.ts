@@ -1,3 +1,5 @@
+export const LINE_FEED = 0x0a;
+
 const encoder = new TextEncoder();
 const decoder = new TextDecoder();
 

@@ -3,7 +3,7 @@ import type { SessionWriter } from '../sessions/SessionWriter';
 import { CHECKPOINT_TIMEOUT_MS } from '../sessions/VerifySession';
 import type { CheckpointInterruption, NoticeSlot } from './NoticeSlot';
 
-/** An image that was taken further from a checkpoint says nothing about it. */
+/** The maximum distance from a checkpoint of a query frame that counts for it. */
 const CHECKPOINT_RADIUS_M = 2;
 
 export interface RunningCheckpoint {
@@ -45,7 +45,7 @@ export class CheckpointTimer {
   }
 
   addNotFound(worldFromQueryCamera: Pose): void {
-    // Until the time runs, a result belongs to a request from before the checkpoint.
+    // While `elapsedMs` is 0, a result belongs to a request from before the checkpoint.
     if (!this.running || this.running.elapsedMs === 0) return;
     this.hasNotFoundAtCheckpoint ||= isAtCheckpoint(this.running, worldFromQueryCamera);
     if (!this.hasNotFoundAtCheckpoint) this.interrupt('moved');

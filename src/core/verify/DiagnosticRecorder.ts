@@ -30,10 +30,11 @@ export class DiagnosticRecorder {
   async stop(): Promise<void> {
     const wasRecording = this.recorder.getSnapshot().status !== 'idle';
     const item = await this.recorder.stop();
-    // Only now, because a recording that is still starting has not read the buffer.
+    // After the recorder, because a recording that is still starting has not read the buffer.
     this.preTrigger.stop();
-    if (wasRecording && !item)
+    if (wasRecording && !item) {
       throw new UserFacingError('The diagnostic recording couldn’t be saved.');
+    }
   }
 
   startRecording(annotations: Annotation[]): Promise<void> {
@@ -64,8 +65,9 @@ export class DiagnosticRecorder {
     }
     const fields = { result, latencyMs, errorCode, mapId: this.mapId, mapFromCamera };
     this.addEvent({ type: 'localization', timestampUs, ...fields });
-    if (deviation && isDrift(deviation))
+    if (deviation && isDrift(deviation)) {
       this.addEvent({ type: 'drift', timestampUs, ...deviation });
+    }
   }
 
   addEvent(event: RecordingEvent): void {

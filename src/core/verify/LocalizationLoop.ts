@@ -14,7 +14,7 @@ import type { FrameClock } from './FrameClock';
 import {
   INITIAL_LOCALIZATION_STATUS,
   reduceLocalizationStatus,
-  type LocalizationEvent,
+  type LocalizationStatusEvent,
 } from './localizationStatus';
 import { RequestScheduler } from './RequestScheduler';
 
@@ -79,7 +79,7 @@ export class LocalizationLoop {
   /** Call after a tracking loss or a discontinuity. */
   addTrackingInterruption(): void {
     this.invalidatePendingRequest();
-    this.dispatch({ type: 'tracking_interrupted' });
+    this.dispatchEvent({ type: 'tracking_interrupted' });
   }
 
   /** The next frame has a new world frame, in which no earlier fix is valid. */
@@ -93,7 +93,7 @@ export class LocalizationLoop {
   discardFix(): void {
     this.invalidatePendingRequest();
     this.scheduler.skipDelay();
-    this.dispatch({ type: 'fix_discarded' });
+    this.dispatchEvent({ type: 'fix_discarded' });
   }
 
   /** The response is ignored. */
@@ -124,7 +124,7 @@ export class LocalizationLoop {
       this.listener.onImageCaptured({ frame, jpegBytes });
       if (request.isStale || !this.canQuery(frame)) return;
       this.scheduler.addRequest(startedAtMs);
-      this.dispatch({ type: 'request_sent' });
+      this.dispatchEvent({ type: 'request_sent' });
       request.completion = this.localizer
         .localizeImage({ frame, jpegBytes }, portraitRotationDeg, signal)
         .then((attempt) => {
@@ -137,7 +137,7 @@ export class LocalizationLoop {
       this.toolkit.logger.logError('query_failed', error);
       this.scheduler.addRequest(startedAtMs);
       this.scheduler.addResponse('error', this.clock.nowMs);
-      this.dispatch({ type: 'request_failed' });
+      this.dispatchEvent({ type: 'request_failed' });
     } finally {
       if (this.pendingRequest === request) this.pendingRequest = null;
     }
@@ -152,11 +152,11 @@ export class LocalizationLoop {
     let deviation: Deviation | null = null;
     this.scheduler.addResponse(attempt.result, this.clock.nowMs);
     if (attempt.errorCode === 'unauthorized') {
-      this.dispatch({ type: 'credentials_rejected' });
+      this.dispatchEvent({ type: 'credentials_rejected' });
     } else if (!isStale && mapFromCamera) {
       deviation = this.replaceFix({ worldFromCamera: queryFrame.worldFromCamera, mapFromCamera });
     } else if (!isStale) {
-      this.dispatch({ type: 'request_failed' });
+      this.dispatchEvent({ type: 'request_failed' });
     }
     this.listener.onRequestCompleted({ attempt, queryFrame, deviation });
   }
@@ -164,7 +164,7 @@ export class LocalizationLoop {
   private replaceFix(fix: LocalizationFix): Deviation | null {
     const deviation = this.lastMapFromWorld && computeDeviation(this.lastMapFromWorld, fix);
     this.lastMapFromWorld = computeMapFromWorld(fix);
-    this.dispatch({
+    this.dispatchEvent({
       type: 'fix_received',
       fix: { mapFromWorld: this.lastMapFromWorld, receivedAtMs: this.clock.nowMs },
       isDrift: deviation !== null && isDrift(deviation),
@@ -176,7 +176,7 @@ export class LocalizationLoop {
     if (this.pendingRequest) this.pendingRequest.isStale = true;
   }
 
-  private dispatch(event: LocalizationEvent): void {
+  private dispatchEvent(event: LocalizationStatusEvent): void {
     this.status = reduceLocalizationStatus(this.status, event);
   }
 }

@@ -47,7 +47,9 @@ export class MapAnnotations {
     if (!mapOrigin || this.mapOrigin) return;
     this.mapOrigin = mapOrigin;
     this.items = [];
-    this.load().catch((error: Error) => (this.fetchError = error));
+    this.load().catch((error: Error) => {
+      this.fetchError = error;
+    });
   }
 
   /** Never rejects: a failure becomes `fetchError`, and the stored annotations stay. */

@@ -77,7 +77,9 @@ export class Verifier {
     this.subscriptions = [
       arSession.events.on('frame', (frame) => this.handleFrame(frame)),
       arSession.events.on('stop', () => this.handleCameraStop()),
-      network.addListener((isOnline) => isOnline && void this.annotations.refresh()),
+      network.addListener((isOnline) => {
+        if (isOnline) void this.annotations.refresh();
+      }),
     ];
     this.diagnostics.startBuffering();
     if (network.isOnline()) void this.annotations.refresh();
@@ -206,6 +208,6 @@ export class Verifier {
     // A notice offers to record the pre-trigger buffer, which the stop empties.
     this.notices.clearNotice();
     this.checkpoints.interrupt('camera_stopped');
-    this.sessionWriter.addCameraRestart();
+    this.sessionWriter.addCameraStop();
   }
 }

@@ -17,7 +17,7 @@ interface LocalizationStatus {
   areCredentialsRejected: boolean;
 }
 
-export type LocalizationEvent =
+export type LocalizationStatusEvent =
   | { type: 'request_sent' }
   | { type: 'fix_received'; fix: CurrentFix; isDrift: boolean }
   | { type: 'request_failed' }
@@ -34,7 +34,7 @@ export const INITIAL_LOCALIZATION_STATUS: LocalizationStatus = {
 
 export function reduceLocalizationStatus(
   status: LocalizationStatus,
-  event: LocalizationEvent,
+  event: LocalizationStatusEvent,
 ): LocalizationStatus {
   const isLocalized = status.state === 'localized';
   switch (event.type) {

@@ -60,7 +60,7 @@ describe('a Verify session of 32 s', () => {
 
   test('counts errors separately from not_found', () => {
     expect(report.session).toMatchObject({ localizedCount: 4, notFoundCount: 1, errorCount: 1 });
-    expect(report.figures.errorCounts).toEqual([{ errorCode: 'http_503', count: 1 }]);
+    expect(report.figures.errorCountByCode).toEqual(new Map([['http_503', 1]]));
   });
 
   test('has the latency percentiles of 200, 300, 400, 500 and 600 ms', () => {

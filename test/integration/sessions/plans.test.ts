@@ -28,7 +28,7 @@ async function createPlansWithRestart(requests) {
     writer.addRequest(createAttempt(request, trueFrame), frame, null);
   }
   addRequest(FIRST_FIX, createFrame(0), createFrame(0).worldFromCamera);
-  writer.addCameraRestart();
+  writer.addCameraStop();
   for (const [index, request] of requests.entries()) {
     const frame = createFrame(10 + 2 * index);
     addRequest(request, frame, composePoses(NEW_WORLD_FROM_WORLD, frame.worldFromCamera));

@@ -9,7 +9,7 @@ import { convertToPose, PositionSchema, RotationSchema } from '../poseSchemas';
 import { parseResponse, requestJson } from './jsonResponse';
 import type { Provider, ProviderAdapter } from './Provider';
 
-/** The token endpoint answers a wrong secret with 404. */
+/** The token endpoint responds to a wrong secret with 404. */
 const REJECTED_CREDENTIAL_STATUSES = [400, 401, 403, 404];
 
 const ErrorSchema = v.union([v.object({ message: v.string() }), v.object({ error: v.string() })]);

@@ -3,12 +3,12 @@ import type { Toolkit } from '../../Toolkit';
 import { getSession, listCheckpoints, listPathPoints, listRequests } from '../sessionStorage';
 import type { SessionData } from '../VerifySession';
 import { computeFigures, type ReportFigures } from './figures';
-import { selectFindings, type Findings } from './findings';
+import { selectFindings, type ReportFindings } from './findings';
 import { createReportPlans, type ReportPlan } from './plans';
 
 export interface SessionReport extends Omit<SessionData, 'pathPoints'> {
   figures: ReportFigures;
-  findings: Findings;
+  findings: ReportFindings;
   plans: ReportPlan[];
 }
 

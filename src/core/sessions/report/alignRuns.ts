@@ -2,6 +2,9 @@ import { composePoses, invertPose, type Pose } from '../../geometry/pose';
 import { computeMapFromWorld, type LocalizationFix } from '../../localization/drift';
 import type { LocalizationRequest } from '../VerifySession';
 
+/** The displacement of a point at a distance of 6 m. */
+const ERROR_M_PER_DEG = 0.1;
+
 /**
  * Returns `planFromWorld` for each run that has a fix. The map frame only relates the runs: it need
  * not be aligned with gravity, so the plan frame is the world frame of the first of them.
@@ -22,8 +25,9 @@ function selectFixByRun(requests: LocalizationRequest[]): Map<number, Localizati
   const fixByRun = new Map<number, LocalizationFix & { errorM: number }>();
   for (const { runIndex, worldFromCamera, mapFromCamera, deviation } of requests) {
     if (!worldFromCamera || !mapFromCamera) continue;
-    // One degree moves a point 6 m away by 0.1 m.
-    const errorM = deviation ? deviation.translationM + deviation.rotationDeg / 10 : Infinity;
+    const errorM = deviation
+      ? deviation.translationM + deviation.rotationDeg * ERROR_M_PER_DEG
+      : Infinity;
     const bestFix = fixByRun.get(runIndex);
     if (bestFix && bestFix.errorM <= errorM) continue;
     fixByRun.set(runIndex, { worldFromCamera, mapFromCamera, errorM });

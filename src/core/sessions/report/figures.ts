@@ -1,7 +1,8 @@
 import { quantile } from 'simple-statistics';
 
 import { isDrift, type Deviation } from '../../localization/drift';
-import { ANSWER_VALIDITY_MS, type LocalizationRequest, type SessionData } from '../VerifySession';
+import { countErrorsByCode, isConclusive } from '../requestResults';
+import { RESULT_VALIDITY_MS, type LocalizationRequest, type SessionData } from '../VerifySession';
 
 const CONSISTENCY_THRESHOLDS: Deviation[] = [
   { translationM: 0.25, rotationDeg: 2 },
@@ -13,7 +14,7 @@ const CONSISTENCY_THRESHOLDS: Deviation[] = [
 export interface ReportFigures {
   timeToFirstFixMs: number | null;
   localizedTimeFraction: number | null;
-  /** The time that is more than `ANSWER_VALIDITY_MS` after the last answer, or after the start. */
+  /** The time beyond `RESULT_VALIDITY_MS` after the last conclusive result, or after the start. */
   untestedDurationMs: number;
   latencyP50Ms: number | null;
   latencyP95Ms: number | null;
@@ -21,38 +22,41 @@ export interface ReportFigures {
   comparedFixCount: number;
   consistency: { threshold: Deviation; fraction: number | null }[];
   driftCount: number | null;
-  errorCounts: { errorCode: string; count: number }[];
+  errorCountByCode: Map<string, number>;
 }
 
 export function computeFigures({ session, requests }: SessionData): ReportFigures {
-  const answeredRequests = requests.filter((request) => request.result !== 'error');
-  const latenciesMs = answeredRequests.map((request) => request.latencyMs);
-  const hasAnswers = answeredRequests.length > 0;
+  const conclusiveRequests = requests.filter(isConclusive);
+  const latenciesMs = conclusiveRequests.map((request) => request.latencyMs);
+  const hasResults = conclusiveRequests.length > 0;
   const firstFix = requests.find((request) => request.result === 'localized');
   const deviations = requests.map((request) => request.deviation).filter((value) => value !== null);
   return {
     timeToFirstFixMs: firstFix ? firstFix.elapsedMs + firstFix.latencyMs : null,
-    localizedTimeFraction: hasAnswers
+    localizedTimeFraction: hasResults
       ? computeFraction(session.localizedDurationMs, session.durationMs)
       : null,
-    untestedDurationMs: computeUntestedDurationMs(answeredRequests, session.durationMs),
-    latencyP50Ms: hasAnswers ? quantile(latenciesMs, 0.5) : null,
-    latencyP95Ms: hasAnswers ? quantile(latenciesMs, 0.95) : null,
+    untestedDurationMs: computeUntestedDurationMs(conclusiveRequests, session.durationMs),
+    latencyP50Ms: hasResults ? quantile(latenciesMs, 0.5) : null,
+    latencyP95Ms: hasResults ? quantile(latenciesMs, 0.95) : null,
     comparedFixCount: deviations.length,
     consistency: CONSISTENCY_THRESHOLDS.map((threshold) => {
       const withinCount = deviations.filter((deviation) => isWithin(deviation, threshold)).length;
       return { threshold, fraction: computeFraction(withinCount, deviations.length) };
     }),
     driftCount: deviations.length > 0 ? deviations.filter(isDrift).length : null,
-    errorCounts: countErrorsByCode(requests),
+    errorCountByCode: countErrorsByCode(requests),
   };
 }
 
-function computeUntestedDurationMs(answers: LocalizationRequest[], durationMs: number): number {
+function computeUntestedDurationMs(
+  conclusiveRequests: LocalizationRequest[],
+  durationMs: number,
+): number {
   let untestedDurationMs = 0;
   let startMs = 0;
-  for (const endMs of [...answers.map((answer) => answer.elapsedMs), durationMs]) {
-    untestedDurationMs += Math.max(0, endMs - startMs - ANSWER_VALIDITY_MS);
+  for (const endMs of [...conclusiveRequests.map((request) => request.elapsedMs), durationMs]) {
+    untestedDurationMs += Math.max(0, endMs - startMs - RESULT_VALIDITY_MS);
     startMs = endMs;
   }
   return untestedDurationMs;
@@ -67,12 +71,4 @@ function isWithin(deviation: Deviation, threshold: Deviation): boolean {
     deviation.translationM <= threshold.translationM &&
     deviation.rotationDeg <= threshold.rotationDeg
   );
-}
-
-function countErrorsByCode(requests: LocalizationRequest[]): ReportFigures['errorCounts'] {
-  const counts = new Map<string, number>();
-  for (const { errorCode } of requests) {
-    if (errorCode !== null) counts.set(errorCode, (counts.get(errorCode) ?? 0) + 1);
-  }
-  return Array.from(counts, ([errorCode, count]) => ({ errorCode, count }));
 }

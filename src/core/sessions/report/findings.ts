@@ -1,6 +1,7 @@
 import { computeDistanceM, computeViewDirection } from '../../geometry/pose';
-import { isDrift, isPoseJump, type Deviation } from '../../localization/drift';
+import { isDrift } from '../../localization/drift';
 import { formatCount } from '../../text/format';
+import { hasPoseJump, isConclusive, type ComparedFix } from '../requestResults';
 import type { Checkpoint, LocalizationRequest, SessionData } from '../VerifySession';
 import { formatElapsedTime, formatTimeRange } from './formatValues';
 import { getMiddleItem, groupConsecutive, selectLargest } from './lists';
@@ -11,19 +12,19 @@ const MAX_NEARBY_DISTANCE_M = 3;
 /** The view direction at 45° below the horizon, as of a phone that is lowered for typing. */
 const MAX_DOWNWARD_VIEW_Y = -Math.SQRT1_2;
 
-type Location = Pick<Checkpoint, 'runIndex' | 'elapsedMs' | 'worldFromCamera'>;
+export type WalkLocation = Pick<Checkpoint, 'runIndex' | 'elapsedMs' | 'worldFromCamera'>;
 
 /** A position at which the site did not work. */
-export interface Finding {
+export interface ReportFinding {
   kind: 'not_found' | 'drift' | 'checkpoint';
   title: string;
   detail: string;
-  location: Location;
+  location: WalkLocation;
 }
 
-export interface Findings {
+export interface ReportFindings {
   /** The worst of each kind, in time order. The plan numbers them from 1. */
-  listed: Finding[];
+  listed: ReportFinding[];
   totalCount: number;
   /** Sequences of `not_found` results without a fix between them. */
   gapCount: number;
@@ -32,14 +33,12 @@ export interface Findings {
   failedCheckpointCount: number;
 }
 
-type ComparedFix = LocalizationRequest & { deviation: Deviation };
-
-export function selectFindings({ requests, checkpoints }: SessionData): Findings {
+export function selectFindings({ requests, checkpoints }: SessionData): ReportFindings {
   const gaps = groupConsecutive(
-    requests.filter((request) => request.result !== 'error'),
+    requests.filter(isConclusive),
     (previous, next) => previous.result === next.result && previous.runIndex === next.runIndex,
   ).filter((group) => group[0].result === 'not_found');
-  const jumps = requests.filter(isJump);
+  const jumps = requests.filter(hasPoseJump);
   const failedCheckpoints = checkpoints.filter((checkpoint) => checkpoint.result === 'failed');
 
   const longestGaps = selectLargest(gaps, MAX_LISTED_COUNT, (gap) => gap.length);
@@ -58,11 +57,7 @@ export function selectFindings({ requests, checkpoints }: SessionData): Findings
   };
 }
 
-export function isJump(request: LocalizationRequest): request is ComparedFix {
-  return isPoseJump(request.deviation);
-}
-
-function createGapFinding(gap: LocalizationRequest[], checkpoints: Checkpoint[]): Finding {
+function createGapFinding(gap: LocalizationRequest[], checkpoints: Checkpoint[]): ReportFinding {
   const location = getMiddleItem(gap);
   const cause = gap.every(isCameraPointingDown) ? ', with the camera pointing down' : '';
   return {
@@ -77,7 +72,7 @@ function isCameraPointingDown({ worldFromCamera }: LocalizationRequest): boolean
   return worldFromCamera !== null && computeViewDirection(worldFromCamera)[1] < MAX_DOWNWARD_VIEW_Y;
 }
 
-function createJumpFinding(fix: ComparedFix, checkpoints: Checkpoint[]): Finding {
+function createJumpFinding(fix: ComparedFix, checkpoints: Checkpoint[]): ReportFinding {
   const { deviation } = fix;
   const jump = isDrift(deviation)
     ? `Drift of ${deviation.translationM.toFixed(2)} m`
@@ -90,7 +85,7 @@ function createJumpFinding(fix: ComparedFix, checkpoints: Checkpoint[]): Finding
   };
 }
 
-function createCheckpointFinding(checkpoint: Checkpoint): Finding {
+function createCheckpointFinding(checkpoint: Checkpoint): ReportFinding {
   return {
     kind: 'checkpoint',
     title: `Checkpoint “${checkpoint.name}” failed`,
@@ -100,7 +95,7 @@ function createCheckpointFinding(checkpoint: Checkpoint): Finding {
 }
 
 /** Checkpoint names are the only place names that a session has. Empty if none is near. */
-function describeNearbyCheckpoint(location: Location, checkpoints: Checkpoint[]): string {
+function describeNearbyCheckpoint(location: WalkLocation, checkpoints: Checkpoint[]): string {
   let description = '';
   let minDistanceM = MAX_NEARBY_DISTANCE_M;
   for (const { name, runIndex, worldFromCamera } of checkpoints) {

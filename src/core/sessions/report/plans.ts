@@ -5,12 +5,13 @@ import {
   type Pose,
   type Vector3,
 } from '../../geometry/pose';
-import { getPlanPoint, type Plan, type PlanMarker } from '../../plan/Plan';
+import { getPlanPoint, type Plan, type PlanMarker, type PlanMarkerKind } from '../../plan/Plan';
 import { PlanPath } from '../../plan/PlanPath';
 import { TimeSlice } from '../../TimeSlice';
+import { hasPoseJump } from '../requestResults';
 import type { PathPoint, SessionData } from '../VerifySession';
 import { alignRuns } from './alignRuns';
-import { isJump, type Finding } from './findings';
+import type { ReportFinding, WalkLocation } from './findings';
 import { visitItems } from './lists';
 
 export interface ReportPlan {
@@ -22,7 +23,7 @@ export interface ReportPlan {
 /** The runs that have a fix share one plan. Every other run that sent a request has its own. */
 export async function createReportPlans(
   { requests, checkpoints, pathPoints }: SessionData,
-  findings: Finding[],
+  findings: ReportFinding[],
 ): Promise<ReportPlan[]> {
   const planFromWorldByRun = alignRuns(requests);
   const alignedBuilder = new PlanBuilder(planFromWorldByRun);
@@ -33,11 +34,10 @@ export async function createReportPlans(
       : new PlanBuilder(new Map([[runIndex, IDENTITY_POSE]]));
     builderByRun.set(runIndex, builder);
   }
-  const addMarker = (
-    kind: PlanMarker['kind'],
-    location: Finding['location'],
-    label?: string,
-  ): void => builderByRun.get(location.runIndex)?.addMarker(kind, location, label);
+
+  function addMarker(kind: PlanMarkerKind, location: WalkLocation, label?: string): void {
+    builderByRun.get(location.runIndex)?.addMarker(kind, location, label);
+  }
 
   const timeSlice = new TimeSlice();
   await visitItems(pathPoints, timeSlice, (point) => {
@@ -45,7 +45,7 @@ export async function createReportPlans(
   });
   await visitItems(requests, timeSlice, (request) => {
     addMarker(request.result, request);
-    if (isJump(request)) addMarker('drift', request);
+    if (hasPoseJump(request)) addMarker('drift', request);
   });
   findings.forEach(({ kind, location }, index) => addMarker(kind, location, String(index + 1)));
   checkpoints.forEach((checkpoint) => addMarker('checkpoint', checkpoint, checkpoint.name));
@@ -71,7 +71,7 @@ class PlanBuilder {
     this.lastPoint = point;
   }
 
-  addMarker(kind: PlanMarker['kind'], location: Finding['location'], label?: string): void {
+  addMarker(kind: PlanMarkerKind, location: WalkLocation, label?: string): void {
     if (!location.worldFromCamera) return;
     const pose = this.transformToPlan(location.runIndex, getPosition(location.worldFromCamera));
     this.markers.push({ kind, position: getPlanPoint(pose), label });

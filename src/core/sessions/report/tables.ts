@@ -3,7 +3,7 @@ import dayjs from 'dayjs';
 import { DRIFT_THRESHOLD_M } from '../../localization/drift';
 import { formatDateTime } from '../../text/format';
 import {
-  ANSWER_VALIDITY_MS,
+  RESULT_VALIDITY_MS,
   CHECKPOINT_TIMEOUT_MS,
   type Checkpoint,
   type VerifySession,
@@ -38,19 +38,19 @@ export function describeKeyFigures({ session, figures }: SessionReport): ReportT
     ],
     note:
       'A fix is a position that the service found in the map. Each fix counts as time localized ' +
-      `for up to ${ANSWER_VALIDITY_MS / 1000} s, unless the next answer is “not found” or contradicts it. Drift is a fix ` +
+      `for up to ${RESULT_VALIDITY_MS / 1000} s, unless the next answer is “not found” or contradicts it. Drift is a fix ` +
       `more than ${DRIFT_THRESHOLD_M} m from where tracking expected it; either of them can be wrong.` +
       (figures.driftCount === null ? ' Measuring drift takes two fixes.' : ''),
   };
 }
 
 export function describeRequests({ session, figures }: SessionReport): ReportTable {
-  const errorCounts = figures.errorCounts.map(({ errorCode, count }) => `${count} × ${errorCode}`);
+  const errorCounts = Array.from(figures.errorCountByCode, ([code, count]) => `${count} × ${code}`);
   const errorNote =
     `Errors (${errorCounts.join(', ')}) are requests that got no answer about the map. ` +
     'They are not failures of the map, but can delay the first fix and lower the time localized.';
   const untestedNote =
-    `The walk is not tested from ${ANSWER_VALIDITY_MS / 1000} s after an answer until the next one. ` +
+    `The walk is not tested from ${RESULT_VALIDITY_MS / 1000} s after an answer until the next one. ` +
     'Requests need a connection and normal tracking.';
   const notes = [
     session.errorCount > 0 && errorNote,

@@ -7,6 +7,8 @@ import type { SessionReport } from './SessionReport';
 const MAX_UNTESTED_FRACTION = 0.1;
 const MAX_UNTESTED_MS = 60_000;
 
+const MIN_REPORTED_UNTESTED_MS = 1000;
+
 export interface Statement {
   tone: 'primary' | 'success' | 'warning' | 'danger';
   title: string;
@@ -26,7 +28,7 @@ const INCOMPLETE_CAUSES: Record<Exclude<SessionEndReason, 'completed'>, string> 
   internal_error: 'The test stopped because the recording could not be read.',
 };
 
-/** Answers "does this site work?". Errors count neither for nor against the map. */
+/** Whether the site localizes. Errors count neither for nor against the map. */
 export function describeVerdict(report: SessionReport): Statement {
   const { localizedCount, notFoundCount, errorCount } = report.session;
   if (localizedCount + notFoundCount === 0) {
@@ -85,7 +87,7 @@ function gradeSession({ session, figures, findings }: SessionReport): Omit<State
 }
 
 function describeUntestedTime({ session, figures }: SessionReport): string {
-  if (figures.untestedDurationMs < 1000) return '';
+  if (figures.untestedDurationMs < MIN_REPORTED_UNTESTED_MS) return '';
   const untestedTime = formatElapsedTime(figures.untestedDurationMs);
   return `Not tested: ${untestedTime} of ${formatElapsedTime(session.durationMs)}.`;
 }
