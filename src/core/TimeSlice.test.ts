@@ -30,6 +30,10 @@ test('yields after the slice', async () => {
   expect(await getTaskState(startTask(16))).toBe('waiting');
 });
 
+test('yields if the clock is set back', async () => {
+  expect(await getTaskState(startTask(-60_000))).toBe('waiting');
+});
+
 test('resumes with the next timer', async () => {
   const task = startTask(16);
   jest.advanceTimersByTime(0);

@@ -7,7 +7,7 @@ export class TimeSlice {
   private static isInBackground = false;
   private static readonly resumeCallbacks = new Set<() => void>();
 
-  private deadlineMs = Date.now() + TIME_SLICE_MS;
+  private startMs = Date.now();
 
   /**
    * Makes all tasks run without yielding while the app is in the background. Android fires no
@@ -23,7 +23,8 @@ export class TimeSlice {
 
   /** Call between units of work that each take a few milliseconds at most. */
   async yieldIfExpired(): Promise<void> {
-    if (TimeSlice.isInBackground || Date.now() < this.deadlineMs) return;
+    // The difference is negative if the phone's clock has been set back.
+    if (TimeSlice.isInBackground || Math.abs(Date.now() - this.startMs) < TIME_SLICE_MS) return;
     await new Promise<void>((resolve) => {
       function resumeTask(): void {
         TimeSlice.resumeCallbacks.delete(resumeTask);
@@ -32,6 +33,6 @@ export class TimeSlice {
       TimeSlice.resumeCallbacks.add(resumeTask);
       setTimeout(resumeTask, 0);
     });
-    this.deadlineMs = Date.now() + TIME_SLICE_MS;
+    this.startMs = Date.now();
   }
 }
