@@ -1,4 +1,3 @@
-import { openDatabase } from '../../src/core/database/openDatabase';
 import { MapLocalizer } from '../../src/core/localization/MapLocalizer';
 import {
   createLocalizationService,
@@ -7,6 +6,7 @@ import {
 } from '../../src/core/localization/providers/registry';
 import { getProfile } from '../../src/core/profiles/profileStorage';
 import { saveProfile } from '../../src/core/profiles/saveProfile';
+import { openToolkit } from '../../src/core/Toolkit';
 import { createTestServices } from '../support/createTestServices';
 import { createFrame } from '../support/createWalk';
 import { setUpHttpsServer } from '../support/httpsServer';
@@ -24,13 +24,7 @@ const listRequestPaths = () => server.requests.map(({ path }) => path);
 
 /** Saves an untested profile, localizes one image, and reads the profile's test result back. */
 async function localizeWithNewProfile(provider: ProviderId, profileOverrides = {}) {
-  const services = createTestServices();
-  const toolkit = {
-    ...services,
-    createLocalizationService,
-    database: await openDatabase(services.sqlConnection),
-    logger: { logEvent: jest.fn(), logError: jest.fn() },
-  };
+  const toolkit = await openToolkit({ ...createTestServices(), createLocalizationService });
   const input = { ...createProfileInput(provider, server.url), ...profileOverrides };
   const profile = await saveProfile(toolkit, input);
   const localizer = await MapLocalizer.create(toolkit, { profile, map: profile.maps[0] });

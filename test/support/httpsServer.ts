@@ -28,14 +28,14 @@ export interface TestResponse {
 
 export type Responder = (request: ReceivedRequest) => TestResponse | Promise<TestResponse>;
 
-const respondNotFound: Responder = () => ({ status: 404, body: {} });
+const respondWith404: Responder = () => ({ status: 404, body: {} });
 
 /**
  * Runs a loopback HTTPS server for the enclosing test file or `describe` block, and makes `fetch`
  * trust its certificate and no other. `requests` and `respond` are reset before each test.
  */
 export function setUpHttpsServer({ isTrusted = true } = {}) {
-  const testServer = { url: '', requests: [] as ReceivedRequest[], respond: respondNotFound };
+  const testServer = { url: '', requests: [] as ReceivedRequest[], respond: respondWith404 };
   const originalFetch = globalThis.fetch;
   let server: Server;
   let dispatcher: Agent;
@@ -60,7 +60,7 @@ export function setUpHttpsServer({ isTrusted = true } = {}) {
 
   beforeEach(() => {
     testServer.requests = [];
-    testServer.respond = respondNotFound;
+    testServer.respond = respondWith404;
   });
 
   afterAll(async () => {

@@ -4,7 +4,7 @@ import { setUpHttpsServer, type TestResponse } from '../../../test/support/https
 import {
   createAnnotationEntries,
   createAnnotationEntry,
-  encodeJson,
+  createPickedFile,
 } from '../../../test/support/localization/annotationFiles';
 import {
   createProfileInput,
@@ -12,6 +12,7 @@ import {
   TEST_APP_SECRET,
 } from '../../../test/support/localization/providerResponders';
 import { openDatabase } from '../database/openDatabase';
+import { IDENTITY_POSE } from '../geometry/pose';
 import { createLocalizationService } from '../localization/providers/registry';
 import type { MapTarget } from '../profiles/Profile';
 import type { ProfileStores } from '../profiles/profileStorage';
@@ -49,11 +50,7 @@ async function listIds(mapRefId = target.map.id) {
 }
 
 function importEntries(entries: unknown[], mapRefId = target.map.id) {
-  const bytes = encodeJson(entries);
-  return importAnnotations(toolkit, mapRefId, {
-    sizeBytes: bytes.length,
-    readBytes: async () => bytes,
-  });
+  return importAnnotations(toolkit, mapRefId, createPickedFile(entries));
 }
 
 function refreshWithResponse(response: TestResponse, map = target.map) {
@@ -75,7 +72,7 @@ describe('refresh', () => {
 
   test('keeps imported and placed annotations', async () => {
     await importEntries([DOOR]);
-    const { id } = await addAnnotation(toolkit, target.map.id, 'Desk', [0, 0, 0, 0, 0, 0, 1]);
+    const { id } = await addAnnotation(toolkit, target.map.id, 'Desk', IDENTITY_POSE);
     await refreshWithResponse({ body: [LIFT] });
     expect(await listIds()).toEqual([id, 'door', 'lift']);
   });
@@ -183,7 +180,7 @@ test('stores a placed annotation with its pose', async () => {
 });
 
 test('rejects a placed annotation with a blank label', async () => {
-  await expect(addAnnotation(toolkit, target.map.id, ' ', [0, 0, 0, 0, 0, 0, 1])).rejects.toThrow(
+  await expect(addAnnotation(toolkit, target.map.id, ' ', IDENTITY_POSE)).rejects.toThrow(
     'Enter a name.',
   );
 });

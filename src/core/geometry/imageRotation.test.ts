@@ -13,7 +13,7 @@ test('rotates and halves the intrinsics of a sensor image', () => {
   expect(actual).toEqual({ width: 720, height: 960, fx: 745, fy: 750, cx: 365, cy: 475 });
 });
 
-test.each([90, 180, 270])('a quarter turn after %i° adds up', (rotationDeg) => {
+test.each([90, 180, 270])('rotations by %i° and 90° equal one by their sum', (rotationDeg) => {
   const actual = rotateIntrinsics(rotateIntrinsics(INTRINSICS, rotationDeg), 90);
   expect(actual).toEqual(rotateIntrinsics(INTRINSICS, (rotationDeg + 90) % 360));
 });

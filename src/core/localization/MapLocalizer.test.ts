@@ -4,16 +4,19 @@ import { createTestServices } from '../../../test/support/createTestServices';
 import { createFrame } from '../../../test/support/createWalk';
 import { poseArbitrary } from '../../../test/support/geometry/arbitraries';
 import { expectPosesClose } from '../../../test/support/geometry/expectGeometry';
-import { createProfileInput } from '../../../test/support/localization/providerResponders';
-import { openDatabase } from '../database/openDatabase';
+import {
+  createProfileInput,
+  TEST_MAP_ORIGIN,
+} from '../../../test/support/localization/providerResponders';
+import { readLogEntries } from '../../../test/support/logging/openTestLog';
 import { composePoses, IDENTITY_POSE } from '../geometry/pose';
 import { getMapTarget, setTestResult } from '../profiles/profileStorage';
 import { saveProfile } from '../profiles/saveProfile';
+import { openToolkit } from '../Toolkit';
 import type { ArFrame } from '../tracking/ArDevice';
 import { createUnauthorizedError, LocalizationError } from './LocalizationService';
 import { MapLocalizer } from './MapLocalizer';
 
-const ORIGIN = { latitudeDeg: 47, longitudeDeg: 8, heightM: 400 };
 const FIX = { status: 'localized', mapFromCamera: IDENTITY_POSE };
 const ENCODED_BYTES = Uint8Array.of(1, 2, 3);
 
@@ -27,14 +30,11 @@ async function createLocalizer() {
     localize: jest.fn().mockResolvedValue(FIX),
   };
   const transcodeImage = jest.fn(async (_bytes, { size }) => ({ bytes: ENCODED_BYTES, ...size }));
-  const { sqlConnection, secretStore } = createTestServices();
-  const toolkit = {
-    database: await openDatabase(sqlConnection),
-    secretStore,
-    logger: { logEvent: jest.fn(), logError: jest.fn() },
+  const toolkit = await openToolkit({
+    ...createTestServices(),
     imageTranscoder: { transcodeImage },
     createLocalizationService: () => service,
-  };
+  });
   const profile = await saveProfile(toolkit, createProfileInput('multiset'));
   const getTarget = () => getMapTarget(toolkit, profile.maps[0].id);
   const localizer = await MapLocalizer.create(toolkit, await getTarget());
@@ -132,21 +132,35 @@ describe('result', () => {
     expect(await localizeFrame()).toMatchObject({ errorCode: 'internal', queryImage: null });
   });
 
-  test('is cancelled, and no image is sent, after an abort during encoding', async () => {
-    const { localizeFrame, service } = await createLocalizer();
-    const controller = new AbortController();
-    const attempt = localizeFrame({}, controller.signal);
-    controller.abort();
-    expect((await attempt).errorCode).toBe('cancelled');
-    expect(service.localize).not.toHaveBeenCalled();
-  });
-
   test('is logged with its error code', async () => {
     const { localizeFrame, service, toolkit } = await createLocalizer();
     service.localize.mockRejectedValue(new LocalizationError('http_429', 'Too many requests.'));
     await localizeFrame();
     const fields = { provider: 'multiset', result: 'error', errorCode: 'http_429', latencyMs: 0 };
-    expect(toolkit.logger.logEvent.mock.calls).toEqual([['localization_request', fields]]);
+    expect(await readLogEntries(toolkit.logger)).toEqual([
+      expect.objectContaining({ eventName: 'app_started' }),
+      expect.objectContaining({ eventName: 'localization_request', fields }),
+    ]);
+  });
+});
+
+describe('an abort during encoding', () => {
+  async function localizeAndAbort() {
+    const { localizeFrame, service } = await createLocalizer();
+    const controller = new AbortController();
+    const pendingAttempt = localizeFrame({}, controller.signal);
+    controller.abort();
+    return { service, attempt: await pendingAttempt };
+  }
+
+  test('gives the error code cancelled', async () => {
+    const { attempt } = await localizeAndAbort();
+    expect(attempt.errorCode).toBe('cancelled');
+  });
+
+  test('sends no image', async () => {
+    const { service } = await localizeAndAbort();
+    expect(service.localize).not.toHaveBeenCalled();
   });
 });
 
@@ -192,16 +206,16 @@ describe('profile', () => {
 describe('map origin', () => {
   test('is stored at the first georeferenced fix', async () => {
     const { localizeFrame, service, getTarget } = await createLocalizer();
-    service.localize.mockResolvedValue({ ...FIX, mapOrigin: ORIGIN });
+    service.localize.mockResolvedValue({ ...FIX, mapOrigin: TEST_MAP_ORIGIN });
     await localizeFrame();
-    expect((await getTarget()).map.origin).toEqual(ORIGIN);
+    expect((await getTarget()).map.origin).toEqual(TEST_MAP_ORIGIN);
   });
 
   test('is passed to later queries', async () => {
     const { localizeFrame, service, getLastQuery } = await createLocalizer();
-    service.localize.mockResolvedValue({ ...FIX, mapOrigin: ORIGIN });
+    service.localize.mockResolvedValue({ ...FIX, mapOrigin: TEST_MAP_ORIGIN });
     await localizeFrame();
     await localizeFrame();
-    expect(getLastQuery().mapOrigin).toEqual(ORIGIN);
+    expect(getLastQuery().mapOrigin).toEqual(TEST_MAP_ORIGIN);
   });
 });

@@ -131,9 +131,9 @@ describe('the log files', () => {
     expect(counts).toEqual(counts.map((_count, index) => 15_000 - index));
   });
 
-  test('continue after a relaunch without the line that a power loss cut off', async () => {
+  test('continue after a relaunch without the line that a power loss truncated', async () => {
     const firstLaunch = await openTestLog();
-    firstLaunch.logger.logEvent('torn');
+    firstLaunch.logger.logEvent('truncated');
     await firstLaunch.logger.flush();
     const { files } = firstLaunch;
     await files.truncateFile(CURRENT_PATH, (await files.getFileSize(CURRENT_PATH)) - 10);

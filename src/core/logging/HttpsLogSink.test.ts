@@ -18,17 +18,17 @@ test('posts to /v1/logs below the path of the server address', async () => {
   expect(server.requests).toMatchObject([{ method: 'POST', path: '/toolkit/v1/logs' }]);
 });
 
-test.each([400, 413])('takes status %i as the refusal of the batch', async (status) => {
+test.each([400, 413])('treats status %i as the refusal of the batch', async (status) => {
   server.respond = () => ({ status, body: { message: 'Invalid batch' } });
   expect(await sendEntry()).toBe('refused');
 });
 
-test('takes a proxy’s page with status 400 as a failure to retry', async () => {
+test('treats a proxy’s page with status 400 as a failure to retry', async () => {
   server.respond = () => ({ status: 400, body: '<html>Bad Request</html>' });
   await expect(sendEntry()).rejects.toMatchObject({ code: 'http_400' });
 });
 
-test.each([401, 404, 429, 503])('takes status %i as a failure to retry', async (status) => {
+test.each([401, 404, 429, 503])('treats status %i as a failure to retry', async (status) => {
   server.respond = () => ({ status });
   await expect(sendEntry()).rejects.toMatchObject({ code: `http_${status}` });
 });
@@ -36,7 +36,7 @@ test.each([401, 404, 429, 503])('takes status %i as a failure to retry', async (
 describe.each([
   ['an upload', sendEntry],
   ['a deletion', deleteEntries],
-])('does not take as the acknowledgement of %s', (_description, sendRequest) => {
+])('does not accept as the acknowledgement of %s', (_description, sendRequest) => {
   test.each([
     ['a captive portal’s page', '<html>Sign in</html>'],
     ['another service’s JSON', { ok: true }],

@@ -185,7 +185,7 @@ describe('deletion', () => {
     expect(logSink.entries).toEqual([]);
   });
 
-  test('spares an entry that is logged before the upload in flight ends', async () => {
+  test('keeps an entry that is logged before the upload in flight ends', async () => {
     const { logger, logSink } = await openUploadingLog();
     delayNextUpload(logSink, 1000);
     await logAndWait(logger, 'before');

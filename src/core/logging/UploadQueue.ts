@@ -79,7 +79,7 @@ export class UploadQueue {
         task.installationToken,
       ]);
     }
-    // AUTOINCREMENT never reuses a number, so this spares the entries queued since a clearing.
+    // AUTOINCREMENT never reuses a number, so this keeps entries queued after `clearEntries`.
     return this.database.execute('DELETE FROM pendingLogEntries WHERE sequenceNumber <= ?', [
       task.lastSequenceNumber,
     ]);

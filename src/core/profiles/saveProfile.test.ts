@@ -3,6 +3,7 @@ import { openNodeSqlConnection } from '../../../dev/node/openNodeSqlConnection';
 import {
   createProfileInput,
   TEST_APP_SECRET,
+  TEST_MAP_ORIGIN,
 } from '../../../test/support/localization/providerResponders';
 import { addAnnotation, listAnnotations } from '../annotations/annotationStorage';
 import { openDatabase } from '../database/openDatabase';
@@ -20,7 +21,6 @@ import { saveProfile } from './saveProfile';
 
 const INPUT = createProfileInput('multiset');
 const PASSED_TEST = { connection: INPUT, result: 'ok', testedAt: '2027-01-07T10:00:00.000Z' };
-const ORIGIN = { latitudeDeg: 47, longitudeDeg: 8, heightM: 400 };
 
 let toolkit: ProfileStores;
 let profile: Profile;
@@ -129,20 +129,20 @@ describe('map', () => {
   });
 
   test('keeps its first origin', async () => {
-    await setMapOrigin(toolkit, profile.maps[0].id, ORIGIN);
-    await setMapOrigin(toolkit, profile.maps[0].id, { ...ORIGIN, heightM: 0 });
-    expect((await editMap({ displayName: 'Renamed' })).origin).toEqual(ORIGIN);
+    await setMapOrigin(toolkit, profile.maps[0].id, TEST_MAP_ORIGIN);
+    await setMapOrigin(toolkit, profile.maps[0].id, { ...TEST_MAP_ORIGIN, heightM: 0 });
+    expect((await editMap({ displayName: 'Renamed' })).origin).toEqual(TEST_MAP_ORIGIN);
   });
 
   test('loses its origin when its ID changes', async () => {
-    await setMapOrigin(toolkit, profile.maps[0].id, ORIGIN);
+    await setMapOrigin(toolkit, profile.maps[0].id, TEST_MAP_ORIGIN);
     expect((await editMap({ mapId: 'MAP_OTHER' })).origin).toBeNull();
   });
 
   test('keeps an origin that annotations refer to when its ID changes', async () => {
-    await setMapOrigin(toolkit, profile.maps[0].id, ORIGIN);
+    await setMapOrigin(toolkit, profile.maps[0].id, TEST_MAP_ORIGIN);
     await addDoor();
-    expect((await editMap({ mapId: 'MAP_REBUILT' })).origin).toEqual(ORIGIN);
+    expect((await editMap({ mapId: 'MAP_REBUILT' })).origin).toEqual(TEST_MAP_ORIGIN);
   });
 });
 

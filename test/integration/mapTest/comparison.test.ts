@@ -2,15 +2,18 @@ import { loadComparison } from '../../../src/core/mapTest/comparison';
 import { setUpMapTest } from '../../support/sessions/setUpMapTest';
 import { listMarkerPositions, storeSession } from '../../support/sessions/storedSessions';
 
-let recording;
+/** The second image and its retry are rejected, which ends the test. */
+const INCOMPLETE_RESULTS = ['not_found', 'unauthorized', 'unauthorized'];
+
+let setup;
 
 beforeAll(async () => {
-  recording = await setUpMapTest();
+  setup = await setUpMapTest();
 });
 
 /** The recording has six images. Image `i` was taken at `2 * i` s from z = `-i` m. */
 async function compareResults(resultsA: string[], resultsB: string[]) {
-  const { toolkit, runTest } = recording;
+  const { toolkit, runTest } = setup;
   return loadComparison(toolkit, await runTest(resultsA), await runTest(resultsB));
 }
 
@@ -53,7 +56,7 @@ test.each([
 });
 
 test('the verdict says that the test with more fixes has more drift events', async () => {
-  const { toolkit, service, runTest } = recording;
+  const { toolkit, service, runTest } = setup;
   const sessionIdA = await runTest(['not_found']);
   const falseFix = { status: 'localized', mapFromCamera: [50, 0, 0, 0, 0, 0, 1] };
   jest.spyOn(service, 'localize').mockResolvedValueOnce(falseFix);
@@ -67,23 +70,24 @@ test('does not count an error as a change', async () => {
   expect(verdict.message).toMatch(/^Of 4 images .* Not compared: 2 images/);
 });
 
-test('compares only the images that an incomplete test has sent, and says so', async () => {
-  const { verdict, caveats } = await compareResults(
-    [],
-    ['not_found', 'unauthorized', 'unauthorized'],
-  );
+test('compares only the images that an incomplete test has sent', async () => {
+  const { verdict } = await compareResults([], INCOMPLETE_RESULTS);
   expect(verdict.message).toMatch(/^Of 1 image .* Not compared: 5 images/);
+});
+
+test('has a caveat for an incomplete test', async () => {
+  const { caveats } = await compareResults([], INCOMPLETE_RESULTS);
   expect(caveats.map(({ title }) => title)).toContain('Test B is incomplete');
 });
 
 test('draws the whole path on the plan of an incomplete test', async () => {
-  const { plans } = await compareResults(['not_found', 'unauthorized', 'unauthorized'], []);
+  const { plans } = await compareResults(INCOMPLETE_RESULTS, []);
   const [, lastZM] = plans[0].paths[0].at(-1);
   expect(lastZM).toBeLessThan(-5);
 });
 
 test('refuses a session that is not a test of the same recording', async () => {
-  const { toolkit, runTest } = recording;
+  const { toolkit, runTest } = setup;
   const comparison = loadComparison(toolkit, await runTest(), await storeSession(toolkit));
   await expect(comparison).rejects.toThrow('Only two tests of the same recording');
 });

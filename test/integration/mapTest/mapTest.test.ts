@@ -20,7 +20,7 @@ async function addPausedRecording(toolkit) {
   return session.stop();
 }
 
-describe('the images of a test', () => {
+describe('the images of a map test', () => {
   test('are one per 2 s of recording time', async () => {
     const { service, runTest } = await setUpMapTest();
     const localize = jest.spyOn(service, 'localize');
@@ -47,14 +47,34 @@ describe('the images of a test', () => {
   });
 });
 
-describe('the report of a test', () => {
-  test('has the figures of the recording', async () => {
-    const { toolkit, item, runTest } = await setUpMapTest();
-    const { session, figures } = await loadReport(toolkit, await runTest(['not_found']));
-    expect(session).toMatchObject({ sourceItemName: item.name, endReason: 'completed' });
-    expect(figures.timeToFirstFixMs).toBe(2000 + LATENCY_MS);
-    expect(figures.localizedTimeFraction).toBeCloseTo(9 / 11, 5);
-    expect(figures).toMatchObject({ comparedFixCount: 4, driftCount: 0 });
+describe('the report of a map test', () => {
+  describe('whose first image is not found', () => {
+    let report;
+
+    beforeAll(async () => {
+      const { toolkit, runTest } = await setUpMapTest();
+      report = await loadReport(toolkit, await runTest(['not_found']));
+    });
+
+    test('names the recording', () => {
+      expect(report.session.sourceItemName).toBe('Walk');
+    });
+
+    test('is complete', () => {
+      expect(report.session.endReason).toBe('completed');
+    });
+
+    test('has its first fix at the response to the second image', () => {
+      expect(report.figures.timeToFirstFixMs).toBe(2000 + LATENCY_MS);
+    });
+
+    test('is localized for 9 of 11 s', () => {
+      expect(report.figures.localizedTimeFraction).toBeCloseTo(9 / 11, 5);
+    });
+
+    test('has no drift in four compared fixes', () => {
+      expect(report.figures).toMatchObject({ comparedFixCount: 4, driftCount: 0 });
+    });
   });
 
   test('marks each result where its image was taken', async () => {
@@ -87,7 +107,7 @@ describe('the report of a test', () => {
   });
 });
 
-describe('a running test', () => {
+describe('a running map test', () => {
   test('reports its progress by result', async () => {
     const { startTest } = await setUpMapTest();
     const { mapTest } = startTest(['not_found']);
@@ -111,15 +131,25 @@ describe('a running test', () => {
     await waitForSessionId();
     expect(services.setKeepAwake.mock.calls).toEqual([[true], [false]]);
   });
+});
 
-  test('sends nothing after a cancellation, and keeps the answers so far', async () => {
+describe('a cancellation during the third request', () => {
+  async function runCanceledTest() {
     const { toolkit, service, startTest } = await setUpMapTest();
     const { mapTest, waitForSessionId } = startTest();
     await jest.advanceTimersByTimeAsync(2.5 * LATENCY_MS);
     mapTest.cancel();
-    const session = await getSession(toolkit, await waitForSessionId());
-    expect(session).toMatchObject({ endReason: 'cancelled', localizedCount: 2, errorCount: 0 });
+    return { service, session: await getSession(toolkit, await waitForSessionId()) };
+  }
+
+  test('prevents further requests', async () => {
+    const { service } = await runCanceledTest();
     expect(service.requestTimesMs).toHaveLength(3);
+  });
+
+  test('ends the session with the first two results', async () => {
+    const { session } = await runCanceledTest();
+    expect(session).toMatchObject({ endReason: 'cancelled', localizedCount: 2, errorCount: 0 });
   });
 });
 
@@ -138,7 +168,7 @@ describe('a lost connection', () => {
     expect(service.requestTimesMs).toHaveLength(2);
   });
 
-  test('leaves no image without an answer once it is back', async () => {
+  test('leaves no image without a result after a reconnection', async () => {
     const { toolkit, services, waitForSessionId } = await startTestAndDisconnect();
     services.network.setValue(true);
     const session = await getSession(toolkit, await waitForSessionId());
@@ -153,7 +183,7 @@ describe('a lost connection', () => {
 });
 
 describe('a minute in the background', () => {
-  /** The second request is in flight when the app leaves, and ends with `result` 5 s later. */
+  /** The second request is in flight at the change of state, and ends with `result` 5 s later. */
   async function runInterruptedTest(result) {
     const { toolkit, services, service, startTest } = await setUpMapTest();
     const { waitForSessionId } = startTest();
@@ -165,7 +195,7 @@ describe('a minute in the background', () => {
     return loadReport(toolkit, await waitForSessionId());
   }
 
-  test('leaves no image without an answer', async () => {
+  test('leaves no image without a result', async () => {
     const { session } = await runInterruptedTest('network');
     expect(session).toMatchObject({ endReason: 'completed', localizedCount: 6, errorCount: 0 });
   });
@@ -195,14 +225,19 @@ describe('a clock that is set back by an hour', () => {
   });
 });
 
-describe('a test that fails', () => {
-  test('backs off, and stops after six consecutive errors', async () => {
-    const { toolkit, service, runTest } = await setUpMapTest(createWalk(15));
-    const session = await getSession(toolkit, await runTest(Array(8).fill('http_429')));
+describe('a map test that fails', () => {
+  test('backs off by 2, 4, 8, 16 and 30 s', async () => {
+    const { service, runTest } = await setUpMapTest(createWalk(15));
+    await runTest(Array(8).fill('http_429'));
     const timesMs = service.requestTimesMs;
     const delaysMs = timesMs.slice(1).map((timeMs, index) => timeMs - timesMs[index] - LATENCY_MS);
     expect(delaysMs.map((delayMs) => Math.round(delayMs / 1000))).toEqual([2, 4, 8, 16, 30]);
-    expect(session.endReason).toBe('repeated_errors');
+  });
+
+  test('stops after six consecutive errors', async () => {
+    const { toolkit, runTest } = await setUpMapTest(createWalk(15));
+    const session = await getSession(toolkit, await runTest(Array(8).fill('http_429')));
+    expect(session).toMatchObject({ endReason: 'repeated_errors', errorCount: 6 });
   });
 
   test('stops when the credentials are rejected', async () => {
@@ -210,12 +245,28 @@ describe('a test that fails', () => {
     const session = await getSession(toolkit, await runTest(Array(6).fill('unauthorized')));
     expect(session).toMatchObject({ endReason: 'unauthorized', errorCount: 1 });
   });
+});
 
-  test('releases a damaged recording and the screen', async () => {
+describe('a map test of a damaged recording', () => {
+  async function runTestOfDamagedRecording() {
     const { toolkit, services, item, runTest } = await setUpMapTest();
     await services.files.truncateFile(item.filePath, 100);
-    await expect(runTest()).rejects.toMatchObject({ name: 'ArchiveFormatError' });
+    return { toolkit, services, item, error: await runTest().catch((error) => error) };
+  }
+
+  test('rejects with an ArchiveFormatError', async () => {
+    const { error } = await runTestOfDamagedRecording();
+    expect(error.name).toBe('ArchiveFormatError');
+  });
+
+  test('unlocks the recording', async () => {
+    const { toolkit, item } = await runTestOfDamagedRecording();
     await toolkit.library.deleteItems([item.id]);
+    expect(await toolkit.library.countItems()).toBe(0);
+  });
+
+  test('turns keep-awake off', async () => {
+    const { services } = await runTestOfDamagedRecording();
     expect(services.setKeepAwake).toHaveBeenLastCalledWith(false);
   });
 });

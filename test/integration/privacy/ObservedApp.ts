@@ -11,10 +11,10 @@ import { openToolkit } from '../../../src/core/Toolkit';
 import { Verifier } from '../../../src/core/verify/Verifier';
 import { createWalk } from '../../support/createWalk';
 import { createServicesWithLogSink } from '../../support/logging/openTestLog';
+import { HTML_OPTIONS } from '../../support/sessions/storedSessions';
 import { containsText } from './containsText';
-import { openDatabaseFile } from './storedData';
+import { openDatabaseFile } from './openDatabaseFile';
 
-const HTML_OPTIONS = { appName: 'App', providerLabel: 'Provider', colors: {} };
 const DUMP_FORM = { reason: 'Test', ticketReference: '' };
 
 /** Runs the app with the real provider adapters, and collects what it stores, shares and uploads. */

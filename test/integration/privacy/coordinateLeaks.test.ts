@@ -7,6 +7,7 @@ import {
   createQueryResponder,
   PROVIDER_RESPONDERS,
 } from '../../support/localization/providerResponders';
+import { RECORD_OPTIONS } from '../../support/recording/openRecorder';
 import { findOutputsWithText, ObservedApp } from './ObservedApp';
 
 const LOCATION = { lat: 47.376912, lng: 108.541734 };
@@ -30,7 +31,7 @@ async function runAllTools({ locationTagging }) {
 
   const recorder = new Recorder(toolkit);
   await app.runTool({
-    start: () => recorder.start({ type: 'sim_recording', imageMode: 'every_frame' }),
+    start: () => recorder.start(RECORD_OPTIONS),
     stop: () => recorder.stop(),
     waitForFrame: () => recorder.waitForWrites(),
   });

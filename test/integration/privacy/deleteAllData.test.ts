@@ -4,7 +4,7 @@ import { deleteAllData } from '../../../src/core/settings/deleteAllData';
 import { openToolkit } from '../../../src/core/Toolkit';
 import { createServicesWithLogSink } from '../../support/logging/openTestLog';
 import { storeSession } from '../../support/sessions/storedSessions';
-import { addSession, openDatabaseFile } from './storedData';
+import { openDatabaseFile } from './openDatabaseFile';
 
 const UPLOAD_TIME_MS = 60_000;
 
@@ -17,7 +17,7 @@ async function openUsedToolkit(overrides = {}) {
   await toolkit.settings.setValue('uploadOptIn', true);
   const profile = await addDemoProfile(toolkit);
   await addAnnotation(toolkit, profile.maps[0].id, 'Vault door', [0, 0, 0, 0, 0, 0, 1]);
-  await addSession(toolkit, profile, ['timeout']);
+  await storeSession(toolkit);
   const item = await toolkit.library.createDump({ entries: [] });
   await toolkit.library.renameItem(item.id, 'Bank lobby');
   await toolkit.cacheFiles.createDirectory('images');
@@ -45,7 +45,7 @@ async function expectFreshTables(toolkit) {
   expect(await listTablesWithRows(toolkit)).toEqual(await listTablesWithRows(freshToolkit));
 }
 
-async function relaunch(toolkit) {
+async function relaunchApp(toolkit) {
   toolkit.logger.close();
   const relaunchedToolkit = await openToolkit(toolkit);
   await jest.advanceTimersByTimeAsync(UPLOAD_TIME_MS);
@@ -106,7 +106,7 @@ describe('deleting all data', () => {
     toolkit.network.setValue(true);
     expect(toolkit.logSink.entries).not.toEqual([]);
 
-    await relaunch(toolkit);
+    await relaunchApp(toolkit);
 
     expect(toolkit.logSink.entries).toEqual([]);
   });
@@ -135,7 +135,7 @@ describe('deleting all data', () => {
     await jest.advanceTimersByTimeAsync(0);
     expect(toolkit.cacheFiles.listFilePaths()).not.toEqual([]);
 
-    const relaunchedToolkit = await relaunch(toolkit);
+    const relaunchedToolkit = await relaunchApp(toolkit);
 
     await expectFreshTables(relaunchedToolkit);
     expect(toolkit.cacheFiles.listFilePaths()).toEqual([]);
@@ -148,7 +148,7 @@ describe('deleting all data', () => {
     await expect(deleteAllData(toolkit)).rejects.toThrow('Locked');
     await toolkit.library.createDump({ entries: [] });
 
-    const { library } = await relaunch(toolkit);
+    const { library } = await relaunchApp(toolkit);
 
     expect(await library.countItems()).toBe(1);
   });
@@ -156,7 +156,7 @@ describe('deleting all data', () => {
   test.each([
     ['items', (toolkit) => toolkit.library.createDump({ entries: [] })],
     ['sessions', (toolkit) => storeSession(toolkit)],
-  ])('spares the %s made after a database failure interrupted it', async (tableName, addRow) => {
+  ])('keeps the %s created after a database failure interrupted it', async (tableName, addRow) => {
     const toolkit = await openUsedToolkit();
     const execute = jest.spyOn(toolkit.sqlConnection, 'execute');
     jest.spyOn(toolkit.secretStore, 'deleteAllSecrets').mockImplementationOnce(async () => {
@@ -166,7 +166,7 @@ describe('deleting all data', () => {
     execute.mockRestore();
     await addRow(toolkit);
 
-    expect(await listTablesWithRows(await relaunch(toolkit))).toContain(tableName);
+    expect(await listTablesWithRows(await relaunchApp(toolkit))).toContain(tableName);
   });
 });
 
@@ -180,7 +180,7 @@ describe('secrets in the keychain', () => {
   test('are kept by later launches', async () => {
     const toolkit = await openUsedToolkit();
     const expectedSecrets = new Map(toolkit.secretStore.secrets);
-    await relaunch(toolkit);
+    await relaunchApp(toolkit);
     expect(toolkit.secretStore.secrets).toEqual(expectedSecrets);
   });
 });

@@ -1,19 +1,16 @@
 import { strFromU8, unzipSync } from 'fflate';
 
-import { addDemoProfile } from '../../../dev/fakes/addDemoProfile';
 import { createDiagnosticDump } from '../../../src/core/diagnostics/createDiagnosticDump';
 import { openToolkit } from '../../../src/core/Toolkit';
 import { createTestServices } from '../../support/createTestServices';
-import { addSession } from './storedData';
+import { NOT_FOUND, storeSession, TIMEOUT } from '../../support/sessions/storedSessions';
 
 const FORM = { reason: 'Labels drift in 大厅', ticketReference: 'SUP-17' };
 
 let toolkit;
-let profile;
 
 beforeEach(async () => {
   toolkit = await openToolkit(createTestServices());
-  profile = await addDemoProfile(toolkit);
 });
 
 /** Returns the text of each entry, by name. */
@@ -28,7 +25,7 @@ async function readDumpedSessions(sessionId?) {
 }
 
 test('has only the documented entries', async () => {
-  const sessionId = await addSession(toolkit, profile, [null]);
+  const sessionId = await storeSession(toolkit);
   expect(Object.keys(await createAndReadDump())).toEqual([
     'manifest.json',
     'reason.json',
@@ -59,25 +56,25 @@ test('holds the log entry that was written last', async () => {
 });
 
 test('holds more requests than the 50 that Verify shows', async () => {
-  const sessionId = await addSession(toolkit, profile, Array(300).fill(null));
+  const sessionId = await storeSession(toolkit, { requests: Array(300).fill(NOT_FOUND) });
   const text = (await createAndReadDump(sessionId))[`requests/${sessionId}.jsonl`];
   expect(text.trimEnd().split('\n')).toHaveLength(300);
 });
 
 test('counts localization errors by code', async () => {
-  await addSession(toolkit, profile, ['timeout', null, 'http_429', 'timeout']);
+  await storeSession(toolkit, { requests: [TIMEOUT, NOT_FOUND, { result: 'http_429' }, TIMEOUT] });
   const [{ errorCounts }] = await readDumpedSessions();
   expect(errorCounts).toEqual({ timeout: 2, http_429: 1 });
 });
 
 test('covers only the given session', async () => {
-  const sessionId = await addSession(toolkit, profile, [null]);
-  await addSession(toolkit, profile, [null]);
+  const sessionId = await storeSession(toolkit);
+  await storeSession(toolkit);
   expect(await readDumpedSessions(sessionId)).toMatchObject([{ id: sessionId }]);
 });
 
 test('covers the 10 newest sessions by default', async () => {
   const sessionIds = [];
-  while (sessionIds.length < 11) sessionIds.unshift(await addSession(toolkit, profile, [null]));
+  while (sessionIds.length < 11) sessionIds.unshift(await storeSession(toolkit));
   expect((await readDumpedSessions()).map(({ id }) => id)).toEqual(sessionIds.slice(0, 10));
 });

@@ -5,6 +5,7 @@ import { setUpHttpsServer } from '../../support/httpsServer';
 import {
   createProfileInput,
   IMMERSAL_FIX,
+  isLocalizationQuery,
   MULTISET_FIX,
   OPENVPS_FIX,
 } from '../../support/localization/providerResponders';
@@ -34,16 +35,12 @@ const FAILURES = [
 
 const server = setUpHttpsServer();
 
-function isQuery({ method, path }) {
-  return method === 'POST' && /query|localize/.test(path);
-}
-
-/** A success, then each failure as the answer to queries only, then as the answer to all. */
+/** A success, then each failure in response to queries only, then to every request. */
 function listResponders(provider) {
   const queryResponses = [{ body: FIXES[provider] }, ...FAILURES];
   return [
     ...queryResponses.map(
-      (response) => (request) => (isQuery(request) ? response : TOKEN_RESPONSE),
+      (response) => (request) => (isLocalizationQuery(request) ? response : TOKEN_RESPONSE),
     ),
     ...FAILURES.map((response) => () => response),
   ];

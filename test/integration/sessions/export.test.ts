@@ -12,6 +12,7 @@ import {
   createFix,
   createTestReport,
   FIRST_FIX,
+  HTML_OPTIONS,
   NOT_FOUND,
   storeSession,
   TIMEOUT,
@@ -19,7 +20,6 @@ import {
 
 jest.useFakeTimers();
 
-const HTML_OPTIONS = { appName: 'Toolkit', providerLabel: 'MultiSet', colors: {} };
 const REQUESTS = [FIRST_FIX, NOT_FOUND, TIMEOUT, createFix(0.75, 1)];
 
 /** A report with `text` in every field that a user, a recording or a service controls. */
@@ -77,9 +77,13 @@ describe('the HTML file', () => {
     expect(html).not.toMatch(/<script|<link|src=|href=|url\(|@import/);
   });
 
-  test('has the verdict, the plan, the findings and the figures', async () => {
-    const { texts, tagNames } = parseHtml(await createTestReport({ requests: REQUESTS }));
+  test('has the plan', async () => {
+    const { tagNames } = parseHtml(await createTestReport({ requests: REQUESTS }));
     expect(tagNames).toContain('svg');
+  });
+
+  test('has the verdict, the findings and the figures in that order', async () => {
+    const { texts } = parseHtml(await createTestReport({ requests: REQUESTS }));
     expect(texts.join('|')).toMatch(
       /Localized, with 2 problems.*Drift of 0.75 m.*Latency p50\|400 ms/s,
     );

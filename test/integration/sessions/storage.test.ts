@@ -39,9 +39,12 @@ describe('after a crash at 29 s of a session', () => {
     expect(sessions).toMatchObject([{ localizedCount: 4, endedAt: null }]);
   });
 
-  test('the report has every request and checkpoint', () => {
+  test('the report has every request', () => {
     const requestTimesS = report.requests.map(({ elapsedMs }) => Math.round(elapsedMs / 1000));
     expect(requestTimesS).toEqual([0, 1, 11, 21]);
+  });
+
+  test('the report has the checkpoint', () => {
     expect(report.checkpoints).toMatchObject([{ name: 'Entrance', result: 'passed' }]);
   });
 

@@ -4,6 +4,7 @@ import {
   createJumpingWalk,
   createWalkWithStatus,
 } from '../../support/faultyWalks';
+import { respondNotFound } from '../../support/localization/ScriptedLocalizationService';
 import { startVerifier } from '../../support/sessions/startVerifier';
 
 /** Starts the checkpoint "Lobby" at 1 s, after the session's first request has been sent. */
@@ -18,8 +19,6 @@ async function startCheckpoint(options = {}) {
   };
   return { ...session, readCheckpointsAt };
 }
-
-const answerNotFound = () => ({ result: 'not_found' });
 
 test('discards the current fix', async () => {
   const { verifier } = await startCheckpoint();
@@ -43,13 +42,13 @@ test('reports drift if its fix contradicts the discarded one', async () => {
 });
 
 test('is stored with the position at which it started', async () => {
-  const { readCheckpointsAt } = await startCheckpoint({ script: answerNotFound });
+  const { readCheckpointsAt } = await startCheckpoint({ script: respondNotFound });
   const [checkpoint] = await readCheckpointsAt(12);
   expect(checkpoint.worldFromCamera[2]).toBeCloseTo(-0.5);
 });
 
 test('fails after 10 s without a fix', async () => {
-  const { readCheckpointsAt } = await startCheckpoint({ script: answerNotFound });
+  const { readCheckpointsAt } = await startCheckpoint({ script: respondNotFound });
   expect(await readCheckpointsAt(10.9)).toEqual([]);
   expect(await readCheckpointsAt(11.1)).toMatchObject([{ result: 'failed', timeToFixMs: null }]);
 });
@@ -91,7 +90,7 @@ test.each([
 test('does not fail if its only not_found results are from more than 2 m away', async () => {
   const { readCheckpointsAt } = await startCheckpoint({
     source: createWalkWithStatus('excessive_motion', 1, 7),
-    script: answerNotFound,
+    script: respondNotFound,
   });
   expect(await readCheckpointsAt(12)).toEqual([]);
 });
@@ -121,7 +120,7 @@ test('is inconclusive if the service only returns errors', async () => {
 test('is inconclusive if tracking allows no request', async () => {
   const { readCheckpointsAt } = await startCheckpoint({
     source: createWalkWithStatus('insufficient_light', 1, 20),
-    script: answerNotFound,
+    script: respondNotFound,
   });
   expect(await readCheckpointsAt(12)).toMatchObject([{ result: 'inconclusive' }]);
 });
@@ -132,14 +131,14 @@ describe.each([
   ['credentials_rejected', ({ service }) => (service.script = () => ({ result: 'unauthorized' }))],
 ])('interrupted with the reason %s', (reason, interruptCheckpoint) => {
   test('is not stored', async () => {
-    const session = await startCheckpoint({ script: answerNotFound });
+    const session = await startCheckpoint({ script: respondNotFound });
     await session.advanceTo(2);
     interruptCheckpoint(session);
     expect(await session.readCheckpointsAt(20)).toEqual([]);
   });
 
   test('has a notice with the reason', async () => {
-    const session = await startCheckpoint({ script: answerNotFound });
+    const session = await startCheckpoint({ script: respondNotFound });
     interruptCheckpoint(session);
     await session.advanceTo(2);
     expect(session.verifier.getSnapshot().notice).toEqual({

@@ -44,26 +44,29 @@ test('begins 30 s before it was started', async () => {
 });
 
 describe('started in mid-session with a request in flight', () => {
-  // The recording covers 11 s to 45 s. The request of 40 s is answered at 43 s, and the request of
-  // 10 s at 13 s.
-  const recordAroundRequest = async () =>
-    stopRecordingAt(45, await startRecordingAt(41, { script: () => ({ latencyMs: 3000 }) }));
+  let recording;
 
-  test('has the requests whose query frames it contains, on its own clock', async () => {
-    const { listEvents } = await recordAroundRequest();
+  // The recording covers 11 to 45 s. The requests of 10 and 40 s complete at 13 and 43 s.
+  beforeAll(async () => {
+    const session = await startRecordingAt(41, { script: () => ({ latencyMs: 3000 }) });
+    recording = await stopRecordingAt(45, session);
+  });
+
+  test('has the requests whose query frames it contains, on its own clock', () => {
+    const { listEvents } = recording;
     const timesS = listEvents('localization').map((event) => Math.round(event.timestampUs / 1e6));
     expect(timesS).toEqual([9, 19, 29]);
   });
 
   test('refers the pose of that request to the row of its query frame', async () => {
-    const { reader, listEvents } = await recordAroundRequest();
+    const { reader, listEvents } = recording;
     const { timestampUs, mapFromCamera } = listEvents('localization').at(-1);
     const row = (await reader.readFrames()).find((frame) => frame.timestampUs === timestampUs);
     expectPosesClose(mapFromCamera, composePoses(FAKE_MAP_FROM_WORLD, row.worldFromCamera));
   });
 
-  test('has one query image for each request', async () => {
-    const { entryNames, listEvents } = await recordAroundRequest();
+  test('has one query image for each request', () => {
+    const { entryNames, listEvents } = recording;
     expect(entryNames.filter((name) => name.startsWith('queries/'))).toEqual(
       listEvents('localization').map(
         (event) => `queries/${String(event.timestampUs).padStart(12, '0')}.jpg`,
@@ -92,7 +95,7 @@ test('contains the markers from before and after its start', async () => {
   expect(listEvents('marker').map((event) => event.timestampUs)).toEqual([2e6, 4e6]);
 });
 
-test('contains the annotations, including one that is added meanwhile', async () => {
+test('contains the annotations, including one that is added while it runs', async () => {
   const session = await startRecordingAt(1);
   await session.verifier.annotations.add('Valve', session.verifier.computeAnnotationPose());
   const { reader } = await stopRecordingAt(2, session);

@@ -3,25 +3,28 @@ import {
   listAnnotations,
 } from '../../../src/core/annotations/annotationStorage';
 import { Verifier } from '../../../src/core/verify/Verifier';
-import { createAnnotationEntry, encodeJson } from '../../support/localization/annotationFiles';
+import {
+  createAnnotationEntry,
+  createPickedFile,
+} from '../../support/localization/annotationFiles';
+import { TEST_MAP_ORIGIN } from '../../support/localization/providerResponders';
 import { startVerifier } from '../../support/sessions/startVerifier';
-
-const MAP_ORIGIN = { latitudeDeg: 47, longitudeDeg: 8, heightM: 400 };
 
 /** Runs Verify until the first fix has set the origin. The map's URL serves "Exit door". */
 async function localizeOnGeoreferencedMap(importedEntries = []) {
   const session = await startVerifier();
   const { verifier, toolkit, service, advanceTo } = session;
   const localize = service.localize.bind(service);
-  service.localize = async (...args) => ({ ...(await localize(...args)), mapOrigin: MAP_ORIGIN });
-  const bytes = encodeJson(importedEntries);
-  const file = { sizeBytes: bytes.length, readBytes: async () => bytes };
-  await importAnnotations(toolkit, verifier.target.map.id, file);
+  service.localize = async (...args) => ({
+    ...(await localize(...args)),
+    mapOrigin: TEST_MAP_ORIGIN,
+  });
+  await importAnnotations(toolkit, verifier.target.map.id, createPickedFile(importedEntries));
   await advanceTo(1);
   return session;
 }
 
-describe('an annotation from elsewhere without a geoOrigin', () => {
+describe('an imported or downloaded annotation without a geoOrigin', () => {
   test('is not drawn', async () => {
     const { services } = await localizeOnGeoreferencedMap([createAnnotationEntry('door')]);
     expect([...services.arDevice.meshes.keys()]).toEqual([

@@ -2,7 +2,10 @@ import { FAKE_MAP_FROM_WORLD } from '../../../dev/fakes/FakeLocalizationService'
 import { transformPoint } from '../../../src/core/geometry/pose';
 import { createDriftingWalk, createWalkWithStatus } from '../../support/faultyWalks';
 import { expectNumbersClose } from '../../support/geometry/expectGeometry';
-import { createAnnotationInWorld } from '../../support/localization/ScriptedLocalizationService';
+import {
+  createAnnotationInWorld,
+  respondNotFound,
+} from '../../support/localization/ScriptedLocalizationService';
 import { startVerifier } from '../../support/sessions/startVerifier';
 
 const MARKER_MESH_ID = 'annotation-markers';
@@ -37,7 +40,7 @@ function createAnnotationRow(count) {
 }
 
 test('draws nothing before the first fix', async () => {
-  const { meshes, advanceTo } = await startOverlay({ script: () => ({ result: 'not_found' }) });
+  const { meshes, advanceTo } = await startOverlay({ script: respondNotFound });
   await advanceTo(1);
   expect(meshes.size).toBe(0);
 });

@@ -2,13 +2,12 @@ import { listProfiles } from '../../../src/core/profiles/profileStorage';
 import { listRequests } from '../../../src/core/sessions/sessionStorage';
 import { createWalk } from '../../support/createWalk';
 import { createWalkWithStatus } from '../../support/faultyWalks';
+import { respondNotFound } from '../../support/localization/ScriptedLocalizationService';
 import { startVerifier } from '../../support/sessions/startVerifier';
-
-const answerNotFound = () => ({ result: 'not_found' });
 
 describe('intervals', () => {
   test('sends a request every 2 s until it is localized', async () => {
-    const { advanceTo, listRequestTimesS } = await startVerifier({ script: answerNotFound });
+    const { advanceTo, listRequestTimesS } = await startVerifier({ script: respondNotFound });
     await advanceTo(7);
     expect(listRequestTimesS()).toEqual([0, 2, 4, 6]);
   });
@@ -38,7 +37,7 @@ describe('errors', () => {
     expect(listRequestTimesS()).toEqual([0, 2, 6, 14, 30, 60, 90]);
   });
 
-  test('ends the back-off when the service answers', async () => {
+  test('ends the back-off at a result that is not an error', async () => {
     const { advanceTo, listRequestTimesS } = await startVerifier({
       script: (index) => ({ result: index < 2 ? 'http_429' : 'not_found', latencyMs: 1 }),
     });
@@ -127,14 +126,14 @@ describe('preconditions', () => {
 });
 
 describe('request history', () => {
-  const start55Requests = async () => {
-    const session = await startVerifier({ source: createWalk(110), script: answerNotFound });
+  const runSessionWith55Requests = async () => {
+    const session = await startVerifier({ source: createWalk(110), script: respondNotFound });
     await session.advanceTo(109.5);
     return session;
   };
 
   test('shows the last 50 requests, newest first', async () => {
-    const { verifier } = await start55Requests();
+    const { verifier } = await runSessionWith55Requests();
     const timesS = verifier
       .getSnapshot()
       .requests.map((request) => Math.round(request.elapsedMs / 1000));
@@ -142,7 +141,7 @@ describe('request history', () => {
   });
 
   test('stores every request', async () => {
-    const { verifier, toolkit } = await start55Requests();
+    const { verifier, toolkit } = await runSessionWith55Requests();
     expect(await listRequests(toolkit, verifier.sessionId)).toHaveLength(55);
   });
 

@@ -12,13 +12,15 @@ export type ResponseScript = (
   requestIndex: number,
 ) => { result?: string; latencyMs?: number } | undefined;
 
+export const respondNotFound: ResponseScript = () => ({ result: 'not_found' });
+
 export function createAnnotationInWorld(label: string, positionInWorld: Vector3): Annotation {
   const [x, y, z] = transformPoint(FAKE_MAP_FROM_WORLD, positionInWorld);
   return { id: label, label, position: { x, y, z }, rotation: { x: 0, y: 0, z: 0, w: 1 } };
 }
 
 /**
- * Answers as `script` says, by default with a fix after 200 ms. The true path of `createWalk` has
+ * Responds as `script` says, by default with a fix after 200 ms. The true path of `createWalk` has
  * x = 0, so the service corrects any other x of a query as an error of the tracker.
  */
 export class ScriptedLocalizationService implements LocalizationService {

@@ -18,3 +18,8 @@ export function createAnnotationEntries(count: number) {
 export function encodeJson(value: unknown) {
   return encodeUtf8(JSON.stringify(value));
 }
+
+export function createPickedFile(entries: unknown[]) {
+  const bytes = encodeJson(entries);
+  return { sizeBytes: bytes.length, readBytes: async () => bytes };
+}

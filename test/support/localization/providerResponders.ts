@@ -1,10 +1,12 @@
 import type { Pose } from '../../../src/core/geometry/pose';
 import type { ProviderId } from '../../../src/core/localization/providers/registry';
-import type { Responder, TestResponse } from '../httpsServer';
+import type { ReceivedRequest, Responder, TestResponse } from '../httpsServer';
 
 export const TEST_APP_KEY = 'client-7d41';
 export const TEST_APP_SECRET = 'secret-c0a81f3e';
 const TEST_ACCESS_TOKEN = 'token-95be27d0';
+
+export const TEST_MAP_ORIGIN = { latitudeDeg: 47, longitudeDeg: 8, heightM: 400 };
 
 /** The camera that every fix below encodes: turned 30° to the left and pitched 10° down. */
 export const REFERENCE_POSE: Pose = [2, 1.5, -3, -0.084186, 0.257834, 0.022558, 0.96225];
@@ -99,10 +101,12 @@ export function createProfileInput(provider: ProviderId, serverUrl = 'https://se
   };
 }
 
-/** Issues tokens as the provider does, and answers every localization query with `response`. */
+export function isLocalizationQuery({ method, path }: ReceivedRequest) {
+  return method === 'POST' && /query|localize/.test(path);
+}
+
+/** Issues tokens as the provider does, and sends `response` to every localization query. */
 export function createQueryResponder(provider: ProviderId, response: TestResponse): Responder {
-  return (request) => {
-    const isQuery = request.method === 'POST' && /query|localize/.test(request.path);
-    return isQuery ? response : PROVIDER_RESPONDERS[provider](request);
-  };
+  return (request) =>
+    isLocalizationQuery(request) ? response : PROVIDER_RESPONDERS[provider](request);
 }

@@ -23,6 +23,8 @@ interface SessionOptions {
   checkpoints?: { name: string; timeToFixMs: number | null }[];
 }
 
+export const HTML_OPTIONS = { appName: 'Toolkit', providerLabel: 'MultiSet', colors: {} };
+
 export const FIRST_FIX = { result: 'localized' };
 export const NOT_FOUND = { result: 'not_found' };
 export const TIMEOUT = { result: 'timeout' };

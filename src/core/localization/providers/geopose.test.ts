@@ -11,12 +11,12 @@ import {
   createQueryResponder,
   OPENVPS_FIX,
   REFERENCE_POSE,
+  TEST_MAP_ORIGIN,
 } from '../../../../test/support/localization/providerResponders';
 import { createPose, getPosition, getRotation } from '../../geometry/pose';
 import type { GeodeticPosition } from '../LocalizationService';
 
-const ORIGIN = { latitudeDeg: 47, longitudeDeg: 8, heightM: 400 };
-/** 2 m east, 3 m north and 1.5 m above `ORIGIN`. */
+/** 2 m east, 3 m north and 1.5 m above `TEST_MAP_ORIGIN`. */
 const GEOPOSE = {
   position: { lat: 47.000026984, lon: 8.000026295, h: 401.5 },
   quaternion: { x: -0.075479, y: 0.043578, z: 0.86273, w: 0.498097 },
@@ -53,17 +53,24 @@ test('sends the image and its intrinsics as one camera reading', async () => {
 });
 
 test('converts a GeoPose to the reference pose, relative to the stored origin', async () => {
-  const { mapFromCamera } = await localizeWithResponse({ body: { geopose: GEOPOSE } }, ORIGIN);
+  const { mapFromCamera } = await localizeWithResponse(
+    { body: { geopose: GEOPOSE } },
+    TEST_MAP_ORIGIN,
+  );
   expectPosesClose(mapFromCamera, REFERENCE_POSE);
 });
 
 test('makes the first fix the origin of a georeferenced map', async () => {
-  const { mapFromCamera, mapOrigin } = await localizeWithResponse({ body: { geopose: GEOPOSE } });
+  const { mapOrigin } = await localizeWithResponse({ body: { geopose: GEOPOSE } });
   expect(mapOrigin).toEqual({
     latitudeDeg: 47.000026984,
     longitudeDeg: 8.000026295,
     heightM: 401.5,
   });
+});
+
+test('positions the first fix of a georeferenced map at its origin', async () => {
+  const { mapFromCamera } = await localizeWithResponse({ body: { geopose: GEOPOSE } });
   expectPosesClose(mapFromCamera, createPose([0, 0, 0], getRotation(REFERENCE_POSE)));
 });
 

@@ -3,8 +3,6 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { openNodeSqlConnection } from '../../../dev/node/openNodeSqlConnection';
-import { SessionWriter } from '../../../src/core/sessions/SessionWriter';
-import { createFrame } from '../../support/createWalk';
 
 const temporaryDirectories = [];
 
@@ -21,17 +19,4 @@ export function openDatabaseFile() {
     readDatabaseBytes: () =>
       Buffer.concat(readdirSync(directory).map((name) => readFileSync(join(directory, name)))),
   };
-}
-
-/** Stores a session with one request per error code; null stands for `not_found`. Returns its ID. */
-export async function addSession(toolkit, profile, errorCodes: (string | null)[]) {
-  const writer = await SessionWriter.create(toolkit, { target: { profile, map: profile.maps[0] } });
-  for (const errorCode of errorCodes) {
-    const result = errorCode ? 'error' : 'not_found';
-    const sentAt = new Date().toISOString();
-    const attempt = { sentAt, latencyMs: 400, result, errorCode, mapFromCamera: null };
-    writer.addRequest(attempt, createFrame(0), null);
-  }
-  await writer.finish();
-  return writer.sessionId;
 }
