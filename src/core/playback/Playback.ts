@@ -1,5 +1,7 @@
 import type { Annotation } from '../annotations/Annotation';
 import { ArchiveFormatError } from '../archive/ArchiveFormatError';
+import { CaptureRoute } from '../capture/CaptureRoute';
+import type { SiteCoverage } from '../capture/SiteCoverage';
 import { FileCache } from '../files/FileCache';
 import {
   computeUprightRotationDeg,
@@ -19,7 +21,7 @@ import {
   type PositionedLabel,
 } from '../verify/annotationLabels';
 import { findLastIndexAtOrBefore } from './findLastIndexAtOrBefore';
-import { createTimeline, type Timeline } from './Timeline';
+import { TimelineBuilder, type Timeline } from './Timeline';
 
 const CACHE_DIRECTORY = 'playback';
 const MAX_CACHED_IMAGE_COUNT = 16;
@@ -40,6 +42,8 @@ export class Playback {
     /** The frames that have an image. */
     readonly imageFrames: FrameRow[],
     readonly timeline: Timeline,
+    /** Null unless the item is a capture. */
+    readonly coverage: SiteCoverage | null,
   ) {}
 
   static async open(
@@ -49,13 +53,24 @@ export class Playback {
   ): Promise<Playback> {
     const reader = await RecordingReader.open(services, archivePath);
     try {
-      const frames = await reader.readFrames(signal);
+      const timelineBuilder = new TimelineBuilder(await reader.readEvents());
+      const { manifest, imageTimestampsUs } = reader;
+      const route = manifest.type === 'map_capture' ? new CaptureRoute() : null;
+      const imageFrames: FrameRow[] = [];
+      let imageIndex = 0;
+      await reader.visitFrames((frame) => {
+        timelineBuilder.addFrame(frame);
+        route?.addFrame(frame);
+        while (imageTimestampsUs[imageIndex] < frame.timestampUs) imageIndex++;
+        if (imageTimestampsUs[imageIndex] === frame.timestampUs) imageFrames.push(frame);
+      }, signal);
       return new Playback(
         reader,
         new FileCache(services.cacheFiles, CACHE_DIRECTORY, MAX_CACHED_IMAGE_COUNT),
         await reader.readAnnotations(),
-        selectFrames(frames, reader.imageTimestampsUs),
-        await createTimeline(frames, await reader.readEvents()),
+        imageFrames,
+        timelineBuilder.finish(),
+        route?.coverage ?? null,
       );
     } catch (error) {
       await reader.close();
@@ -111,13 +126,4 @@ export class Playback {
   private computeRotationDeg({ worldFromCamera }: FrameRow): ImageRotationDeg {
     return computeUprightRotationDeg(worldFromCamera, this.reader.manifest.camera.imageRotationDeg);
   }
-}
-
-/** Both lists are ordered by time. */
-function selectFrames(frames: FrameRow[], timestampsUs: readonly number[]): FrameRow[] {
-  let index = 0;
-  return frames.filter((frame) => {
-    while (timestampsUs[index] < frame.timestampUs) index++;
-    return timestampsUs[index] === frame.timestampUs;
-  });
 }

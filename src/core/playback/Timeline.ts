@@ -4,8 +4,6 @@ import { getPlanPoint, type Plan, type PlanMarker, type PlanMarkerKind } from '.
 import { PlanPath } from '../plan/PlanPath';
 import type { RecordingEvent } from '../recording/events';
 import type { FrameRow } from '../recording/frameRows';
-import { TimeSlice } from '../TimeSlice';
-import { findLastIndexAtOrBefore } from './findLastIndexAtOrBefore';
 
 /** What happened during a recording, and where. Every list is ordered by time. */
 export interface Timeline {
@@ -15,43 +13,55 @@ export interface Timeline {
   notableEvents: RecordingEvent[];
 }
 
-export async function createTimeline(
-  frames: FrameRow[],
-  events: RecordingEvent[],
-): Promise<Timeline> {
-  const timeSlice = new TimeSlice();
-  const path = new PlanPath();
-  const markers: PlanMarker[] = [];
-  for (const { worldFromCamera, trackingStatus, segmentIndex } of frames) {
-    if (!worldFromCamera || trackingStatus !== 'normal') continue;
-    if (markers.length === 0)
-      markers.push({ kind: 'start', position: getPlanPoint(worldFromCamera) });
-    path.addPosition(worldFromCamera, segmentIndex);
-    await timeSlice.yieldIfExpired();
+/** Builds a timeline in one pass over the frames. */
+export class TimelineBuilder {
+  private readonly events: RecordingEvent[];
+  private readonly path = new PlanPath();
+  private readonly markers: PlanMarker[] = [];
+  private readonly fixes: Timeline['fixes'] = [];
+  private startPose: Pose | null = null;
+  private previousPose: Pose | null = null;
+  private eventIndex = 0;
+
+  constructor(events: RecordingEvent[]) {
+    this.events = [...events].sort((first, second) => first.timestampUs - second.timestampUs);
   }
 
-  const orderedEvents = [...events].sort((first, second) => first.timestampUs - second.timestampUs);
-  const fixes: Timeline['fixes'] = [];
-  for (const event of orderedEvents) {
-    const { timestampUs } = event;
-    const worldFromCamera = frames[findLastIndexAtOrBefore(frames, timestampUs)]?.worldFromCamera;
-    const kind = getMarkerKind(event);
-    if (!worldFromCamera || !kind) continue;
-    markers.push({ kind, position: getPlanPoint(worldFromCamera) });
-    if (event.type === 'localization' && event.mapFromCamera) {
-      const mapFromWorld = computeMapFromWorld({
-        worldFromCamera,
-        mapFromCamera: event.mapFromCamera,
-      });
-      fixes.push({ timestampUs, mapFromWorld });
-    }
-    await timeSlice.yieldIfExpired();
+  addFrame({ timestampUs, worldFromCamera, trackingStatus, segmentIndex }: FrameRow): void {
+    this.addEventsBefore(timestampUs);
+    this.previousPose = worldFromCamera;
+    if (!worldFromCamera || trackingStatus !== 'normal') return;
+    this.startPose ??= worldFromCamera;
+    this.path.addPosition(worldFromCamera, segmentIndex);
   }
-  return {
-    plan: { paths: path.getPaths(), markers },
-    fixes,
-    notableEvents: omitRepeatedResults(orderedEvents),
-  };
+
+  finish(): Timeline {
+    const { startPose, markers, fixes } = this;
+    this.addEventsBefore(Infinity);
+    if (startPose) markers.unshift({ kind: 'start', position: getPlanPoint(startPose) });
+    return {
+      plan: { paths: this.path.getPaths(), markers },
+      fixes,
+      notableEvents: omitRepeatedResults(this.events),
+    };
+  }
+
+  /** An event has the pose of the last frame at or before it. */
+  private addEventsBefore(timestampUs: number): void {
+    while (this.events[this.eventIndex]?.timestampUs < timestampUs) {
+      const event = this.events[this.eventIndex++];
+      if (this.previousPose) this.addEvent(event, this.previousPose);
+    }
+  }
+
+  private addEvent(event: RecordingEvent, worldFromCamera: Pose): void {
+    const kind = getMarkerKind(event);
+    if (kind) this.markers.push({ kind, position: getPlanPoint(worldFromCamera) });
+    if (event.type !== 'localization' || !event.mapFromCamera) return;
+    const { timestampUs, mapFromCamera } = event;
+    const mapFromWorld = computeMapFromWorld({ worldFromCamera, mapFromCamera });
+    this.fixes.push({ timestampUs, mapFromWorld });
+  }
 }
 
 function getMarkerKind(event: RecordingEvent): PlanMarkerKind | null {

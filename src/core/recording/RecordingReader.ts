@@ -55,17 +55,25 @@ export class RecordingReader {
     return this.zip.hasEntry(name) ? this.zip.readEntry(name, MAX_IMAGE_BYTES) : null;
   }
 
-  /** Rejects within one time slice after `signal` is aborted. */
   async readFrames(signal?: AbortSignal): Promise<FrameRow[]> {
     const rows: FrameRow[] = [];
+    await this.visitFrames((row) => rows.push(row), signal);
+    return rows;
+  }
+
+  /** Keeps no row in memory. Rejects within one time slice after `signal` is aborted. */
+  async visitFrames(handleRow: (row: FrameRow) => void, signal?: AbortSignal): Promise<void> {
+    let previousTimestampUs: number | null = null;
     await this.readCsv(ENTRY_NAMES.frames, FRAME_HEADER, (cells) => {
       if (signal?.aborted) throw new Error(`Reading ${ENTRY_NAMES.frames} was aborted`);
       const row = parseFrameRow(cells, this.manifest.camera);
-      checkFrameOrder(row, rows.at(-1)?.timestampUs ?? null);
-      rows.push(row);
+      checkFrameOrder(row, previousTimestampUs);
+      previousTimestampUs = row.timestampUs;
+      handleRow(row);
     });
-    if (rows.length === 0) throw new ArchiveFormatError(`${ENTRY_NAMES.frames} has no rows`);
-    return rows;
+    if (previousTimestampUs === null) {
+      throw new ArchiveFormatError(`${ENTRY_NAMES.frames} has no rows`);
+    }
   }
 
   async readImuSamples(sensor: keyof ImuBatch): Promise<ImuSample[]> {

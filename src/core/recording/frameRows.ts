@@ -81,8 +81,8 @@ function parsePose(cells: string[]): Pose | null {
   return cells.every((cell) => cell === '') ? null : convertToPose(cells.map(parseNumberCell));
 }
 
-function convertToPose([tx, ty, tz, qx, qy, qz, qw]: number[]): Pose {
-  return [tx, ty, tz, qx, qy, qz, qw];
+function convertToPose(values: number[]): Pose {
+  return [values[0], values[1], values[2], values[3], values[4], values[5], values[6]];
 }
 
 function roundToDecimals(value: number, decimalCount: number): number {

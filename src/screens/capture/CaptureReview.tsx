@@ -1,15 +1,14 @@
-import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { CaptureStats } from '../../core/capture/CaptureStats';
-import { readSiteCoverage } from '../../core/capture/readSiteCoverage';
 import type { Item } from '../../core/library/Item';
 import { formatDuration } from '../../core/text/format';
 import { useToolkit } from '../../ui/AppRuntime';
 import { QueryView } from '../../ui/data/QueryView';
 import { useStoredData } from '../../ui/data/useStoredData';
 import { FigureGrid, type Figure } from '../../ui/FigureGrid';
+import type { PlaybackResult } from '../../ui/items/usePlayback';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
 import { formatArea, QUALITY_FIGURES } from './captureFigures';
@@ -25,16 +24,14 @@ const QUALITY_EXPLANATIONS = {
 };
 
 /** The figures, the plan and the findings of a saved capture. */
-export function CaptureReview({ item }: { item: Item }): ReactNode {
+export function CaptureReview({
+  item,
+  playback,
+  error,
+}: { item: Item } & PlaybackResult): ReactNode {
   const toolkit = useToolkit();
   const statsQuery = useStoredData(['captureStats', item.id], async () => {
     return (await toolkit.library.getItemFindings(item.id)).captureStats;
-  });
-  // An archive never changes, and reading all its frames again after every action would be slow.
-  const coverageQuery = useQuery({
-    queryKey: ['siteCoverage', item.id],
-    queryFn: ({ signal }) => readSiteCoverage(toolkit, item.filePath, signal),
-    staleTime: 'static',
   });
   return (
     <QueryView query={statsQuery}>
@@ -48,15 +45,17 @@ export function CaptureReview({ item }: { item: Item }): ReactNode {
                 {QUALITY_EXPLANATIONS[stats.quality]}
               </Text>
             )}
-            <QueryView query={coverageQuery}>
-              {(coverage) => (
-                <FloorPlan
-                  coverage={coverage}
-                  findings={stats.findings}
-                  defaultFloorIndex={0}
-                  height={PLAN_HEIGHT}
-                />
-              )}
+            <QueryView query={{ data: playback?.coverage, error }}>
+              {(coverage) =>
+                coverage && (
+                  <FloorPlan
+                    coverage={coverage}
+                    findings={stats.findings}
+                    defaultFloorIndex={0}
+                    height={PLAN_HEIGHT}
+                  />
+                )
+              }
             </QueryView>
             <FindingList title="Findings" findings={stats.findings} />
           </View>

@@ -2,10 +2,12 @@ import { router } from 'expo-router';
 import FileX from 'lucide-react-native/icons/file-x';
 import { useEffect, useState, type ReactNode } from 'react';
 
+import type { Item } from '../../core/library/Item';
 import { Button } from '../../ui/Button';
 import { QueryView } from '../../ui/data/QueryView';
 import { EmptyState } from '../../ui/EmptyState';
 import { StopNotice } from '../../ui/items/StopNotice';
+import { usePlayback } from '../../ui/items/usePlayback';
 import { useRouteItem } from '../../ui/items/useRouteItem';
 import { Screen } from '../../ui/Screen';
 import { CaptureReview } from './CaptureReview';
@@ -20,16 +22,23 @@ export function CaptureSummaryScreen(): ReactNode {
       <QueryView query={itemQuery}>
         {(item) =>
           item ? (
-            <>
-              <StopNotice stopReason={item.stopReason} />
-              <CaptureReview item={item} />
-            </>
+            <SummaryContent item={item} />
           ) : (
             <EmptyState icon={FileX} title="This capture was deleted" />
           )
         }
       </QueryView>
     </Screen>
+  );
+}
+
+function SummaryContent({ item }: { item: Item }): ReactNode {
+  const playbackResult = usePlayback(item.filePath);
+  return (
+    <>
+      <StopNotice stopReason={item.stopReason} />
+      <CaptureReview item={item} {...playbackResult} />
+    </>
   );
 }
 

@@ -1,21 +1,19 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
-import type { Item } from '../../core/library/Item';
 import type { Playback } from '../../core/playback/Playback';
 import { Player } from '../../core/playback/Player';
 import { Banner } from '../../ui/Banner';
+import type { PlaybackResult } from '../../ui/items/usePlayback';
 import { PlanLegend } from '../../ui/plan/PlanLegend';
 import { useColors } from '../../ui/theme';
 import { EventList } from './EventList';
 import { PlayerControls } from './PlayerControls';
 import { PlayerView, usePlayerHeight } from './PlayerView';
-import { usePlayback } from './usePlayback';
 
-export function PlaybackSection({ item }: { item: Item }): ReactNode {
+export function PlaybackSection({ playback, error }: PlaybackResult): ReactNode {
   const colors = useColors();
   const playerHeight = usePlayerHeight();
-  const { playback, error } = usePlayback(item.filePath);
   if (error)
     return <Banner tone="danger" title="This item can’t be played" message={error.message} />;
   if (!playback) {

@@ -7,6 +7,7 @@ import { QueryView } from '../../ui/data/QueryView';
 import { useStoredData } from '../../ui/data/useStoredData';
 import { StopNotice } from '../../ui/items/StopNotice';
 import { StreamGapNotice } from '../../ui/items/StreamGapNotice';
+import { usePlayback } from '../../ui/items/usePlayback';
 import { CaptureReview } from '../capture/CaptureReview';
 import { MapTestSection } from '../mapTest/MapTestSection';
 import { PlaybackSection } from './PlaybackSection';
@@ -26,18 +27,25 @@ export function RecordingContent({ item }: { item: Item }): ReactNode {
             message="Its files are kept. Free up some storage, then export it, which saves it first."
           />
         ) : (
-          <>
-            <StopNotice stopReason={item.stopReason} />
-            <PlaybackSection item={item} />
-            {item.type === 'map_capture' ? (
-              <CaptureReview item={item} />
-            ) : (
-              <StreamGapNotice itemId={item.id} />
-            )}
-            {item.thumbnailRotationDeg !== null && <MapTestSection item={item} />}
-          </>
+          <SavedContent item={item} />
         )
       }
     </QueryView>
+  );
+}
+
+function SavedContent({ item }: { item: Item }): ReactNode {
+  const playbackResult = usePlayback(item.filePath);
+  return (
+    <>
+      <StopNotice stopReason={item.stopReason} />
+      <PlaybackSection {...playbackResult} />
+      {item.type === 'map_capture' ? (
+        <CaptureReview item={item} {...playbackResult} />
+      ) : (
+        <StreamGapNotice itemId={item.id} />
+      )}
+      {item.thumbnailRotationDeg !== null && <MapTestSection item={item} />}
+    </>
   );
 }

@@ -5,7 +5,7 @@ import { ErrorBanner } from '../Banner';
 import { SPACING, useColors } from '../theme';
 
 interface Props<Data> {
-  query: { data: Data | undefined; error: Error | null; refetch: () => unknown };
+  query: { data: Data | undefined; error?: Error | null; refetch?: () => unknown };
   children: (data: Data) => ReactNode;
 }
 

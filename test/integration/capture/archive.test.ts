@@ -1,4 +1,4 @@
-import { readSiteCoverage } from '../../../src/core/capture/readSiteCoverage';
+import { Playback } from '../../../src/core/playback/Playback';
 import type { Leg } from '../../support/createRouteWalk';
 import { listAllItems } from '../../support/recording/libraryItems';
 import { launchApp } from '../../support/recording/openRecorder';
@@ -52,7 +52,7 @@ test('the library has the statistics of the manifest', async () => {
 test('the coverage that is read from the archive has the live area', async () => {
   const { toolkit, finishCapture } = await startPausedCapture();
   const { item, stats } = await finishCapture();
-  const coverage = await readSiteCoverage(toolkit, item.filePath);
+  const { coverage } = await Playback.open(toolkit, item.filePath);
   expect(coverage.computeCoveredAreaM2()).toBe(stats.coveredAreaM2);
 });
 

@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
 
 import { Playback } from '../../core/playback/Playback';
-import { useToolkit } from '../../ui/AppRuntime';
+import { useToolkit } from '../AppRuntime';
 
-interface PlaybackResult {
+export interface PlaybackResult {
   playback?: Playback;
   error?: Error;
 }
