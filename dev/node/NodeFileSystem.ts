@@ -38,7 +38,7 @@ export class NodeFileSystem implements FileSystem {
   }
 
   async truncateFile(path: string, sizeBytes: number): Promise<void> {
-    fs.truncateSync(this.resolvePath(path), sizeBytes);
+    await fs.promises.truncate(this.resolvePath(path), sizeBytes);
   }
 
   async moveFile(sourcePath: string, destinationPath: string): Promise<void> {

@@ -24,6 +24,15 @@ export function getArchivePath(itemId: string, itemName: string): string {
   return `${getItemDirectory(itemId)}/${codePoints.join('')}.zip`;
 }
 
+/** Truncates first, because freeing 90 MB in `deletePath` would block the JavaScript thread. */
+export async function deleteJournals(files: FileSystem, itemId: string): Promise<void> {
+  const directory = getJournalDirectory(itemId);
+  for (const name of await files.listDirectory(directory)) {
+    await files.truncateFile(`${directory}/${name}`, 0);
+  }
+  await files.deletePath(directory);
+}
+
 /** Moves the item's archive, under whichever name it has, if there is one. */
 export async function moveArchive(
   files: FileSystem,

@@ -5,7 +5,7 @@ import type { OriginServices } from '../recording/manifest';
 import { clearDeletionFlag } from '../settings/deletionFlag';
 import type { Toolkit } from '../Toolkit';
 import type { Item } from './Item';
-import { getArchivePath, getItemDirectory, getJournalDirectory, moveArchive } from './itemFiles';
+import { deleteJournals, getArchivePath, getItemDirectory, moveArchive } from './itemFiles';
 import { createDefaultName } from './itemName';
 import {
   deleteItemRecord,
@@ -88,7 +88,7 @@ export async function reconcileItem(
   item: Item,
 ): Promise<void> {
   await moveArchive(files, item.id, item.filePath);
-  await files.deletePath(getJournalDirectory(item.id));
+  await deleteJournals(files, item.id);
   const state = item.state === 'exporting' ? 'saved' : item.state;
   await updateItem(database, item.id, { state, pendingOperation: null });
 }
