@@ -48,16 +48,17 @@ export class LogStore {
   }
 
   async deleteExpiredEntries(): Promise<void> {
-    let rowCount: number | null;
+    let deletedCount: number | null;
     do {
-      ({ rowCount } = await this.pool.query(
+      const result = await this.pool.query(
         `DELETE FROM log_entries WHERE (installation_hash, id) IN (
            SELECT installation_hash, id FROM log_entries
            WHERE received_at < now() - make_interval(days => $1) LIMIT $2
          )`,
         [RETENTION_DAYS, EXPIRY_BATCH_ROW_COUNT],
-      ));
-    } while (rowCount === EXPIRY_BATCH_ROW_COUNT);
+      );
+      deletedCount = result.rowCount;
+    } while (deletedCount === EXPIRY_BATCH_ROW_COUNT);
   }
 
   async checkConnection(): Promise<void> {

@@ -116,12 +116,12 @@ describe('POST /v1/logs', () => {
     [400, 'deeply nested JSON', '['.repeat(50_000) + ']'.repeat(50_000)],
     [400, '101 entries', JSON.stringify({ entries: Array(101).fill(createLogEntry()) })],
     [413, 'a body above 256 kB', ' '.repeat(256_001)],
-  ])('answers %i to %s', async (expectedStatus, _description, body) => {
+  ])('responds with %i to %s', async (expectedStatus, _description, body) => {
     expect((await postBody(body)).status).toBe(expectedStatus);
   });
 
   test.each(['', 'Bearer short', `Basic ${'a'.repeat(40)}`])(
-    'answers 401 to the authorization %j',
+    'responds with 401 to the authorization %j',
     async (authorization) => {
       expect((await postEntries([createLogEntry()], authorization)).status).toBe(401);
     },
@@ -150,25 +150,32 @@ test('has no endpoint that reads entries', async () => {
   expect((await fetch(`${server.url}/v1/logs`, { headers })).status).toBe(404);
 });
 
-test('the documented queries count errors', async () => {
-  const crash = { level: 'error', eventName: 'uncaught_error', fields: { stackFrames: ['f@1:2'] } };
-  await postEntries([createLogEntry(), createLogEntry(), createLogEntry(crash)]);
+describe('the queries in docs/log-server.md', () => {
   const manual = readFileSync('docs/log-server.md', 'utf8');
   const [[, localizationSql], [, appSql]] = manual.matchAll(/```sql\n(.*?)```/gs);
-  expect(await database.query(localizationSql)).toMatchObject([
-    { provider: 'multiset', error_code: 'timeout', error_count: '2' },
-  ]);
-  expect(await database.query(appSql)).toMatchObject([
-    { event_name: 'uncaught_error', top_frame: 'f@1:2', error_count: '1' },
-  ]);
+  const crash = { level: 'error', eventName: 'uncaught_error', fields: { stackFrames: ['f@1:2'] } };
+
+  beforeEach(() => postEntries([createLogEntry(), createLogEntry(), createLogEntry(crash)]));
+
+  test('count localization errors', async () => {
+    expect(await database.query(localizationSql)).toMatchObject([
+      { provider: 'multiset', error_code: 'timeout', error_count: '2' },
+    ]);
+  });
+
+  test('count app errors', async () => {
+    expect(await database.query(appSql)).toMatchObject([
+      { event_name: 'uncaught_error', top_frame: 'f@1:2', error_count: '1' },
+    ]);
+  });
 });
 
 describe('GET /health', () => {
-  test('answers 200 while the database is reachable', async () => {
+  test('responds with 200 while the database is reachable', async () => {
     expect((await fetch(`${server.url}/health`)).status).toBe(200);
   });
 
-  test('answers 503 during a database outage', async () => {
+  test('responds with 503 during a database outage', async () => {
     database.relay.disconnect();
     expect((await fetch(`${server.url}/health`)).status).toBe(503);
   });

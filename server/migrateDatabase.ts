@@ -5,7 +5,7 @@ import Postgrator from 'postgrator';
 const VERSION_TABLE = 'log_schema_versions';
 const CONNECTION_TIMEOUT_MS = 10_000;
 
-/** Applies the missing migrations in one transaction. Servers that start together take turns. */
+/** Applies the missing migrations in one transaction. A lock serializes concurrent servers. */
 export async function migrateDatabase(databaseUrl: string): Promise<void> {
   const client = new Client({
     connectionString: databaseUrl,

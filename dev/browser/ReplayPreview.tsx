@@ -2,6 +2,7 @@ import { useEffect, useRef, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 
 import type { Mesh } from '../../src/core/geometry/mesh';
+import type { Vector3 } from '../../src/core/geometry/pose';
 import {
   createViewCamera,
   projectPoint,
@@ -58,11 +59,9 @@ function drawMesh(context: CanvasRenderingContext2D, camera: PinholeCamera, mesh
   context.fillStyle = `rgb(${color.map((component) => component * 255).join(' ')})`;
   for (let offset = 0; offset < positions.length; offset += 9) {
     const vertices = [offset, offset + 3, offset + 6]
-      .flatMap(
-        (index) =>
-          projectPoint(camera, [positions[index], positions[index + 1], positions[index + 2]]) ??
-          [],
-      )
+      .map((index): Vector3 => [positions[index], positions[index + 1], positions[index + 2]])
+      .map((pointInWorld) => projectPoint(camera, pointInWorld))
+      .filter((vertex) => vertex !== null)
       .filter((vertex) => vertex.depthM >= NEAR_PLANE_M);
     if (vertices.length < 3) continue;
     context.beginPath();

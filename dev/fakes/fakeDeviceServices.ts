@@ -84,7 +84,7 @@ export interface FakeDeviceServices extends Pick<
   filePicker: FakeFilePicker;
 }
 
-/** The phone's small capabilities, for the browser preview, the `simulate` command and tests. */
+/** The fakes that the browser preview, the `simulate` command and tests have in common. */
 export function createFakeDeviceServices(): FakeDeviceServices {
   return {
     appInfo: { name: appConfig.expo.name, version: appConfig.expo.version },

@@ -32,7 +32,7 @@ interface ImageRequest {
 }
 
 /** The position of one session in the source. */
-interface Playback {
+interface ReplaySession {
   startedAtMs: number;
   frameIndex: number;
   /** The duration of the completed loops, which is added to the source's timestamps. */
@@ -53,7 +53,7 @@ export class ReplayArDevice implements ArDevice {
   sourceFrame: ArFrame | null = null;
 
   private readonly events = createNanoEvents<ArDeviceEvents>();
-  private playback: Playback | null = null;
+  private session: ReplaySession | null = null;
 
   constructor(
     readonly source: ReplaySource,
@@ -61,11 +61,11 @@ export class ReplayArDevice implements ArDevice {
   ) {}
 
   get isRunning(): boolean {
-    return this.playback !== null;
+    return this.session !== null;
   }
 
   get hasNextFrame(): boolean {
-    return this.playback !== null && this.playback.frameIndex < this.source.frames.length;
+    return this.session !== null && this.session.frameIndex < this.source.frames.length;
   }
 
   async checkAvailability(): Promise<ArAvailability> {
@@ -94,8 +94,8 @@ export class ReplayArDevice implements ArDevice {
   }
 
   async startSession(): Promise<void> {
-    this.endPlayback();
-    this.playback = {
+    this.endSession();
+    this.session = {
       startedAtMs: Date.now(),
       frameIndex: 0,
       loopOffsetUs: 0,
@@ -103,22 +103,22 @@ export class ReplayArDevice implements ArDevice {
       nextBatchUs: 0,
       imageRequests: [],
     };
-    this.scheduleNextFrame(this.playback);
+    this.scheduleNextFrame(this.session);
   }
 
   async stopSession(): Promise<void> {
-    this.endPlayback();
+    this.endSession();
   }
 
   /** Stops the session as the operating system does, for example for a phone call. */
   interruptSession(stop: SessionStop): void {
-    this.endPlayback();
+    this.endSession();
     this.events.emit('onSessionStop', stop);
   }
 
   captureImage(): Promise<CapturedImage> {
     return new Promise((resolve, reject) => {
-      if (this.playback) this.playback.imageRequests.push({ resolve, reject });
+      if (this.session) this.session.imageRequests.push({ resolve, reject });
       else reject(createSessionStoppedError());
     });
   }
@@ -140,58 +140,58 @@ export class ReplayArDevice implements ArDevice {
 
   /** Emits one frame, the IMU samples that are due, and an image if one has been requested. */
   async emitNextFrame(): Promise<void> {
-    const { playback, source } = this;
-    if (!playback || !this.hasNextFrame) return;
-    const sourceFrame = source.frames[playback.frameIndex];
-    const isImageRequested = playback.imageRequests.length > 0;
+    const { session, source } = this;
+    if (!session || !this.hasNextFrame) return;
+    const sourceFrame = source.frames[session.frameIndex];
+    const isImageRequested = session.imageRequests.length > 0;
     const jpegBytes = isImageRequested ? await source.readImage(sourceFrame.timestampUs) : null;
-    if (playback !== this.playback) return;
+    if (session !== this.session) return;
 
-    const frame = { ...sourceFrame, timestampUs: sourceFrame.timestampUs + playback.loopOffsetUs };
+    const frame = { ...sourceFrame, timestampUs: sourceFrame.timestampUs + session.loopOffsetUs };
     this.sourceFrame = sourceFrame;
-    playback.frameIndex++;
+    session.frameIndex++;
     this.events.emit('onFrame', frame);
-    if (jpegBytes) playback.imageRequests.shift()?.resolve({ frame, jpegBytes });
+    if (jpegBytes) session.imageRequests.shift()?.resolve({ frame, jpegBytes });
 
-    const isLastFrame = playback.frameIndex === source.frames.length;
-    if (isLastFrame || frame.timestampUs >= playback.nextBatchUs) {
+    const isLastFrame = session.frameIndex === source.frames.length;
+    if (isLastFrame || frame.timestampUs >= session.nextBatchUs) {
       const endUs = isLastFrame && !this.options.isLooping ? Infinity : sourceFrame.timestampUs;
-      playback.nextBatchUs = frame.timestampUs + IMU_BATCH_INTERVAL_US;
+      session.nextBatchUs = frame.timestampUs + IMU_BATCH_INTERVAL_US;
       this.events.emit('onImuSamples', {
-        accelerometer: this.takeSamples(playback, 'accelerometer', endUs),
-        gyroscope: this.takeSamples(playback, 'gyroscope', endUs),
+        accelerometer: this.takeSamples(session, 'accelerometer', endUs),
+        gyroscope: this.takeSamples(session, 'gyroscope', endUs),
       });
     }
     if (isLastFrame && this.options.isLooping) {
-      playback.frameIndex = 0;
-      playback.loopOffsetUs = frame.timestampUs + Math.round(1e6 / FRAMES_PER_SECOND);
-      playback.sampleIndices = { accelerometer: 0, gyroscope: 0 };
+      session.frameIndex = 0;
+      session.loopOffsetUs = frame.timestampUs + Math.round(1e6 / FRAMES_PER_SECOND);
+      session.sampleIndices = { accelerometer: 0, gyroscope: 0 };
     }
-    this.scheduleNextFrame(playback);
+    this.scheduleNextFrame(session);
   }
 
-  private takeSamples(playback: Playback, sensor: keyof ImuBatch, endUs: number): ImuSample[] {
+  private takeSamples(session: ReplaySession, sensor: keyof ImuBatch, endUs: number): ImuSample[] {
     const samples = this.source[sensor];
-    const startIndex = playback.sampleIndices[sensor];
+    const startIndex = session.sampleIndices[sensor];
     let endIndex = startIndex;
     while (endIndex < samples.length && samples[endIndex].timestampUs <= endUs) endIndex++;
-    playback.sampleIndices[sensor] = endIndex;
+    session.sampleIndices[sensor] = endIndex;
     return samples
       .slice(startIndex, endIndex)
-      .map((sample) => ({ ...sample, timestampUs: sample.timestampUs + playback.loopOffsetUs }));
+      .map((sample) => ({ ...sample, timestampUs: sample.timestampUs + session.loopOffsetUs }));
   }
 
-  private scheduleNextFrame(playback: Playback): void {
-    if (!this.options.isRealtime || playback !== this.playback || !this.hasNextFrame) return;
-    const timestampUs = this.source.frames[playback.frameIndex].timestampUs + playback.loopOffsetUs;
-    const delayMs = playback.startedAtMs + Math.round(timestampUs / 1000) - Date.now();
-    playback.timer = setTimeout(() => void this.emitNextFrame(), Math.max(0, delayMs));
+  private scheduleNextFrame(session: ReplaySession): void {
+    if (!this.options.isRealtime || session !== this.session || !this.hasNextFrame) return;
+    const timestampUs = this.source.frames[session.frameIndex].timestampUs + session.loopOffsetUs;
+    const delayMs = session.startedAtMs + Math.round(timestampUs / 1000) - Date.now();
+    session.timer = setTimeout(() => void this.emitNextFrame(), Math.max(0, delayMs));
   }
 
-  private endPlayback(): void {
-    clearTimeout(this.playback?.timer);
-    this.playback?.imageRequests.forEach((request) => request.reject(createSessionStoppedError()));
-    this.playback = null;
+  private endSession(): void {
+    clearTimeout(this.session?.timer);
+    this.session?.imageRequests.forEach((request) => request.reject(createSessionStoppedError()));
+    this.session = null;
     this.sourceFrame = null;
     this.meshes.clear();
   }

@@ -1,6 +1,6 @@
 import type { Rgb } from '../../src/core/geometry/mesh';
 
-/** The color at a position on a face, in metres from the face's lowest corner. */
+/** The color at a position on a face, in meters from the face's lowest corner. */
 export type Texture = (uM: number, vM: number) => Rgb;
 
 const ACCENT_COLORS: Rgb[] = [
