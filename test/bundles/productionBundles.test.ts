@@ -2,31 +2,25 @@ import { mkdtempSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { runTool } from '../native/runTool';
-
-const MAX_BUNDLE_SIZE_BYTES = 5_000_000;
+import { exportBundles, MAX_BUNDLE_SIZE_BYTES } from './exportBundles';
 
 let outputDirectory;
+let bundlePaths;
 
 beforeAll(() => {
   outputDirectory = mkdtempSync(path.join(tmpdir(), 'bundles-'));
-  runTool('npx', ['expo', 'export', '--source-maps', '--output-dir', outputDirectory]);
+  bundlePaths = exportBundles(outputDirectory);
 });
 
 afterAll(() => rmSync(outputDirectory, { recursive: true }));
-
-function readJson(filePath) {
-  return JSON.parse(readFileSync(filePath, 'utf8'));
-}
 
 describe.each(['ios', 'android'])('the production bundle for %s', (platform) => {
   let bundlePath;
   let sourcePaths;
 
   beforeAll(() => {
-    const { fileMetadata } = readJson(path.join(outputDirectory, 'metadata.json'));
-    bundlePath = path.join(outputDirectory, fileMetadata[platform].bundle);
-    sourcePaths = readJson(`${bundlePath}.map`).sources;
+    bundlePath = bundlePaths[platform];
+    sourcePaths = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8')).sources;
   });
 
   test('contains the production services', () => {

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { Profiler } from 'react';
 import { View } from 'react-native';
 
 import { openToolkit, type Toolkit } from '../../src/core/Toolkit';
@@ -14,12 +15,15 @@ interface RenderOptions {
   services?: TestServices;
   /** Stores data before the first screen is shown. */
   prepareData?: (toolkit: Toolkit) => Promise<unknown>;
+  /** Called after each React commit. */
+  onCommit?: () => void;
 }
 
 /** Launches the real screens and router at Home, under fake timers. */
 export async function renderApp({
   services = createTestServices(),
   prepareData,
+  onCommit = () => {},
 }: RenderOptions = {}) {
   jest.useFakeTimers();
   jest.clearAllTimers();
@@ -28,7 +32,9 @@ export async function renderApp({
   const runtime = { toolkit, ArPreview: View };
   renderRouter('./src/app', {
     wrapper: ({ children }) => (
-      <AppRuntimeProvider runtime={runtime}>{children}</AppRuntimeProvider>
+      <Profiler id="app" onRender={onCommit}>
+        <AppRuntimeProvider runtime={runtime}>{children}</AppRuntimeProvider>
+      </Profiler>
     ),
   });
   await advanceTime(SETTLE_TIME_MS);
