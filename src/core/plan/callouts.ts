@@ -8,6 +8,7 @@ const CHARACTER_WIDTH_PX = 7;
 const TEXT_PADDING_PX = 11;
 const LEADER_LENGTH_PX = 9;
 const MIN_GAP_PX = 2;
+const MARKER_SIZE: Size = { width: 10, height: 10 };
 
 /** Where a callout can stand relative to its anchor, in order of preference. */
 const DIRECTIONS: Pixel[] = [
@@ -26,20 +27,29 @@ interface CalloutRequest {
   anchor: Pixel;
 }
 
-interface Callout extends CalloutRequest, Size {
+interface Box extends Size {
   center: Pixel;
 }
 
-/** Puts each text in a box beside its anchor, inside `size` and, if possible, clear of the others. */
-export function layOutCallouts(requests: CalloutRequest[], size: Size): Callout[] {
+type Callout = CalloutRequest & Box;
+
+/**
+ * Puts each text in a box beside its anchor, inside `size` and, if possible, clear of the other
+ * boxes and of the markers at their anchors.
+ */
+export function layOutCallouts(allRequests: CalloutRequest[], size: Size): Callout[] {
+  const requests = allRequests.slice(0, MAX_CALLOUT_COUNT);
+  const markerBoxes = requests.map(({ anchor }) => ({ center: anchor, ...MARKER_SIZE }));
   const callouts: Callout[] = [];
-  for (const { text, anchor } of requests.slice(0, MAX_CALLOUT_COUNT)) {
+  for (const { text, anchor } of requests) {
     const request = { text: truncateText(text), anchor };
     const candidates = DIRECTIONS.map((direction) => createCallout(request, direction)).filter(
       (candidate) => isInside(candidate, size),
     );
+    const obstacles = [...callouts, ...markerBoxes];
     const callout =
-      candidates.find((candidate) => !callouts.some((other) => isOverlapping(candidate, other))) ??
+      candidates.find((candidate) => !obstacles.some((box) => isOverlapping(candidate, box))) ??
+      candidates.find((candidate) => !callouts.some((box) => isOverlapping(candidate, box))) ??
       candidates.at(0);
     if (callout) callouts.push(callout);
   }
@@ -76,7 +86,7 @@ function isInside({ center, width, height }: Callout, size: Size): boolean {
   );
 }
 
-function isOverlapping(first: Callout, second: Callout): boolean {
+function isOverlapping(first: Box, second: Box): boolean {
   return (
     Math.abs(first.center.x - second.center.x) < (first.width + second.width) / 2 + MIN_GAP_PX &&
     Math.abs(first.center.y - second.center.y) < HEIGHT_PX + MIN_GAP_PX

@@ -142,6 +142,18 @@ describe('markers at one position', () => {
   });
 });
 
+test('a callout does not cover the marker of another label', () => {
+  const markers: PlanMarker[] = [
+    { kind: 'checkpoint', position: [0, 0], label: 'Entrance' },
+    { kind: 'finding', position: [1, -0.45], label: '1' },
+  ];
+  const drawing = drawContent({ markers });
+  const [[findingX]] = listVertices(drawing, 'finding');
+  const [[calloutX]] = listVertices(drawing, 'callout');
+  const [[calloutWidth]] = listMatchedNumbers(getPathData(drawing, 'callout'), /h([\d.]+)/g);
+  expect(calloutX + calloutWidth / 2).toBeLessThan(findingX);
+});
+
 test('a long label is truncated between code points', () => {
   const markers: PlanMarker[] = [{ kind: 'checkpoint', position: [0, 0], label: '𠮷'.repeat(20) }];
   expect(drawContent({ markers }).labels[1].text).toBe(`${'𠮷'.repeat(13)}…`);
