@@ -42,7 +42,7 @@ defineViewTests(godot);
 definePlaybackTests(godot);
 defineArchiveTests(godot);
 
-test('plays to the end by itself in a running scene', async () => {
+test('plays to the end with autoplay in a running scene', async () => {
   const path = await writeTestArchive();
   const commands = ['autoplay=true', 'speed=8', `open=${path}`, 'process_until=finished'];
   expect(godot.runCommands(commands).at(-1).timeUs).toBe(DURATION_US);
@@ -50,7 +50,7 @@ test('plays to the end by itself in a running scene', async () => {
 
 describe('trajectory', () => {
   /** Looks from the origin at a step of 2 m that crosses the optical axis at a depth of 4 m. */
-  async function locateStep(segmentIndexes: number[]) {
+  async function locateStep(segmentIndices: number[]) {
     const { frames: baseFrames } = await createTestContent();
     const positions = [
       [0, 0, 0],
@@ -59,7 +59,7 @@ describe('trajectory', () => {
     ];
     const frames = positions.map((position, index) => ({
       ...baseFrames[index],
-      segmentIndex: segmentIndexes[index],
+      segmentIndex: segmentIndices[index],
       worldFromCamera: [...position, 0, 0, 0, 1],
     }));
     const path = await writeTestArchive({ frames, images: [], events: [] });

@@ -1,24 +1,27 @@
 /**
  * A diagnostic recording of 2.9 s, with a frame every 0.1 s and an image every 0.2 s:
  *
- *   0.1 s  a query that localizes, answered at 0.25 s
- *   0.6 s  a query that finds nothing, answered at 0.75 s
+ *   0.1 s  a query that localizes, with its response at 0.25 s
+ *   0.6 s  a query that gives not_found, with its response at 0.75 s
  *   0.7 s  one frame of excessive motion
- *   0.9 s  a query that fails, answered at 1.05 s
- *   1.3 s  a query that moves the map, answered at 1.45 s
+ *   0.9 s  a query that fails, with its response at 1.05 s
+ *   1.3 s  a query that moves the map, with its response at 1.45 s
  *   2.0 s  two frames without tracking
  */
 import { writeArchive, type ArchiveContent } from '../../../dev/archive/writeArchive';
-import { rotateCameraPose, rotateSize } from '../../../src/core/geometry/imageRotation';
-import type { ImageRotationDeg } from '../../../src/core/geometry/imageRotation';
+import {
+  rotateCameraPose,
+  rotateSize,
+  type ImageRotationDeg,
+} from '../../../src/core/geometry/imageRotation';
 import {
   composePoses,
   createPose,
   createRotation,
   invertPose,
   transformPoint,
+  type Vector3,
 } from '../../../src/core/geometry/pose';
-import type { Vector3 } from '../../../src/core/geometry/pose';
 import { createViewCamera, projectPoint } from '../../../src/core/geometry/projection';
 import type { ArFrame } from '../../../src/core/tracking/ArDevice';
 import type { Pixel, RenderedView } from './ReplayEngine';
@@ -66,11 +69,11 @@ export async function createTestContent(
     gyroscope: [{ timestampUs: 30_000, x: 0.25, y: -1.5, z: 2 }],
     annotations: [{ id: 'door', label: ANNOTATION_LABEL, position: { x, y, z }, rotation }],
     events: [
-      createLocalization(frames[1], 'localized', FIRST_MAP_FROM_WORLD),
+      createLocalizationEvent(frames[1], 'localized', FIRST_MAP_FROM_WORLD),
       { timestampUs: 400_000, type: 'marker' },
-      createLocalization(frames[6], 'not_found'),
-      createLocalization(frames[9], 'error'),
-      createLocalization(frames[13], 'localized', SECOND_MAP_FROM_WORLD),
+      createLocalizationEvent(frames[6], 'not_found'),
+      createLocalizationEvent(frames[9], 'error'),
+      createLocalizationEvent(frames[13], 'localized', SECOND_MAP_FROM_WORLD),
     ],
   };
 }
@@ -130,7 +133,7 @@ function createFrame(index: number, uprightRotationDeg: ImageRotationDeg): ArFra
   };
 }
 
-function createLocalization(frame: ArFrame, result, mapFromWorld = null) {
+function createLocalizationEvent(frame: ArFrame, result, mapFromWorld = null) {
   return {
     timestampUs: frame.timestampUs,
     type: 'localization' as const,

@@ -87,7 +87,7 @@ func get_display_size_px() -> Vector2:
 	return _camera_view.get_display_size_px() if player.recording else Vector2.ZERO
 
 
-## Whether the map root is in place at the current time.
+## Whether the pose of the map root is known at the current time.
 func is_map_visible() -> bool:
 	var recording := player.recording
 	if recording == null or not player.frame.is_tracking:

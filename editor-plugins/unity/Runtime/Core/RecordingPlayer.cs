@@ -50,7 +50,7 @@ namespace ArFieldToolkit.Replay
         public RigidPose WorldFromMap =>
             Recording?.FindFix(TimeUs)?.WorldFromMap ?? RigidPose.Identity;
 
-        /// <summary>Whether the map root is in place at the current time.</summary>
+        /// <summary>Whether the pose of the map root is known at the current time.</summary>
         public bool IsMapVisible =>
             Frame != null && Frame.IsTracking
             && (!Recording.HasMap || Recording.FindFix(TimeUs) != null);

@@ -23,12 +23,12 @@ namespace ArFieldToolkit.Replay
         const long Zip64Sentinel = 0xffffffff;
         const int MethodStored = 0;
 
-        const string Truncated = "The file is truncated. Copy it from the phone again.";
-        const string NotZip =
+        const string TruncatedError = "The file is truncated. Copy it from the phone again.";
+        const string NotZipError =
             "The file is not a ZIP archive. Choose a recording that the app exported.";
-        const string Damaged =
+        const string DamagedError =
             "The archive's ZIP directory is damaged. Copy it from the phone again.";
-        const string Recompressed =
+        const string RecompressedError =
             "The archive was recompressed. Open the file as the app exported it.";
 
         readonly Stream stream;
@@ -68,7 +68,7 @@ namespace ArFieldToolkit.Replay
         void RequireRange(long offset, long size)
         {
             if (offset < 0 || size < 0 || size > Math.Min(streamSize - offset, int.MaxValue))
-                throw new InvalidDataException(Damaged);
+                throw new InvalidDataException(DamagedError);
         }
 
         int FindEndRecord(byte[] tail)
@@ -80,7 +80,7 @@ namespace ArFieldToolkit.Replay
                 if (endsFile && ToUInt32(tail, offset) == EndRecordSignature) return offset;
             }
             bool isZip = streamSize < 4 || ToUInt32(ReadBytes(0, 4), 0) == LocalHeaderSignature;
-            throw new InvalidDataException(isZip ? Truncated : NotZip);
+            throw new InvalidDataException(isZip ? TruncatedError : NotZipError);
         }
 
         byte[] ReadCentralDirectory(byte[] tail, int endOffset)
@@ -102,9 +102,9 @@ namespace ArFieldToolkit.Replay
                 int extraEnd = nameEnd + ToUInt16(directory, offset + 30);
                 bool hasSignature = ToUInt32(directory, offset) == CentralHeaderSignature;
                 if (!hasSignature || extraEnd > directory.Length)
-                    throw new InvalidDataException(Damaged);
+                    throw new InvalidDataException(DamagedError);
                 if (ToUInt16(directory, offset + 10) != MethodStored)
-                    throw new InvalidDataException(Recompressed);
+                    throw new InvalidDataException(RecompressedError);
 
                 // Size, compressed size and header offset, in the order of the Zip64 extra field.
                 long[] fields =
@@ -114,9 +114,11 @@ namespace ArFieldToolkit.Replay
                     ToUInt32(directory, offset + 42),
                 };
                 ReplaceZip64Sentinels(fields, directory, nameEnd, extraEnd);
-                RequireRange(fields[2], LocalHeaderSize + fields[0]);
+                long entrySize = fields[0];
+                long headerOffset = fields[2];
+                RequireRange(headerOffset, LocalHeaderSize + entrySize);
                 string name = Encoding.UTF8.GetString(directory, nameStart, nameEnd - nameStart);
-                entries[name] = (fields[2], fields[0]);
+                entries[name] = (headerOffset, entrySize);
                 offset = extraEnd + ToUInt16(directory, offset + 32);
             }
         }

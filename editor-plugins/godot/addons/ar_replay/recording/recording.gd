@@ -15,9 +15,9 @@ const REQUIRED_COLUMNS: Dictionary[String, String] = {
 }
 const MAX_TRAJECTORY_FRAME_COUNT := 10000.0
 
-const INVALID_ENTRY := "%s is missing or damaged. Choose a recording that the app exported."
-const UNSUPPORTED_VERSION := "Unsupported formatVersion %d; expected %d. Update AR Replay."
-const DIAGNOSTIC_DUMP := "This is a diagnostic dump, which has no frames. Export a recording."
+const INVALID_ENTRY_ERROR := "%s is missing or damaged. Choose a recording that the app exported."
+const UNSUPPORTED_VERSION_ERROR := "Unsupported formatVersion %d; expected %d. Update AR Replay."
+const DIAGNOSTIC_DUMP_ERROR := "This is a diagnostic dump, which has no frames. Export a recording."
 
 ## The parsed manifest.json.
 var manifest: Dictionary
@@ -108,15 +108,15 @@ func _get_frame(index: int) -> Frame:
 func _read_manifest() -> String:
 	var parsed: Variant = _parse_json(_archive.read_text("manifest.json"))
 	if not (parsed is Dictionary and parsed.get("formatVersion") is float):
-		return INVALID_ENTRY % "manifest.json"
+		return INVALID_ENTRY_ERROR % "manifest.json"
 	manifest = parsed
 	if manifest.formatVersion != FORMAT_VERSION:
-		return UNSUPPORTED_VERSION % [manifest.formatVersion, FORMAT_VERSION]
+		return UNSUPPORTED_VERSION_ERROR % [manifest.formatVersion, FORMAT_VERSION]
 	if manifest.get("type") == "diagnostic_dump":
-		return DIAGNOSTIC_DUMP
+		return DIAGNOSTIC_DUMP_ERROR
 	var camera: Variant = manifest.get("camera")
 	if not (camera is Dictionary and camera.has_all(["width", "height", "imageRotationDeg"])):
-		return INVALID_ENTRY % "manifest.json"
+		return INVALID_ENTRY_ERROR % "manifest.json"
 	return ""
 
 
@@ -125,7 +125,7 @@ func _read_tables() -> String:
 		tables[entry_name] = CsvTable.new(_archive.read_entry(entry_name))
 		for column_name in REQUIRED_COLUMNS[entry_name].split(","):
 			if not tables[entry_name].has_column(column_name):
-				return INVALID_ENTRY % entry_name
+				return INVALID_ENTRY_ERROR % entry_name
 	var frame_count := tables["frames.csv"].get_row_count()
 	if frame_count == 0:
 		return "The recording has no frames."
@@ -137,11 +137,11 @@ func _read_events() -> String:
 	for line in _archive.read_text("events.jsonl").split("\n", false):
 		var event: Variant = _parse_json(line)
 		if event is not Dictionary:
-			return INVALID_ENTRY % "events.jsonl"
+			return INVALID_ENTRY_ERROR % "events.jsonl"
 		if event.get("type") != "localization":
 			continue
 		if not Localization.is_valid_event(event):
-			return INVALID_ENTRY % "events.jsonl"
+			return INVALID_ENTRY_ERROR % "events.jsonl"
 		localizations.append(Localization.new(event, find_frame(event.timestampUs), duration_us))
 	localizations.sort_custom(
 		func(first: Localization, second: Localization) -> bool:
@@ -154,7 +154,7 @@ func _read_annotations() -> String:
 	var text := _archive.read_text("annotations.json")
 	var elements: Variant = _parse_json(text) if text else []
 	if not (elements is Array and elements.all(Annotation.is_valid_element)):
-		return INVALID_ENTRY % "annotations.json"
+		return INVALID_ENTRY_ERROR % "annotations.json"
 	for element: Dictionary in elements:
 		annotations.append(Annotation.new(element))
 	return ""

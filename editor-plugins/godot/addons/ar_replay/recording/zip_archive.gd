@@ -18,10 +18,10 @@ const ZIP64_EXTRA_ID := 1
 const ZIP64_SENTINEL := 0xffffffff
 const METHOD_STORED := 0
 
-const TRUNCATED := "The file is truncated. Copy it from the phone again."
-const NOT_ZIP := "The file is not a ZIP archive. Choose a recording that the app exported."
-const DAMAGED := "The archive's ZIP directory is damaged. Copy it from the phone again."
-const RECOMPRESSED := "The archive was recompressed. Open the file as the app exported it."
+const TRUNCATED_ERROR := "The file is truncated. Copy it from the phone again."
+const NOT_ZIP_ERROR := "The file is not a ZIP archive. Choose a recording that the app exported."
+const DAMAGED_ERROR := "The archive's ZIP directory is damaged. Copy it from the phone again."
+const RECOMPRESSED_ERROR := "The archive was recompressed. Open the file as the app exported it."
 
 var _file: FileAccess
 var _file_size: int
@@ -42,7 +42,8 @@ func open(path: String) -> String:
 		if _is_end_record(tail, offset):
 			return _index_entries(_read_central_directory(tail, offset))
 	var head := _read_bytes(0, 4)
-	return TRUNCATED if head.size() < 4 or head.decode_u32(0) == LOCAL_HEADER_SIGNATURE else NOT_ZIP
+	var is_zip := head.size() < 4 or head.decode_u32(0) == LOCAL_HEADER_SIGNATURE
+	return TRUNCATED_ERROR if is_zip else NOT_ZIP_ERROR
 
 
 func get_entry_names() -> Array[String]:
@@ -96,9 +97,9 @@ func _index_entries(directory: PackedByteArray) -> String:
 	var offset := 0
 	while offset + CENTRAL_HEADER_SIZE <= directory.size():
 		if directory.decode_u32(offset) != CENTRAL_HEADER_SIGNATURE:
-			return DAMAGED
+			return DAMAGED_ERROR
 		if directory.decode_u16(offset + 10) != METHOD_STORED:
-			return RECOMPRESSED
+			return RECOMPRESSED_ERROR
 		var name_start := offset + CENTRAL_HEADER_SIZE
 		var name_end := name_start + directory.decode_u16(offset + 28)
 		var extra_end := name_end + directory.decode_u16(offset + 30)
@@ -110,13 +111,15 @@ func _index_entries(directory: PackedByteArray) -> String:
 		]
 		if fields.has(ZIP64_SENTINEL):
 			_replace_zip64_sentinels(fields, directory.slice(name_end, extra_end))
-		if not _is_in_file(fields[2], LOCAL_HEADER_SIZE + fields[0]):
-			return DAMAGED
+		var entry_size := fields[0]
+		var header_offset := fields[2]
+		if not _is_in_file(header_offset, LOCAL_HEADER_SIZE + entry_size):
+			return DAMAGED_ERROR
 		_index_by_name[directory.slice(name_start, name_end).get_string_from_utf8()] = _sizes.size()
-		_sizes.append(fields[0])
-		_header_offsets.append(fields[2])
+		_sizes.append(entry_size)
+		_header_offsets.append(header_offset)
 		offset = extra_end + directory.decode_u16(offset + 32)
-	return DAMAGED if _sizes.is_empty() else ""
+	return DAMAGED_ERROR if _sizes.is_empty() else ""
 
 
 func _replace_zip64_sentinels(fields: Array[int], extra: PackedByteArray) -> void:

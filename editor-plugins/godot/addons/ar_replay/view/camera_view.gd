@@ -63,7 +63,7 @@ func show_frame(frame: Frame, camera: Camera3D) -> void:
 	global_transform = camera.global_transform * Transform3D(quad_basis * depth_m, center * depth_m)
 
 
-# Hides an image that cannot be decoded, so that no other frame's image stands in for it.
+# Hides an image that cannot be decoded, because the texture still has another frame's image.
 func _load_image(frame: Frame) -> void:
 	var image := Image.new()
 	visible = (

@@ -22,7 +22,7 @@ static func create_trajectory(trajectory: Array[Frame]) -> Node3D:
 	return _create_unshaded_instance(surface.commit(), TRAJECTORY_COLOR)
 
 
-## Returns labelled markers in the map frame.
+## Returns labeled markers in the map frame.
 static func create_annotations(annotations: Array[Annotation]) -> Node3D:
 	var sphere := SphereMesh.new()
 	sphere.radius = ANNOTATION_RADIUS_M
