@@ -13,7 +13,7 @@ import {
   selectLabelledAnnotations,
 } from './annotationLabels';
 
-const CLUSTERS_PER_FRAME = 3;
+const CLUSTERS_PER_FRAME = 2;
 
 /**
  * Selects the labeled annotations twice a second. A search visits the clusters in view from near to

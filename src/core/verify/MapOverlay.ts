@@ -9,7 +9,7 @@ import type { ArFrame } from '../tracking/ArDevice';
 import type { ArSession } from '../tracking/ArSession';
 import { projectLabels, type PositionedLabel } from './annotationLabels';
 import { LabelSelector } from './LabelSelector';
-import { createAxisMesh, createMarkerMesh, ORIGIN_AXES } from './overlayMeshes';
+import { createAxisMesh, MarkerMeshBuilder, ORIGIN_AXES } from './overlayMeshes';
 
 const MARKER_MESH_ID = 'annotation-markers';
 
@@ -19,6 +19,7 @@ const MAX_MARKER_COUNT = 100;
 /** What is drawn for one fix and one list of annotations. */
 interface Scene {
   mapFromWorld: Pose;
+  markerBuilder: MarkerMeshBuilder;
   /** Null until the markers have been drawn. */
   markedAnnotations: readonly Annotation[] | null;
 }
@@ -71,12 +72,14 @@ export class MapOverlay {
     const previous = this.scene;
     const hasSameAnnotations = this.labelSelector.annotations === annotations;
     if (hasSameAnnotations && previous?.mapFromWorld === mapFromWorld) return previous;
+    const worldFromMap = invertPose(mapFromWorld);
     for (const axis of ORIGIN_AXES) {
-      this.arSession.setMesh(axis.meshId, createAxisMesh(axis, invertPose(mapFromWorld)));
+      this.arSession.setMesh(axis.meshId, createAxisMesh(axis, worldFromMap));
     }
     // A new fix keeps the selection, so that the labels do not disappear until the next search.
     if (!hasSameAnnotations) this.labelSelector = new LabelSelector(annotations);
-    this.scene = { mapFromWorld, markedAnnotations: null };
+    const markerBuilder = new MarkerMeshBuilder(worldFromMap);
+    this.scene = { mapFromWorld, markerBuilder, markedAnnotations: null };
     return this.scene;
   }
 
@@ -87,8 +90,7 @@ export class MapOverlay {
     if (annotations.length === 0) {
       this.arSession.removeMesh(MARKER_MESH_ID);
     } else {
-      const mesh = createMarkerMesh(annotations, invertPose(scene.mapFromWorld));
-      this.arSession.setMesh(MARKER_MESH_ID, mesh);
+      this.arSession.setMesh(MARKER_MESH_ID, scene.markerBuilder.createMesh(annotations));
     }
   }
 

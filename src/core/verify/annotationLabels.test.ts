@@ -86,7 +86,7 @@ test('selects the same annotations from clusters as from one pass over all of th
       const annotations = createAnnotations(points.map(([x, y, z]) => [x, pose[1] + y / 20, z]));
       const selector = new LabelSelector(annotations);
 
-      const selections = Array.from({ length: 10 }, () => selector.updateSelection(camera, 0));
+      const selections = Array.from({ length: 15 }, () => selector.updateSelection(camera, 0));
 
       expectNumbersClose(
         selections.at(-1).map(measureDistanceM),

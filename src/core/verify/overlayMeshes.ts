@@ -24,17 +24,36 @@ export function createAxisMesh(axis: (typeof ORIGIN_AXES)[number], worldFromMap:
   return { positions, color: axis.color };
 }
 
-export function createMarkerMesh(annotations: readonly Annotation[], worldFromMap: Pose): Mesh {
-  const positions: number[] = [];
-  for (const { position } of annotations) {
-    const [x, y, z] = transformPoint(worldFromMap, [position.x, position.y, position.z]);
-    for (let offset = 0; offset < MARKER_POSITIONS.length; offset += 3) {
-      positions.push(
-        x + MARKER_POSITIONS[offset],
-        y + MARKER_POSITIONS[offset + 1],
-        z + MARKER_POSITIONS[offset + 2],
-      );
-    }
+/** Computes each marker once, because consecutive meshes share most of their annotations. */
+export class MarkerMeshBuilder {
+  private readonly positionsByAnnotation = new Map<Annotation, number[]>();
+
+  constructor(private readonly worldFromMap: Pose) {}
+
+  createMesh(annotations: readonly Annotation[]): Mesh {
+    const markers = annotations.map((annotation) => this.getPositions(annotation));
+    return { positions: ([] as number[]).concat(...markers), color: MARKER_COLOR };
   }
-  return { positions, color: MARKER_COLOR };
+
+  private getPositions(annotation: Annotation): number[] {
+    let positions = this.positionsByAnnotation.get(annotation);
+    if (!positions) {
+      const { x, y, z } = annotation.position;
+      positions = createMarkerPositions(transformPoint(this.worldFromMap, [x, y, z]));
+      this.positionsByAnnotation.set(annotation, positions);
+    }
+    return positions;
+  }
+}
+
+function createMarkerPositions([x, y, z]: Vector3): number[] {
+  const positions: number[] = [];
+  for (let offset = 0; offset < MARKER_POSITIONS.length; offset += 3) {
+    positions.push(
+      x + MARKER_POSITIONS[offset],
+      y + MARKER_POSITIONS[offset + 1],
+      z + MARKER_POSITIONS[offset + 2],
+    );
+  }
+  return positions;
 }
