@@ -13,8 +13,7 @@ import type { MapRef } from '../../core/profiles/Profile';
 import { formatCount } from '../../core/text/format';
 import { useToolkit } from '../../ui/AppRuntime';
 import { Button } from '../../ui/Button';
-import { useAction } from '../../ui/data/useAction';
-import { Dialog } from '../../ui/Dialog';
+import { DeleteDialog } from '../../ui/DeleteDialog';
 import { EmptyState } from '../../ui/EmptyState';
 import { IconButton } from '../../ui/IconButton';
 import { ListRow } from '../../ui/ListRow';
@@ -36,26 +35,27 @@ interface Props {
 
 /** A deletion that waits for the user's confirmation. */
 interface Deletion {
-  question: string;
-  perform: () => Promise<void>;
+  title: string;
+  performDeletion: () => Promise<void>;
 }
 
 export function AnnotationList({ map, annotations }: Props): ReactNode {
   const toolkit = useToolkit();
   const [deletion, setDeletion] = useState<Deletion | null>(null);
+  const closeDialog = (): void => setDeletion(null);
   const importedCount = annotations.filter(({ source }) => source === 'file').length;
 
   function confirmDeletion({ id, label }: StoredAnnotation): void {
     setDeletion({
-      question: `Delete “${label}”?`,
-      perform: () => deleteAnnotation(toolkit, map.id, id),
+      title: `Delete “${label}”?`,
+      performDeletion: () => deleteAnnotation(toolkit, map.id, id),
     });
   }
 
   function confirmDeletionOfImported(): void {
     setDeletion({
-      question: `Delete ${formatCount(importedCount, 'imported annotation')}?`,
-      perform: () => deleteAnnotationsFromSource(toolkit, map.id, 'file'),
+      title: `Delete ${formatCount(importedCount, 'imported annotation')}?`,
+      performDeletion: () => deleteAnnotationsFromSource(toolkit, map.id, 'file'),
     });
   }
 
@@ -96,7 +96,7 @@ export function AnnotationList({ map, annotations }: Props): ReactNode {
         }
         contentContainerStyle={styles.content}
       />
-      {deletion && <DeletionDialog deletion={deletion} onClose={() => setDeletion(null)} />}
+      {deletion && <DeleteDialog {...deletion} onDeleted={closeDialog} onCancel={closeDialog} />}
     </>
   );
 }
@@ -155,20 +155,6 @@ function AnnotationRow(props: {
         <Text variant="code" color="secondary">{`${coordinates.join(', ')} m`}</Text>
       </ListRow>
     </RuledRow>
-  );
-}
-
-function DeletionDialog(props: { deletion: Deletion; onClose: () => void }): ReactNode {
-  const deleteAction = useAction(props.deletion.perform, props.onClose);
-  return (
-    <Dialog
-      isDestructive
-      title={props.deletion.question}
-      confirmLabel="Delete"
-      action={deleteAction}
-      onConfirm={deleteAction.run}
-      onCancel={props.onClose}
-    />
   );
 }
 

@@ -4,10 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import type { CaptureStats } from '../../core/capture/CaptureStats';
 import type { Item } from '../../core/library/Item';
 import { formatDuration } from '../../core/text/format';
-import { useToolkit } from '../../ui/AppRuntime';
 import { QueryView } from '../../ui/data/QueryView';
-import { useStoredData } from '../../ui/data/useStoredData';
 import { FigureGrid, type Figure } from '../../ui/FigureGrid';
+import { useItemFindings } from '../../ui/items/itemQueries';
 import type { PlaybackResult } from '../../ui/items/usePlayback';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
@@ -23,19 +22,16 @@ const QUALITY_EXPLANATIONS = {
   poor: 'Quality is poor: tracking was normal less than 70% of the time.',
 };
 
+interface Props extends PlaybackResult {
+  item: Item;
+}
+
 /** The figures, the plan and the findings of a saved capture. */
-export function CaptureReview({
-  item,
-  playback,
-  error,
-}: { item: Item } & PlaybackResult): ReactNode {
-  const toolkit = useToolkit();
-  const statsQuery = useStoredData(['captureStats', item.id], async () => {
-    return (await toolkit.library.getItemFindings(item.id)).captureStats;
-  });
+export function CaptureReview({ item, playback, error }: Props): ReactNode {
+  const query = useItemFindings(item.id);
   return (
-    <QueryView query={statsQuery}>
-      {(stats) =>
+    <QueryView query={query}>
+      {({ captureStats: stats }) =>
         stats && (
           <View style={styles.container}>
             <FindingsBanner findingCount={stats.findings.length} />

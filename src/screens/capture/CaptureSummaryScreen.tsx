@@ -6,9 +6,9 @@ import type { Item } from '../../core/library/Item';
 import { Button } from '../../ui/Button';
 import { QueryView } from '../../ui/data/QueryView';
 import { EmptyState } from '../../ui/EmptyState';
+import { useRouteItem } from '../../ui/items/itemQueries';
 import { StopNotice } from '../../ui/items/StopNotice';
 import { usePlayback } from '../../ui/items/usePlayback';
-import { useRouteItem } from '../../ui/items/useRouteItem';
 import { Screen } from '../../ui/Screen';
 import { CaptureReview } from './CaptureReview';
 

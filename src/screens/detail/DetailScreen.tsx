@@ -1,13 +1,13 @@
 import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { QueryView } from '../../ui/data/QueryView';
 import { IconButton } from '../../ui/IconButton';
 import { DeleteItemsDialog } from '../../ui/items/DeleteItemsDialog';
+import { useRouteItem } from '../../ui/items/itemQueries';
 import { ITEM_TYPE_LABELS } from '../../ui/items/itemTexts';
-import { useRouteItem } from '../../ui/items/useRouteItem';
 import { NavigateBack } from '../../ui/NavigateBack';
 import { Screen } from '../../ui/Screen';
 import { ExportButton } from './ExportButton';
@@ -29,7 +29,7 @@ export function DetailScreen(): ReactNode {
       />
       <IconButton
         label="Delete item"
-        icon={Trash}
+        icon={Trash2}
         color="onHeader"
         onPress={() => setOpenDialog('delete')}
       />

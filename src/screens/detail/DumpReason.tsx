@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -6,6 +5,7 @@ import { readDumpReason } from '../../core/diagnostics/dumpReason';
 import type { Item } from '../../core/library/Item';
 import { useToolkit } from '../../ui/AppRuntime';
 import { QueryView } from '../../ui/data/QueryView';
+import { useImmutableData } from '../../ui/data/useImmutableData';
 import { RowSection } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
@@ -13,11 +13,9 @@ import { ValueRow } from '../../ui/ValueRow';
 
 export function DumpReason({ item }: { item: Item }): ReactNode {
   const toolkit = useToolkit();
-  const query = useQuery({
-    queryKey: ['dumpReason', item.id],
-    queryFn: () => readDumpReason(toolkit, item.filePath),
-    staleTime: 'static',
-  });
+  const query = useImmutableData(['dumpReason', item.id], () =>
+    readDumpReason(toolkit, item.filePath),
+  );
   return (
     <QueryView query={query}>
       {({ reason, ticketReference }) => (

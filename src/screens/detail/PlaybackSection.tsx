@@ -1,30 +1,22 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { Playback } from '../../core/playback/Playback';
 import { Player } from '../../core/playback/Player';
 import { Banner } from '../../ui/Banner';
 import type { PlaybackResult } from '../../ui/items/usePlayback';
 import { PlanLegend } from '../../ui/plan/PlanLegend';
-import { useColors } from '../../ui/theme';
+import { Spinner } from '../../ui/Spinner';
 import { EventList } from './EventList';
 import { PlayerControls } from './PlayerControls';
 import { PlayerView, usePlayerHeight } from './PlayerView';
 
 export function PlaybackSection({ playback, error }: PlaybackResult): ReactNode {
-  const colors = useColors();
   const playerHeight = usePlayerHeight();
   if (error)
     return <Banner tone="danger" title="This item can’t be played" message={error.message} />;
   if (!playback) {
-    return (
-      <ActivityIndicator
-        accessible
-        accessibilityLabel="Opening playback"
-        color={colors.primary}
-        style={{ height: playerHeight }}
-      />
-    );
+    return <Spinner label="Opening playback" style={{ height: playerHeight }} />;
   }
   if (playback.imageFrames.length === 0)
     return <Banner tone="warning" title="This item has no images" />;

@@ -9,6 +9,7 @@ import { useToolkit } from '../../ui/AppRuntime';
 import { Banner } from '../../ui/Banner';
 import { Columns } from '../../ui/Columns';
 import { QueryView } from '../../ui/data/QueryView';
+import { useImmutableData } from '../../ui/data/useImmutableData';
 import { PlanLegend } from '../../ui/plan/PlanLegend';
 import { PlanView } from '../../ui/plan/PlanView';
 import { Screen } from '../../ui/Screen';
@@ -16,7 +17,6 @@ import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 import { CalloutList } from '../sessions/CalloutList';
 import { getProviderLabel } from '../sessions/describeSession';
-import { useImmutableData } from '../sessions/useImmutableData';
 import { VerdictPanel } from '../sessions/VerdictPanel';
 import { ComparisonTables } from './ComparisonTables';
 

@@ -10,11 +10,11 @@ import { useToolkit } from '../../ui/AppRuntime';
 import { Button } from '../../ui/Button';
 import { QueryView } from '../../ui/data/QueryView';
 import { useAction } from '../../ui/data/useAction';
+import { useImmutableData } from '../../ui/data/useImmutableData';
 import { useLiveState } from '../../ui/data/useLiveState';
 import { useStoredData } from '../../ui/data/useStoredData';
 import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
-import { useImmutableData } from '../sessions/useImmutableData';
 import { MapTestForm } from './MapTestForm';
 import { MapTestProgress } from './MapTestProgress';
 

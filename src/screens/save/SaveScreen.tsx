@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { QueryView } from '../../ui/data/QueryView';
+import { useRouteItem } from '../../ui/items/itemQueries';
 import { ITEM_TYPE_LABELS } from '../../ui/items/itemTexts';
-import { useRouteItem } from '../../ui/items/useRouteItem';
 import { NavigateBack } from '../../ui/NavigateBack';
 import { SheetScreen } from '../../ui/SheetScreen';
 import { SaveForm } from './SaveForm';

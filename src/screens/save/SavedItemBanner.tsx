@@ -1,16 +1,14 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 
-import { useToolkit } from '../../ui/AppRuntime';
 import { Banner } from '../../ui/Banner';
-import { useStoredData } from '../../ui/data/useStoredData';
+import { useItem } from '../../ui/items/itemQueries';
 
 const DISPLAY_DURATION_MS = 4000;
 
 /** Confirms a save in the tool when the Save sheet has closed, unless the item was discarded. */
 export function SavedItemBanner({ itemId }: { itemId: string }): ReactNode {
-  const { library } = useToolkit();
-  const { data: item } = useStoredData(['item', itemId], () => library.getItem(itemId));
+  const { data: item } = useItem(itemId);
   const isFocused = useIsFocused();
   const [expiredItemId, setExpiredItemId] = useState<string | null>(null);
   useEffect(() => {

@@ -4,8 +4,7 @@ import { deleteReport } from '../../core/sessions/export/shareReport';
 import type { VerifySession } from '../../core/sessions/VerifySession';
 import { formatDateTime } from '../../core/text/format';
 import { useToolkit } from '../../ui/AppRuntime';
-import { useAction } from '../../ui/data/useAction';
-import { Dialog } from '../../ui/Dialog';
+import { DeleteDialog } from '../../ui/DeleteDialog';
 
 interface Props {
   session: VerifySession;
@@ -15,15 +14,12 @@ interface Props {
 
 export function DeleteReportDialog({ session, onDeleted, onCancel }: Props): ReactNode {
   const toolkit = useToolkit();
-  const deletion = useAction(() => deleteReport(toolkit, session.id), onDeleted);
   return (
-    <Dialog
-      isDestructive
+    <DeleteDialog
       title="Delete this report?"
       message={`“${session.mapName}”, ${formatDateTime(session.startedAt)}. This can’t be undone. Recordings stay in the Library.`}
-      confirmLabel="Delete"
-      action={deletion}
-      onConfirm={deletion.run}
+      performDeletion={() => deleteReport(toolkit, session.id)}
+      onDeleted={onDeleted}
       onCancel={onCancel}
     />
   );

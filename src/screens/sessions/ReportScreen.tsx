@@ -12,13 +12,13 @@ import { Button } from '../../ui/Button';
 import { Columns } from '../../ui/Columns';
 import { QueryView } from '../../ui/data/QueryView';
 import { useAction } from '../../ui/data/useAction';
+import { useImmutableData } from '../../ui/data/useImmutableData';
 import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
 import { LIGHT_COLORS } from '../../ui/theme';
 import { DeleteReportDialog } from './DeleteReportDialog';
 import { getProviderLabel } from './describeSession';
 import { ReportContent } from './ReportContent';
-import { useImmutableData } from './useImmutableData';
 
 export function ReportScreen(): ReactNode {
   const { sessionId } = useLocalSearchParams<{ sessionId: string }>();

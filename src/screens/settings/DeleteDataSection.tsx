@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import Trash from 'lucide-react-native/icons/trash';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactNode } from 'react';
 
 import { useToolkit } from '../../ui/AppRuntime';
@@ -33,7 +33,7 @@ export function DeleteDataSection(): ReactNode {
       <Button
         variant="danger"
         label="Delete all my data"
-        icon={Trash}
+        icon={Trash2}
         onPress={() => setStep('confirming')}
       />
       {step === 'confirming' && (

@@ -1,7 +1,6 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
-import { router } from 'expo-router';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import * as v from 'valibot';
 
@@ -12,9 +11,10 @@ import { useToolkit } from '../../ui/AppRuntime';
 import { ErrorBanner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { useAction } from '../../ui/data/useAction';
-import { Dialog } from '../../ui/Dialog';
+import { DeleteDialog } from '../../ui/DeleteDialog';
 import { IconButton } from '../../ui/IconButton';
 import { LeaveGuard } from '../../ui/LeaveGuard';
+import { NavigateBack } from '../../ui/NavigateBack';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { FormTextField } from '../../ui/TextField';
@@ -37,11 +37,6 @@ export function ProfileForm({ values, storedTest }: InitialProfileForm): ReactNo
     (input: ProfileInput) => saveProfile(toolkit, input, tests),
     () => setIsFinished(true),
   );
-
-  // Navigation waits for the render that turns LeaveGuard off.
-  useEffect(() => {
-    if (isFinished) router.back();
-  }, [isFinished]);
 
   const profileId = values.id;
   const { isSubmitted, isDirty } = form.formState;
@@ -78,10 +73,12 @@ export function ProfileForm({ values, storedTest }: InitialProfileForm): ReactNo
         onTest={(test) => setTests((earlierTests) => [test, ...earlierTests])}
       />
       <MapListFields form={form} />
-      <LeaveGuard hasChanges={isDirty && !isFinished} />
+      {isFinished ? <NavigateBack /> : <LeaveGuard hasChanges={isDirty} />}
       {profileId !== undefined && isConfirmingDeletion && !isFinished && (
-        <DeleteProfileDialog
-          profileId={profileId}
+        <DeleteDialog
+          title="Delete this profile?"
+          message="Its credentials, maps and annotations are removed from this phone. Past sessions and recordings stay."
+          performDeletion={() => deleteProfile(toolkit, profileId)}
           onCancel={() => setIsConfirmingDeletion(false)}
           onDeleted={() => setIsFinished(true)}
         />
@@ -98,31 +95,5 @@ function FirstFieldError({ form }: { form: ProfileFormState }): ReactNode {
     <Text variant="caption" color="danger">
       Not saved. {issues[0].message}
     </Text>
-  );
-}
-
-interface DeleteProfileDialogProps {
-  profileId: string;
-  onCancel: () => void;
-  onDeleted: () => void;
-}
-
-function DeleteProfileDialog({
-  profileId,
-  onCancel,
-  onDeleted,
-}: DeleteProfileDialogProps): ReactNode {
-  const toolkit = useToolkit();
-  const deleteAction = useAction(() => deleteProfile(toolkit, profileId), onDeleted);
-  return (
-    <Dialog
-      isDestructive
-      title="Delete this profile?"
-      message="Its credentials, maps and annotations are removed from this phone. Past sessions and recordings stay."
-      confirmLabel="Delete"
-      action={deleteAction}
-      onConfirm={deleteAction.run}
-      onCancel={onCancel}
-    />
   );
 }

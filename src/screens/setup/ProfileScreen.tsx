@@ -1,9 +1,9 @@
-import { useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { useToolkit } from '../../ui/AppRuntime';
 import { QueryView } from '../../ui/data/QueryView';
+import { useImmutableData } from '../../ui/data/useImmutableData';
 import { Screen } from '../../ui/Screen';
 import { ProfileForm } from './ProfileForm';
 import { loadProfileForm } from './profileFormValues';
@@ -11,12 +11,10 @@ import { loadProfileForm } from './profileFormValues';
 export function ProfileScreen(): ReactNode {
   const toolkit = useToolkit();
   const { profileId } = useLocalSearchParams<{ profileId: string }>();
-  const query = useQuery({
-    queryKey: ['profileForm', profileId],
-    queryFn: () => loadProfileForm(toolkit, profileId),
-    // The form owns its values once they are loaded, so actions must not reload them.
-    staleTime: 'static',
-  });
+  // The form owns its values once they are loaded, so actions must not reload them.
+  const query = useImmutableData(['profileForm', profileId], () =>
+    loadProfileForm(toolkit, profileId),
+  );
   if (query.data) return <ProfileForm {...query.data} />;
   return (
     <Screen title="Profile">

@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import Trash from 'lucide-react-native/icons/trash';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useMemo, useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
@@ -7,8 +7,7 @@ import type { Annotation } from '../../core/annotations/Annotation';
 import type { MapAnnotations } from '../../core/verify/MapAnnotations';
 import type { VerifySnapshot } from '../../core/verify/VerifySnapshot';
 import { Button } from '../../ui/Button';
-import { useAction } from '../../ui/data/useAction';
-import { Dialog } from '../../ui/Dialog';
+import { DeleteDialog } from '../../ui/DeleteDialog';
 import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
@@ -25,10 +24,6 @@ export function AnnotationsDrawer({ mapAnnotations, snapshot, onAdd }: Props): R
   const { annotations } = snapshot;
   const isLocalized = snapshot.localizationState === 'localized';
   const [annotationToDelete, setAnnotationToDelete] = useState<Annotation | null>(null);
-  const deletion = useAction(
-    (annotationId: string) => mapAnnotations.delete(annotationId),
-    () => setAnnotationToDelete(null),
-  );
   const deviceAnnotations = useMemo(
     () => annotations.filter(({ source }) => source === 'device').reverse(),
     [annotations],
@@ -45,7 +40,7 @@ export function AnnotationsDrawer({ mapAnnotations, snapshot, onAdd }: Props): R
             </Text>
             <IconButton
               label={`Delete ${item.label}`}
-              icon={Trash}
+              icon={Trash2}
               color="secondary"
               onPress={() => setAnnotationToDelete(item)}
             />
@@ -64,13 +59,11 @@ export function AnnotationsDrawer({ mapAnnotations, snapshot, onAdd }: Props): R
         onPress={onAdd}
       />
       {annotationToDelete && (
-        <Dialog
-          isDestructive
+        <DeleteDialog
           title={`Delete “${annotationToDelete.label}”?`}
-          confirmLabel="Delete"
-          onConfirm={() => deletion.run(annotationToDelete.id)}
+          performDeletion={() => mapAnnotations.delete(annotationToDelete.id)}
+          onDeleted={() => setAnnotationToDelete(null)}
           onCancel={() => setAnnotationToDelete(null)}
-          action={deletion}
         />
       )}
     </Panel>

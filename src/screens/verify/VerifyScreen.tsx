@@ -1,11 +1,12 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { getUserMessage } from '../../core/errors';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
+import { Spinner } from '../../ui/Spinner';
 import { CAMERA_COLORS, ColorsContext } from '../../ui/theme';
 import { useVerifier } from './useVerifier';
 import { VerifyCamera } from './VerifyCamera';
@@ -26,7 +27,7 @@ export function VerifyScreen(): ReactNode {
             <Button label="Choose a map" onPress={() => router.dismissTo('/verify')} />
           </EmptyState>
         ) : (
-          <ActivityIndicator accessible accessibilityLabel="Loading" color={CAMERA_COLORS.text} />
+          <Spinner label="Loading" color="text" />
         )}
       </View>
     </ColorsContext>

@@ -1,13 +1,14 @@
 import { router, useFocusEffect } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { useCallback, useEffect, type ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAppRuntime, useToolkit } from '../AppRuntime';
 import { Badge } from '../Badge';
 import type { Figure } from '../FigureGrid';
 import { IconButton } from '../IconButton';
+import { Spinner } from '../Spinner';
 import { CAMERA_COLORS, ColorsContext, MaxFontScaleContext, SPACING } from '../theme';
 import { CameraFailure } from './CameraFailure';
 import { StatusStrip } from './StatusStrip';
@@ -45,12 +46,7 @@ export function CameraScreen({ statuses, overlay, children, controls }: Props): 
           </View>
           {state.status === 'failed' && <CameraFailure failure={state.failure} />}
           {state.status === 'stopped' && (
-            <ActivityIndicator
-              accessible
-              accessibilityLabel="Starting the camera"
-              color={CAMERA_COLORS.text}
-              style={styles.body}
-            />
+            <Spinner label="Starting the camera" color="text" style={styles.body} />
           )}
           {isRunning && (
             <>

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { ErrorBanner } from '../Banner';
-import { SPACING, useColors } from '../theme';
+import { Spinner } from '../Spinner';
+import { SPACING } from '../theme';
 
 interface Props<Data> {
   query: { data: Data | undefined; error?: Error | null; refetch?: () => unknown };
@@ -11,17 +12,9 @@ interface Props<Data> {
 
 /** Shows a query's loading state, its error with a retry button, or its data. */
 export function QueryView<Data>({ query, children }: Props<Data>): ReactNode {
-  const colors = useColors();
   if (query.error) return <ErrorBanner error={query.error} onRetry={query.refetch} />;
   if (query.data !== undefined) return children(query.data);
-  return (
-    <ActivityIndicator
-      accessible
-      accessibilityLabel="Loading"
-      color={colors.primary}
-      style={styles.spinner}
-    />
-  );
+  return <Spinner label="Loading" style={styles.spinner} />;
 }
 
 const styles = StyleSheet.create({

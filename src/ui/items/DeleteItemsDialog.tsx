@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 
 import type { Item } from '../../core/library/Item';
 import { useToolkit } from '../AppRuntime';
-import { useAction } from '../data/useAction';
-import { Dialog } from '../Dialog';
+import { DeleteDialog } from '../DeleteDialog';
 
 interface Props {
   items: Item[];
@@ -12,20 +11,14 @@ interface Props {
 
 export function DeleteItemsDialog({ items, onClose }: Props): ReactNode {
   const { library } = useToolkit();
-  const action = useAction(
-    () => library.deleteItems(items.map((item) => item.id)),
-    () => onClose('deleted'),
-  );
   const subject = items.length === 1 ? `“${items[0].name}”` : `${items.length} items`;
   return (
-    <Dialog
-      isDestructive
+    <DeleteDialog
       title={`Delete ${subject}?`}
       message={`${describeUnexportedItems(items)}This can’t be undone.`}
-      confirmLabel="Delete"
-      onConfirm={action.run}
+      performDeletion={() => library.deleteItems(items.map((item) => item.id))}
+      onDeleted={() => onClose('deleted')}
       onCancel={() => onClose('canceled')}
-      action={action}
     />
   );
 }

@@ -2,10 +2,9 @@ import type { ReactNode } from 'react';
 
 import { MAX_GAPS_PER_STREAM, type StreamGap } from '../../core/recording/streamGaps';
 import { formatDuration } from '../../core/text/format';
-import { useToolkit } from '../AppRuntime';
 import { Banner } from '../Banner';
 import { QueryView } from '../data/QueryView';
-import { useStoredData } from '../data/useStoredData';
+import { useItemFindings } from './itemQueries';
 
 const STREAM_LABELS: Record<StreamGap['stream'], string> = {
   frames: 'Frames',
@@ -16,8 +15,7 @@ const STREAM_LABELS: Record<StreamGap['stream'], string> = {
 
 /** Tells whether a saved recording lacks data in any of its streams. */
 export function StreamGapNotice({ itemId }: { itemId: string }): ReactNode {
-  const { library } = useToolkit();
-  const query = useStoredData(['itemFindings', itemId], () => library.getItemFindings(itemId));
+  const query = useItemFindings(itemId);
   return (
     <QueryView query={query}>
       {({ streamGaps }) =>
@@ -27,7 +25,7 @@ export function StreamGapNotice({ itemId }: { itemId: string }): ReactNode {
           <Banner
             tone="warning"
             title="This recording has gaps"
-            message={describeGaps(streamGaps)}
+            message={describeGapsByStream(streamGaps)}
           />
         )
       }
@@ -35,15 +33,15 @@ export function StreamGapNotice({ itemId }: { itemId: string }): ReactNode {
   );
 }
 
-function describeGaps(allGaps: StreamGap[]): string {
+function describeGapsByStream(allGaps: StreamGap[]): string {
   const lines = Object.entries(STREAM_LABELS).flatMap(([stream, label]) => {
     const gaps = allGaps.filter((gap) => gap.stream === stream);
-    return gaps.length > 0 ? `${label}: ${describeStreamGaps(gaps)}` : [];
+    return gaps.length > 0 ? `${label}: ${summarizeGaps(gaps)}` : [];
   });
   return lines.join('\n');
 }
 
-function describeStreamGaps(gaps: StreamGap[]): string {
+function summarizeGaps(gaps: StreamGap[]): string {
   const [longest] = [...gaps].sort((first, second) => second.durationUs - first.durationUs);
   const longestText = `${(longest.durationUs / 1e6).toFixed(1)} s at ${formatDuration(longest.startUs / 1e6)}`;
   if (gaps.length === 1) return longestText;

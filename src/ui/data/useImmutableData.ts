@@ -1,6 +1,6 @@
 import { useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
 
-/** Loads data that is slow to compute and never changes. Unlike `useStoredData`, it never reloads. */
+/** Loads data once. Unlike `useStoredData`, it reloads neither on focus nor after an action. */
 export function useImmutableData<Data>(
   queryKey: QueryKey,
   loadData: (context: { signal: AbortSignal }) => Promise<Data>,
