@@ -14,8 +14,8 @@ const routeContext = require.context('./app');
 export function createRootComponent(createRuntime: () => Promise<AppRuntime>): ComponentType {
   void SplashScreen.preventAutoHideAsync();
 
-  // Android mounts the root again when it recreates the activity. A second runtime would take a
-  // recording that the first is still saving for the remains of a crash.
+  // Android mounts the root again when it recreates the activity. A second runtime would run crash
+  // recovery on a recording that the first is still saving.
   let runtimePromise: Promise<AppRuntime> | null = null;
   function getRuntime(): Promise<AppRuntime> {
     runtimePromise ??= createRuntime().catch((error) => {
@@ -30,6 +30,7 @@ export function createRootComponent(createRuntime: () => Promise<AppRuntime>): C
     const [error, setError] = useState<Error | null>(null);
     const [isSplashVisible, setIsSplashVisible] = useState(true);
 
+    // Clearing `error` runs this effect again, which retries the launch.
     useEffect(() => {
       if (error) return;
       const timer = setTimeout(hideSplashScreen, MAX_SPLASH_DURATION_MS);
@@ -45,8 +46,8 @@ export function createRootComponent(createRuntime: () => Promise<AppRuntime>): C
       }
     }, [error]);
 
-    if (!runtime)
-      return !isSplashVisible && <LaunchScreen error={error} onRetry={() => setError(null)} />;
+    if (!runtime && isSplashVisible) return null;
+    if (!runtime) return <LaunchScreen error={error} onRetry={() => setError(null)} />;
     return (
       <AppRuntimeProvider runtime={runtime}>
         <ExpoRoot context={routeContext} />

@@ -5,7 +5,7 @@ const CACHE_DIRECTORY_NAMES = ['ImageManipulator', 'http-cache'];
 /** The iOS file picker copies each picked file to `tmp/<bundle ID>-Inbox`. */
 const PICKER_DIRECTORY_SUFFIX = '-Inbox';
 
-/** Spares the other entries of both directories, such as the fonts that the app is using. */
+/** Keeps the other entries of both directories, such as the fonts that the app is using. */
 export async function deleteTemporaryFiles(): Promise<void> {
   deleteEntries(Paths.cache, (name) => CACHE_DIRECTORY_NAMES.includes(name));
   const temporaryDirectory = new Directory(Paths.document.parentDirectory, 'tmp');

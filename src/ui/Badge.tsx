@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from './Text';
 import { useColors, type ColorName } from './theme';
 
-/** A short state, such as "Saved", in an outlined stamp. */
+/** A short state, such as "Saved", in an outlined box. */
 export function Badge({ label, color }: { label: string; color: ColorName }): ReactNode {
   const borderColor = useColors()[color];
   return (

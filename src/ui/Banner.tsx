@@ -17,7 +17,7 @@ const ICON_BY_TONE = {
   danger: OctagonAlert,
 };
 
-interface Props {
+export interface BannerProps {
   tone: keyof typeof ICON_BY_TONE;
   /** A screen reader announces it when it appears or changes. */
   title: string;
@@ -25,7 +25,7 @@ interface Props {
   action?: { label: string; onPress: () => void };
 }
 
-export function Banner({ tone, title, message, action }: Props): ReactNode {
+export function Banner({ tone, title, message, action }: BannerProps): ReactNode {
   const colors = useColors();
   const Icon = ICON_BY_TONE[tone];
   const borderColor = colors[tone];

@@ -25,7 +25,7 @@ interface Props {
   action?: { isPending: boolean; error: Error | null };
 }
 
-/** A question with two answers. It is visible while it is mounted and its screen is on top. */
+/** A confirmation dialog. It is visible while it is mounted and its screen has the focus. */
 export function Dialog(props: Props): ReactNode {
   const { title, message, children, cancelLabel = 'Cancel', onCancel, action } = props;
   const colors = useColors();

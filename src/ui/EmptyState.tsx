@@ -19,7 +19,7 @@ export function EmptyState({ icon: Icon, title, message, children }: Props): Rea
   const colors = useColors();
   return (
     <View style={styles.container}>
-      <View style={[styles.picture, { borderColor: colors.rule }]}>
+      <View style={[styles.iconFrame, { borderColor: colors.rule }]}>
         <DraftingGrid color={colors.primary} />
         <Icon size={48} strokeWidth={1.25} color={colors.primary} />
       </View>
@@ -38,7 +38,7 @@ export function EmptyState({ icon: Icon, title, message, children }: Props): Rea
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, padding: SPACING.xl, justifyContent: 'center', gap: SPACING.lg },
-  picture: {
+  iconFrame: {
     width: 98,
     height: 98,
     borderWidth: 1,

@@ -10,7 +10,7 @@ export interface Figure {
   tone?: Tone;
 }
 
-/** A title block: labelled figures in ruled cells. Large text takes one column away. */
+/** Labeled figures in bordered cells. Large text reduces `columnCount` by one. */
 export function FigureGrid(props: { figures: Figure[]; columnCount?: number }): ReactNode {
   const { figures, columnCount = 2 } = props;
   const colors = useColors();

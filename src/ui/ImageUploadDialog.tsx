@@ -15,15 +15,15 @@ interface Props {
 /** Mount it before sending images while `settings.values.hasAcceptedImageUpload` is false. */
 export function ImageUploadDialog({ profile, onAccept, onCancel }: Props): ReactNode {
   const { settings } = useToolkit();
-  const accept = useAction(() => settings.setValue('hasAcceptedImageUpload', true), onAccept);
+  const acceptAction = useAction(() => settings.setValue('hasAcceptedImageUpload', true), onAccept);
   return (
     <Dialog
       title="Camera images go to your provider"
       message={`To find your position, the app sends camera images to ${profile.endpoint}. They can show people and private spaces, and the provider’s terms decide how long they are kept.`}
       confirmLabel="Continue"
-      onConfirm={accept.run}
+      onConfirm={acceptAction.run}
       onCancel={onCancel}
-      action={accept}
+      action={acceptAction}
     />
   );
 }

@@ -10,13 +10,13 @@ interface Props extends TextProps {
 
 export function Text({ variant = 'body', color = 'text', style, ...props }: Props): ReactNode {
   const colors = useColors();
-  const { lineHeight, ...font } = TYPOGRAPHY[variant];
-  // Fitting scales only the font, so a fixed line that is a fraction too high never fits.
-  const line = !props.adjustsFontSizeToFit && { lineHeight };
+  const { lineHeight, ...fontStyle } = TYPOGRAPHY[variant];
+  // `adjustsFontSizeToFit` does not scale `lineHeight`, so a line that is too high would never fit.
+  const lineStyle = !props.adjustsFontSizeToFit && { lineHeight };
   return (
     <NativeText
       maxFontSizeMultiplier={use(MaxFontScaleContext)}
-      style={[font, line, { color: colors[color] }, style]}
+      style={[fontStyle, lineStyle, { color: colors[color] }, style]}
       {...props}
     />
   );

@@ -25,7 +25,7 @@ export interface HttpsResponse {
 }
 
 /**
- * The app's only way to the network. It sends no cookie, follows no redirect and never retries,
+ * The app's only HTTP client. It sends no cookie, follows no redirect and never retries,
  * and its timeout includes the response body. It resolves for 4xx and 5xx statuses too, and rejects
  * only with a `RequestError`.
  */

@@ -59,9 +59,9 @@ export class ArSession {
   open(resolution: Resolution): Promise<void> {
     this.resolution = resolution;
     return this.start(async () => {
-      const isAvailable = (await this.device.checkAvailability()) !== 'unsupported';
+      const isUnsupported = (await this.device.checkAvailability()) === 'unsupported';
       const isGranted = (await this.device.getCameraPermission()) === 'granted';
-      if (isAvailable && !isGranted) await this.device.requestCameraPermission();
+      if (!isUnsupported && !isGranted) await this.device.requestCameraPermission();
     });
   }
 

@@ -16,7 +16,7 @@ import type { Figure } from '../../ui/FigureGrid';
 import { CaptureControls } from './CaptureControls';
 import { QUALITY_FIGURES } from './captureFigures';
 import { HintBanner } from './HintBanner';
-import { LiveFigures } from './LiveFigures';
+import { LiveCaptureFigures } from './LiveCaptureFigures';
 import { PlanPanel } from './PlanPanel';
 import { PlanThumbnail } from './PlanThumbnail';
 
@@ -29,7 +29,7 @@ export function CaptureScreen(): ReactNode {
   const { status, trackingState, quality, frameCount, hint, remainingMinutes } = snapshot;
   const isCapturing = status === 'recording' || status === 'paused';
   const [isPlanExpanded, setIsPlanExpanded] = useState(false);
-  const start = useAction(() => session.start());
+  const startAction = useAction(() => session.start());
   // Replacing this screen releases the camera, so the phone cools while the summary is read.
   const saveError = useRecorderResult(session.recorder, (item) =>
     router.replace(`/capture/${item.id}`),
@@ -54,7 +54,7 @@ export function CaptureScreen(): ReactNode {
           message="Walk every stretch both ways, and open areas in lanes 3 m apart. Pause before you stop, to see what is missing."
         />
       ) : (
-        <LiveFigures snapshot={snapshot} />
+        <LiveCaptureFigures snapshot={snapshot} />
       )}
       {isCapturing ? (
         <CaptureControls
@@ -68,8 +68,8 @@ export function CaptureScreen(): ReactNode {
       ) : (
         <ShutterButton
           isRecording={false}
-          isBusy={start.isPending || status !== 'idle'}
-          onPress={start.run}
+          isBusy={startAction.isPending || status !== 'idle'}
+          onPress={startAction.run}
         />
       )}
     </>
@@ -92,7 +92,7 @@ export function CaptureScreen(): ReactNode {
             )}
           </>
         ) : (
-          <ErrorBanner error={start.error ?? saveError} />
+          <ErrorBanner error={startAction.error ?? saveError} />
         )}
       </CameraScreen>
       <RecordingLeaveGuard recorder={session.recorder} />

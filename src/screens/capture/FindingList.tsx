@@ -26,9 +26,10 @@ export function FindingList({
   return (
     <RowSection title={title}>
       {findings.map((finding, index) => {
-        const { title, remedy } = describeFinding(finding);
-        // The plan's callout is enough for a single spot on the only floor.
-        const needsLocationText = finding.locationCount > (hasOtherFloors ? 0 : 1);
+        const description = describeFinding(finding);
+        // The plan's callout is enough for a single location on the only floor.
+        const needsLocationText =
+          finding.locationCount > 1 || (finding.locationCount === 1 && hasOtherFloors);
         const callout = (
           <View style={[styles.callout, { backgroundColor: colors.text }]}>
             <Text variant="code" color="background">
@@ -37,7 +38,12 @@ export function FindingList({
           </View>
         );
         return (
-          <ListRow key={finding.type} title={title} subtitle={remedy} leading={callout}>
+          <ListRow
+            key={finding.type}
+            title={description.title}
+            subtitle={description.remedy}
+            leading={callout}
+          >
             {needsLocationText && (
               <Text variant="label" color="secondary">
                 {describeLocations(finding, hasOtherFloors)}
@@ -51,10 +57,11 @@ export function FindingList({
 }
 
 function describeLocations({ locations, locationCount }: Finding, showsFloors: boolean): string {
-  const spots = formatCount(locationCount, 'spot');
-  const count = locations.length < locationCount ? `${locations.length} of ${spots}` : spots;
-  const floors = new Set(locations.map((location) => formatFloor(location.floorIndex)));
-  return [`${count} marked`, ...(showsFloors ? floors : [])].join(' · ');
+  const totalText = formatCount(locationCount, 'spot');
+  const countText =
+    locations.length < locationCount ? `${locations.length} of ${totalText}` : totalText;
+  const floorNames = new Set(locations.map((location) => formatFloor(location.floorIndex)));
+  return [`${countText} marked`, ...(showsFloors ? floorNames : [])].join(' · ');
 }
 
 const styles = StyleSheet.create({

@@ -21,37 +21,41 @@ interface Props extends Omit<PlanContent, 'floorIndex'> {
 
 /** The plan of a whole floor with its legend and, if there are several floors, a floor picker. */
 export function FloorPlan({ coverage, defaultFloorIndex, height, ...content }: Props): ReactNode {
-  const [pickedFloorIndex, setPickedFloorIndex] = useState<number | null>(null);
-  const floorIndex = pickedFloorIndex ?? defaultFloorIndex;
+  const [selectedFloorIndex, setSelectedFloorIndex] = useState<number | null>(null);
+  const floorIndex = selectedFloorIndex ?? defaultFloorIndex;
   const floorIndices = [...coverage.floors.keys()];
   const lowerIndices = floorIndices.filter((index) => index < floorIndex);
   const higherIndices = floorIndices.filter((index) => index > floorIndex);
-  const area = formatArea(coverage.floors.get(floorIndex)?.grid.coveredAreaM2 ?? 0);
+  const areaText = formatArea(coverage.floors.get(floorIndex)?.grid.coveredAreaM2 ?? 0);
   const plan = createCapturePlan(coverage, { ...content, floorIndex });
   return (
     <View style={styles.container}>
       {floorIndices.length > 1 && (
         <View style={styles.picker}>
           <Text variant="strong" aria-live="polite" style={styles.floorName}>
-            {formatFloor(floorIndex)} · {area}
+            {formatFloor(floorIndex)} · {areaText}
           </Text>
           <IconButton
             hasBackground
             label="Floor below"
             icon={ChevronDown}
             isDisabled={lowerIndices.length === 0}
-            onPress={() => setPickedFloorIndex(Math.max(...lowerIndices))}
+            onPress={() => setSelectedFloorIndex(Math.max(...lowerIndices))}
           />
           <IconButton
             hasBackground
             label="Floor above"
             icon={ChevronUp}
             isDisabled={higherIndices.length === 0}
-            onPress={() => setPickedFloorIndex(Math.min(...higherIndices))}
+            onPress={() => setSelectedFloorIndex(Math.min(...higherIndices))}
           />
         </View>
       )}
-      <PlanView plan={plan} height={height} accessibilityLabel={`Floor plan, ${area} covered`} />
+      <PlanView
+        plan={plan}
+        height={height}
+        accessibilityLabel={`Floor plan, ${areaText} covered`}
+      />
       <PlanLegend plan={plan} />
     </View>
   );

@@ -10,7 +10,7 @@ import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
 import { ValueRow } from '../../ui/ValueRow';
 import { DumpReason } from './DumpReason';
-import { RecordingContent } from './RecordingContent';
+import { RecordingSections } from './RecordingSections';
 
 export function ItemContent({ item }: { item: Item }): ReactNode {
   const { location } = item;
@@ -25,7 +25,7 @@ export function ItemContent({ item }: { item: Item }): ReactNode {
         </View>
         <Badge {...ITEM_STATE_BADGES[item.state]} />
       </View>
-      {isRecording ? <RecordingContent item={item} /> : <DumpReason item={item} />}
+      {isRecording ? <RecordingSections item={item} /> : <DumpReason item={item} />}
       <RowSection title="Details">
         <ValueRow label="Created" value={formatDateTime(item.createdAt)} />
         {isRecording && <ValueRow label="Duration" value={formatDuration(item.durationS)} />}

@@ -29,7 +29,9 @@ export function PlayerControls({ player }: { player: Player }): ReactNode {
         value={imageIndex}
         maximumValue={player.lastImageIndex}
         onSlidingStart={() => player.pause()}
-        onValueChange={(value) => value !== imageIndex && player.seekToImage(Math.round(value))}
+        onValueChange={(value) => {
+          if (value !== imageIndex) player.seekToImage(Math.round(value));
+        }}
         minimumTrackTintColor={colors.primary}
         maximumTrackTintColor={colors.outline}
         thumbTintColor={colors.primary}

@@ -22,12 +22,14 @@ export function DiagnosticsScreen(): ReactNode {
     resolver: valibotResolver(DumpFormSchema),
     defaultValues: { reason: '', ticketReference: '' },
   });
-  const createDump = useAction((form: DumpForm) => createDiagnosticDump(toolkit, form, sessionId));
+  const createAction = useAction((form: DumpForm) =>
+    createDiagnosticDump(toolkit, form, sessionId),
+  );
 
   return (
     <SheetScreen title="Diagnostic dump">
-      {createDump.result ? (
-        <SavedDump item={createDump.result} />
+      {createAction.result ? (
+        <SavedDump item={createAction.result} />
       ) : (
         <>
           <FormTextField
@@ -47,11 +49,11 @@ export function DiagnosticsScreen(): ReactNode {
             returnKeyType="done"
           />
           <DumpContents hasSession={sessionId !== undefined} />
-          <ErrorBanner error={createDump.error} />
+          <ErrorBanner error={createAction.error} />
           <Button
             label="Create dump"
-            isBusy={createDump.isPending}
-            onPress={handleSubmit((form) => createDump.run(form))}
+            isBusy={createAction.isPending}
+            onPress={handleSubmit((form) => createAction.run(form))}
           />
           <LeaveGuard hasChanges={formState.isDirty} />
         </>

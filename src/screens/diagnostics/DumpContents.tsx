@@ -11,10 +11,10 @@ import { SPACING, useColors } from '../../ui/theme';
 export function DumpContents({ hasSession }: { hasSession: boolean }): ReactNode {
   const { settings } = useToolkit();
   const colors = useColors();
-  const sessions = hasSession ? 'this session' : `the last ${RECENT_SESSION_COUNT} sessions`;
+  const sessionsText = hasSession ? 'this session' : `the last ${RECENT_SESSION_COUNT} sessions`;
   const contents = [
     'App logs',
-    `Request history of ${sessions}, with map, endpoint and camera poses`,
+    `Request history of ${sessionsText}, with map, endpoint and camera poses`,
     'Localization error counts',
     'Device info and app settings',
     ...(settings.values.locationTagging ? ['Your location, because tagging is on'] : []),

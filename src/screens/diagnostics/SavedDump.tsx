@@ -11,7 +11,7 @@ import { useAction } from '../../ui/data/useAction';
 
 export function SavedDump({ item }: { item: Item }): ReactNode {
   const { library } = useToolkit();
-  const exportDump = useAction(() => library.exportItem(item.id));
+  const exportAction = useAction(() => library.exportItem(item.id));
   // Sharing can send the app to the background, which would end a recording behind this sheet.
   const canExport = useArSessionState().status !== 'running';
   return (
@@ -21,13 +21,13 @@ export function SavedDump({ item }: { item: Item }): ReactNode {
         title="Dump saved"
         message={`“${item.name}” is in the Library, under Diagnostics. It stays on this phone until you export it.`}
       />
-      <ErrorBanner error={exportDump.error} />
+      <ErrorBanner error={exportAction.error} />
       {canExport && (
         <Button
           label="Export"
           icon={Share}
-          isBusy={exportDump.isPending}
-          onPress={exportDump.run}
+          isBusy={exportAction.isPending}
+          onPress={exportAction.run}
         />
       )}
       <Button label="Done" variant={canExport ? 'secondary' : 'primary'} onPress={router.back} />

@@ -16,7 +16,7 @@ import { ListRow } from '../../ui/ListRow';
 import { RowSection } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
-import { Masthead } from './Masthead';
+import { HomeHeader } from './HomeHeader';
 import { RecoveryBanners } from './RecoveryBanners';
 import { CAPTURE_DRAWING, RECORD_DRAWING, VERIFY_DRAWING } from './ToolDrawing';
 import { ToolTile } from './ToolTile';
@@ -35,7 +35,7 @@ export function HomeScreen(): ReactNode {
   const lacksCredentials = data?.hasValidProfile === false;
   return (
     <>
-      <Masthead />
+      <HomeHeader />
       <ScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>
         <ErrorBanner error={error} onRetry={refetch} />
         <RecoveryBanners />

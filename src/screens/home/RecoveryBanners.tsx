@@ -5,7 +5,7 @@ import { useToolkit } from '../../ui/AppRuntime';
 import { Banner } from '../../ui/Banner';
 import { useStoredData } from '../../ui/data/useStoredData';
 
-/** Tells what became of a recording that a crash interrupted, until the user has opened it. */
+/** Shows the recovery result of each interrupted recording, until the user has opened it. */
 export function RecoveryBanners(): ReactNode {
   const { library } = useToolkit();
   const [openedIds, setOpenedIds] = useState<string[]>([]);

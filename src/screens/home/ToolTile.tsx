@@ -32,7 +32,7 @@ export function ToolTile({ title, description, drawing, onPress, isDisabled }: P
         { backgroundColor: pressed ? colors.pressed : colors.surface, borderColor: colors.rule },
       ]}
     >
-      <View style={[styles.picture, !isDisabled && { backgroundColor: colors.header }]}>
+      <View style={[styles.drawingFrame, !isDisabled && { backgroundColor: colors.header }]}>
         <DraftingGrid color={lineColor} />
         <ToolDrawing drawing={drawing} color={lineColor} />
       </View>
@@ -58,6 +58,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
   },
-  picture: { width: 96, alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center' },
+  drawingFrame: { width: 96, alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center' },
   texts: { flex: 1, padding: SPACING.md, gap: 2 },
 });

@@ -9,13 +9,13 @@ import { useArSessionState } from '../../ui/camera/useArSessionState';
 import { useStoredData } from '../../ui/data/useStoredData';
 import { FigureGrid, type Figure } from '../../ui/FigureGrid';
 
-export function IdleFigures(): ReactNode {
+export function IdleRecordFigures(): ReactNode {
   const { files } = useToolkit();
-  const camera = useArSessionState();
+  const arState = useArSessionState();
   const { data: freeBytes } = useStoredData(['freeBytes'], () => files.getFreeBytes());
-  if (camera.status !== 'running' || freeBytes === undefined) return null;
+  if (arState.status !== 'running' || freeBytes === undefined) return null;
   const figures: Figure[] = [
-    { label: 'Camera', value: `${camera.format.width} × ${camera.format.height}` },
+    { label: 'Camera', value: `${arState.format.width} × ${arState.format.height}` },
     {
       label: 'Free storage',
       value: formatBytes(freeBytes),
@@ -25,7 +25,7 @@ export function IdleFigures(): ReactNode {
   return <FigureGrid figures={figures} />;
 }
 
-export function LiveFigures({ snapshot }: { snapshot: RecordSnapshot }): ReactNode {
+export function LiveRecordFigures({ snapshot }: { snapshot: RecordSnapshot }): ReactNode {
   const { frameCount, imagesPerSecond, droppedImageCount, sizeBytes, remainingMinutes } = snapshot;
   const figures: Figure[] = [
     { label: 'Frames', value: `${frameCount}` },

@@ -14,7 +14,7 @@ import { useAction } from '../../ui/data/useAction';
 import { useLiveState } from '../../ui/data/useLiveState';
 import type { Figure } from '../../ui/FigureGrid';
 import { SavedItemBanner } from '../save/SavedItemBanner';
-import { IdleFigures, LiveFigures } from './RecordFigures';
+import { IdleRecordFigures, LiveRecordFigures } from './RecordFigures';
 import { RecordWarnings } from './RecordWarnings';
 
 export function RecordScreen(): ReactNode {
@@ -24,7 +24,7 @@ export function RecordScreen(): ReactNode {
   const { status, trackingState, durationS } = snapshot;
   const isRecording = status === 'recording';
   const [savedItemId, setSavedItemId] = useState<string | null>(null);
-  const start = useAction(
+  const startAction = useAction(
     () => session.start(),
     () => setSavedItemId(null),
   );
@@ -38,11 +38,11 @@ export function RecordScreen(): ReactNode {
 
   const controls = (
     <>
-      {status === 'idle' ? <IdleFigures /> : <LiveFigures snapshot={snapshot} />}
+      {status === 'idle' ? <IdleRecordFigures /> : <LiveRecordFigures snapshot={snapshot} />}
       <ShutterButton
         isRecording={isRecording}
-        isBusy={start.isPending || status === 'saving'}
-        onPress={isRecording ? () => void session.stop() : start.run}
+        isBusy={startAction.isPending || status === 'saving'}
+        onPress={isRecording ? () => void session.stop() : startAction.run}
       />
     </>
   );
@@ -53,7 +53,7 @@ export function RecordScreen(): ReactNode {
         {isRecording ? (
           <RecordWarnings snapshot={snapshot} />
         ) : (
-          <ErrorBanner error={start.error ?? saveError} />
+          <ErrorBanner error={startAction.error ?? saveError} />
         )}
         {savedItemId !== null && <SavedItemBanner itemId={savedItemId} />}
       </CameraScreen>

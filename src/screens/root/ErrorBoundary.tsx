@@ -23,7 +23,7 @@ export function ErrorBoundary({ error, retry }: ErrorBoundaryProps): ReactNode {
   const toolkit = useToolkit();
   const colors = useColors();
   const dump = useRef<Item | null>(null);
-  const exportDump = useAction(async () => {
+  const exportAction = useAction(async () => {
     dump.current ??= await createDiagnosticDump(toolkit, DUMP_FORM);
     await toolkit.library.exportItem(dump.current.id);
   });
@@ -44,10 +44,10 @@ export function ErrorBoundary({ error, retry }: ErrorBoundaryProps): ReactNode {
             variant="secondary"
             label="Export a diagnostic dump"
             icon={Share}
-            isBusy={exportDump.isPending}
-            onPress={exportDump.run}
+            isBusy={exportAction.isPending}
+            onPress={exportAction.run}
           />
-          <ErrorBanner error={exportDump.error} />
+          <ErrorBanner error={exportAction.error} />
           <DumpContents hasSession={false} />
         </EmptyState>
       </ScrollView>

@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 
 import { TYPOGRAPHY, useColors } from '../../ui/theme';
 
-/** A thumb at the edge of the screen must not end a walk, so tools have no back gesture. */
+/** Tools have no back gesture, because an accidental edge swipe would interrupt them. */
 const TOOL_OPTIONS: NativeStackNavigationOptions = { headerShown: false, gestureEnabled: false };
 
 /** iOS 26 goes back on a swipe from anywhere, which competes with the playback slider. */

@@ -18,7 +18,7 @@ interface Props {
 export function DeleteDataDialog({ onCancel, onDeleted }: Props): ReactNode {
   const toolkit = useToolkit();
   const [typedText, setTypedText] = useState('');
-  const deleteData = useAction(() => deleteAllData(toolkit), onDeleted);
+  const deleteAction = useAction(() => deleteAllData(toolkit), onDeleted);
   return (
     <Dialog
       isDestructive
@@ -26,11 +26,11 @@ export function DeleteDataDialog({ onCancel, onDeleted }: Props): ReactNode {
       message="This deletes all recordings, captures, dumps, sessions, annotations, profiles, credentials, settings and logs, including uploaded logs. It can’t be undone. Copies that you exported stay where they are."
       confirmLabel="Delete all"
       isConfirmDisabled={!isDeletionConfirmed(typedText)}
-      action={deleteData}
-      onConfirm={deleteData.run}
+      action={deleteAction}
+      onConfirm={deleteAction.run}
       onCancel={() => {
         // A deletion that has started cannot be stopped, so the dialog must not suggest that it was.
-        if (!deleteData.isPending) onCancel();
+        if (!deleteAction.isPending) onCancel();
       }}
     >
       <TextField

@@ -16,7 +16,7 @@ export function DeleteDataSection(): ReactNode {
   const { data: isServerDeletionPending } = useQuery({
     queryKey: ['settings', 'serverDeletion'],
     queryFn: () => logger.isServerDeletionPending(),
-    refetchInterval: (query) => query.state.data === true && POLL_INTERVAL_MS,
+    refetchInterval: (query) => (query.state.data ? POLL_INTERVAL_MS : false),
   });
   return (
     <Section title="Your data">

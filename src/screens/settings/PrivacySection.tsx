@@ -11,9 +11,9 @@ import { useSettings } from './useSettings';
 export function PrivacySection(): ReactNode {
   const toolkit = useToolkit();
   const { locationTagging, uploadOptIn } = useSettings();
-  const setTagging = useAction((isOn: boolean) => setLocationTagging(toolkit, isOn));
-  const setUpload = useAction((isOn: boolean) => toolkit.settings.setValue('uploadOptIn', isOn));
-  const openAppSettings = useAction(() => toolkit.openAppSettings());
+  const taggingAction = useAction((isOn: boolean) => setLocationTagging(toolkit, isOn));
+  const uploadAction = useAction((isOn: boolean) => toolkit.settings.setValue('uploadOptIn', isOn));
+  const openSettingsAction = useAction(() => toolkit.openAppSettings());
   const hasLogServer = toolkit.logSink !== null;
   return (
     <>
@@ -22,7 +22,7 @@ export function PrivacySection(): ReactNode {
           title="Location tagging"
           subtitle="Saves where each new item was made. Exports include it."
           isOn={locationTagging}
-          onChange={setTagging.run}
+          onChange={taggingAction.run}
         />
         <SwitchRow
           title="Upload diagnostics"
@@ -33,18 +33,18 @@ export function PrivacySection(): ReactNode {
           }
           isOn={hasLogServer && uploadOptIn}
           isDisabled={!hasLogServer}
-          onChange={setUpload.run}
+          onChange={uploadAction.run}
         />
       </RowSection>
-      {setTagging.result === 'permission_denied' && (
+      {taggingAction.result === 'permission_denied' && (
         <Banner
           tone="warning"
           title="No location access"
           message="Allow it for this app, then turn tagging on."
-          action={{ label: 'Open settings', onPress: openAppSettings.run }}
+          action={{ label: 'Open settings', onPress: openSettingsAction.run }}
         />
       )}
-      <ErrorBanner error={setTagging.error ?? setUpload.error ?? openAppSettings.error} />
+      <ErrorBanner error={taggingAction.error ?? uploadAction.error ?? openSettingsAction.error} />
     </>
   );
 }

@@ -13,11 +13,11 @@ const OPTIONS = RESOLUTIONS.map((value) => ({ value, label: value }));
 export function ResolutionSection(): ReactNode {
   const { settings } = useToolkit();
   const { resolution } = useSettings();
-  const setResolution = useAction((value: Resolution) => settings.setValue('resolution', value));
+  const saveAction = useAction((value: Resolution) => settings.setValue('resolution', value));
   return (
     <Section title="Recording resolution" note="1080p takes about twice the storage.">
-      <Tabs role="radio" options={OPTIONS} value={resolution} onChange={setResolution.run} />
-      <ErrorBanner error={setResolution.error} />
+      <Tabs role="radio" options={OPTIONS} value={resolution} onChange={saveAction.run} />
+      <ErrorBanner error={saveAction.error} />
     </Section>
   );
 }

@@ -10,7 +10,7 @@ import { Section } from '../../ui/Section';
 
 export function StorageSection(): ReactNode {
   const { library, files } = useToolkit();
-  const storage = useStoredData(['settings', 'storage'], () =>
+  const query = useStoredData(['settings', 'storage'], () =>
     Promise.all([library.getUsedBytes(), files.getFreeBytes()]),
   );
   return (
@@ -18,7 +18,7 @@ export function StorageSection(): ReactNode {
       title="Storage"
       note={`Recording needs ${MIN_FREE_BYTES_TO_START / 1e6} MB free to start.`}
     >
-      <QueryView query={storage}>
+      <QueryView query={query}>
         {([usedBytes, freeBytes]) => (
           <FigureGrid
             figures={[

@@ -14,7 +14,7 @@ import { useAction } from '../../ui/data/useAction';
 import { ListRow } from '../../ui/ListRow';
 import { RowSection, Section } from '../../ui/Section';
 
-/** A profile and its maps, below whatever keeps Verify from using them. */
+/** A profile and its maps, with a banner unless its connection test has passed. */
 export function ProfileSection({ profile }: { profile: Profile }): ReactNode {
   const { lastTestResult } = profile;
   const openProfile = (): void => router.navigate(`/setup/${profile.id}`);

@@ -17,7 +17,7 @@ interface Props {
 /** Asks before the End button or back navigation ends the session, then opens its report. */
 export function EndVerifyGuard({ verifier, snapshot, isOpen, onOpenChange }: Props): ReactNode {
   const [hasEnded, setHasEnded] = useState(false);
-  const finish = useAction(
+  const finishAction = useAction(
     () => verifier.finish(),
     () => setHasEnded(true),
   );
@@ -31,15 +31,15 @@ export function EndVerifyGuard({ verifier, snapshot, isOpen, onOpenChange }: Pro
 
   if (!isOpen || hasEnded) return null;
   // A session does not resume after `finish`, also if that fails.
-  if (finish.error) {
+  if (finishAction.error) {
     return (
       <Dialog
         title="The end of this session isn’t saved"
         cancelLabel="Leave anyway"
         confirmLabel="Try again"
         onCancel={() => setHasEnded(true)}
-        onConfirm={finish.run}
-        action={finish}
+        onConfirm={finishAction.run}
+        action={finishAction}
       />
     );
   }
@@ -52,10 +52,10 @@ export function EndVerifyGuard({ verifier, snapshot, isOpen, onOpenChange }: Pro
       cancelLabel="Keep testing"
       confirmLabel="Show report"
       onCancel={() => {
-        if (!finish.isPending) onOpenChange(false);
+        if (!finishAction.isPending) onOpenChange(false);
       }}
-      onConfirm={finish.run}
-      action={finish}
+      onConfirm={finishAction.run}
+      action={finishAction}
     />
   );
 }

@@ -6,10 +6,10 @@ import { SPACING } from '../../ui/theme';
 import { Panel } from './Panel';
 
 export function FixAge({ ageS }: { ageS: number }): ReactNode {
-  const age = ageS < 120 ? `${ageS} s` : `${Math.floor(ageS / 60)} min`;
+  const ageText = ageS < 120 ? `${ageS} s` : `${Math.floor(ageS / 60)} min`;
   return (
     <Panel style={styles.panel}>
-      <Text variant="code">Last fix {age} ago</Text>
+      <Text variant="code">Last fix {ageText} ago</Text>
     </Panel>
   );
 }

@@ -56,15 +56,15 @@ export function InfoDrawer(props: { target: MapTarget; snapshot: VerifySnapshot 
 
 function DeviceRows(): ReactNode {
   const { deviceInfo } = useToolkit();
-  const camera = useArSessionState();
+  const arState = useArSessionState();
   return (
     <>
       <ValueRow label="Model" value={deviceInfo.model} />
       <ValueRow label="OS" value={deviceInfo.os} />
-      {camera.status === 'running' && (
+      {arState.status === 'running' && (
         <ValueRow
           label="Camera resolution"
-          value={`${camera.format.width} × ${camera.format.height}`}
+          value={`${arState.format.width} × ${arState.format.height}`}
         />
       )}
     </>

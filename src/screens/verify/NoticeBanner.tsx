@@ -1,11 +1,9 @@
-import type { ComponentProps, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
-import type { Checkpoint } from '../../core/sessions/VerifySession';
+import { CHECKPOINT_TIMEOUT_MS, type Checkpoint } from '../../core/sessions/VerifySession';
 import { formatCount } from '../../core/text/format';
 import type { CheckpointInterruption, Notice } from '../../core/verify/NoticeSlot';
-import { Banner } from '../../ui/Banner';
-
-type BannerProps = ComponentProps<typeof Banner>;
+import { Banner, type BannerProps } from '../../ui/Banner';
 
 const INTERRUPTION_MESSAGES: Record<CheckpointInterruption, string> = {
   offline: 'The phone went offline. Test again when it is connected.',
@@ -62,8 +60,10 @@ function describeCheckpoint({ name, result, timeToFixMs }: Checkpoint): BannerPr
     const message = `Fix after ${(timeToFixMs / 1000).toFixed(1)} s.`;
     return { tone: 'success', title: `Passed: ${name}`, message };
   }
-  if (result === 'failed')
-    return { tone: 'danger', title: `Failed: ${name}`, message: 'No fix in 10 s.' };
+  if (result === 'failed') {
+    const message = `No fix in ${CHECKPOINT_TIMEOUT_MS / 1000} s.`;
+    return { tone: 'danger', title: `Failed: ${name}`, message };
+  }
   return {
     tone: 'warning',
     title: `No answer: ${name}`,

@@ -3,7 +3,7 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { CAMERA_COLORS } from '../../ui/theme';
 
-/** An outlined ground that keeps its content legible over the camera image. */
+/** An outlined background that keeps its content legible over the camera image. */
 export function Panel({ style, ...props }: ViewProps): ReactNode {
   return <View style={[styles.panel, style]} {...props} />;
 }

@@ -1,9 +1,9 @@
-import { useState, type ComponentProps, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { getUserMessage } from '../../core/errors';
 import type { TrackingStatus } from '../../core/tracking/trackingState';
 import type { VerifySnapshot } from '../../core/verify/VerifySnapshot';
-import { Banner } from '../../ui/Banner';
+import { Banner, type BannerProps } from '../../ui/Banner';
 import { HINT_TEXTS } from '../../ui/camera/hintTexts';
 import { Dialog } from '../../ui/Dialog';
 
@@ -56,9 +56,7 @@ export function ProblemBanner({ snapshot, onRetryAnnotations }: Props): ReactNod
   );
 }
 
-function describeLocalizationProblem(
-  snapshot: VerifySnapshot,
-): ComponentProps<typeof Banner> | null {
+function describeLocalizationProblem(snapshot: VerifySnapshot): BannerProps | null {
   const { trackingStatus, requestErrorMessage } = snapshot;
   if (snapshot.areCredentialsRejected) {
     const message = 'End this session, then correct the profile in Setup.';

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
 import type { Pose } from '../../core/geometry/pose';
+import { CHECKPOINT_TIMEOUT_MS } from '../../core/sessions/VerifySession';
 import type { Verifier } from '../../core/verify/Verifier';
 import { ErrorBanner } from '../../ui/Banner';
 import { CameraScreen } from '../../ui/camera/CameraScreen';
@@ -32,16 +33,16 @@ export function VerifyCamera({ verifier }: { verifier: Verifier }): ReactNode {
   const [mapFromNewAnnotation, setMapFromNewAnnotation] = useState<Pose | null>(null);
   const [isEnding, setIsEnding] = useState(false);
   const [savedItemId, setSavedItemId] = useState<string | null>(null);
-  const startRecording = useAction(
+  const recordAction = useAction(
     () => verifier.startRecording(),
     () => setSavedItemId(null),
   );
-  const recorderError = useRecorderResult(verifier.recorder, (item) => {
+  const saveError = useRecorderResult(verifier.recorder, (item) => {
     setSavedItemId(item.id);
     if (!isEnding) router.navigate(`/save/${item.id}`);
   });
 
-  const onRecord = snapshot.recordingStatus === 'idle' ? startRecording.run : null;
+  const onRecord = snapshot.recordingStatus === 'idle' ? recordAction.run : null;
   const noticePanel = runningCheckpoint ? (
     <CheckpointProgress checkpoint={runningCheckpoint} />
   ) : (
@@ -64,7 +65,7 @@ export function VerifyCamera({ verifier }: { verifier: Verifier }): ReactNode {
       {(openDrawer === null || snapshot.recordingStatus !== 'idle') && (
         <MainActions
           snapshot={snapshot}
-          onStartRecording={startRecording.run}
+          onStartRecording={recordAction.run}
           onStopRecording={() => void verifier.recorder.stop()}
           onTest={() => setIsNamingCheckpoint(true)}
         />
@@ -91,7 +92,7 @@ export function VerifyCamera({ verifier }: { verifier: Verifier }): ReactNode {
         controls={controls}
       >
         {snapshot.fixAgeS !== null && <FixAge ageS={snapshot.fixAgeS} />}
-        <ErrorBanner error={startRecording.error ?? recorderError} />
+        <ErrorBanner error={recordAction.error ?? saveError} />
         {savedItemId !== null && <SavedItemBanner itemId={savedItemId} />}
         {openDrawer !== null && noticePanel}
         <ProblemBanner
@@ -102,7 +103,7 @@ export function VerifyCamera({ verifier }: { verifier: Verifier }): ReactNode {
       {isNamingCheckpoint && (
         <NameDialog
           title="Test here"
-          message="Stand still and point the camera as a visitor would. The checkpoint passes if a new fix arrives within 10 s."
+          message={`Stand still and point the camera as a visitor would. The checkpoint passes if a new fix arrives within ${CHECKPOINT_TIMEOUT_MS / 1000} s.`}
           initialName={`Checkpoint ${snapshot.checkpointCount + 1}`}
           confirmLabel="Start test"
           isConfirmDisabled={!snapshot.canStartCheckpoint}

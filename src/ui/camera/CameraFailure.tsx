@@ -2,6 +2,7 @@ import CameraOff from 'lucide-react-native/icons/camera-off';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import type { Toolkit } from '../../core/Toolkit';
 import type { ArFailure } from '../../core/tracking/ArSession';
 import { useToolkit } from '../AppRuntime';
 import { ErrorBanner } from '../Banner';
@@ -9,16 +10,31 @@ import { Button } from '../Button';
 import { useAction } from '../data/useAction';
 import { EmptyState } from '../EmptyState';
 
+interface Remedy {
+  label: string;
+  apply: (toolkit: Toolkit) => Promise<void>;
+}
+
 interface Explanation {
   title: string;
   message: string;
-  remedy: 'Open settings' | 'Install' | 'Try again' | null;
+  remedy: Remedy | null;
 }
+
+const OPEN_SETTINGS: Remedy = {
+  label: 'Open settings',
+  apply: (toolkit) => toolkit.openAppSettings(),
+};
+const INSTALL: Remedy = {
+  label: 'Install',
+  apply: ({ arSession }) => arSession.installArServices(),
+};
+const RETRY: Remedy = { label: 'Try again', apply: ({ arSession }) => arSession.retry() };
 
 const SESSION_FAILURE: Explanation = {
   title: 'The camera stopped',
   message: 'AR tracking failed. Anything recorded until then is in the Library.',
-  remedy: 'Try again',
+  remedy: RETRY,
 };
 
 const EXPLANATIONS: Record<ArFailure, Explanation> = {
@@ -26,7 +42,7 @@ const EXPLANATIONS: Record<ArFailure, Explanation> = {
     title: 'Camera access is off',
     message:
       'This tool tracks your movement with the camera. Allow camera access in the phone’s settings, then come back.',
-    remedy: 'Open settings',
+    remedy: OPEN_SETTINGS,
   },
   ERR_AR_UNSUPPORTED: {
     title: 'This phone doesn’t support AR',
@@ -36,33 +52,33 @@ const EXPLANATIONS: Record<ArFailure, Explanation> = {
   ERR_AR_INSTALL_REQUIRED: {
     title: 'Google Play Services for AR is needed',
     message: 'Install or update it from Google Play. This takes a connection, once.',
-    remedy: 'Install',
+    remedy: INSTALL,
   },
   ERR_AR_INSTALL_FAILED: {
     title: 'Google Play Services for AR wasn’t installed',
     message: 'Check your connection and accept the installation in Google Play.',
-    remedy: 'Install',
+    remedy: INSTALL,
   },
   availability_unknown: {
     title: 'Couldn’t check for AR support',
     message: 'The first check can need a connection. Go online and try again.',
-    remedy: 'Try again',
+    remedy: RETRY,
   },
   ERR_CAMERA_UNAVAILABLE: {
     title: 'The camera is in use',
     message: 'Close other apps that use the camera, such as a video call.',
-    remedy: 'Try again',
+    remedy: RETRY,
   },
   ERR_CAMERA_FORMAT: {
     title: 'The camera has no usable format',
     message: 'Choose the other recording resolution in Settings, or try again.',
-    remedy: 'Try again',
+    remedy: RETRY,
   },
   interrupted: {
     title: 'The camera was interrupted',
     message:
       'A call or another app took the camera. Anything recorded until then is in the Library.',
-    remedy: 'Try again',
+    remedy: RETRY,
   },
   ERR_SESSION_FAILED: SESSION_FAILURE,
   ERR_SESSION_STOPPED: SESSION_FAILURE,
@@ -73,16 +89,17 @@ const EXPLANATIONS: Record<ArFailure, Explanation> = {
 export function CameraFailure({ failure }: { failure: ArFailure }): ReactNode {
   const toolkit = useToolkit();
   const { title, message, remedy } = EXPLANATIONS[failure];
-  const applyRemedy = useAction(() => {
-    if (remedy === 'Open settings') return toolkit.openAppSettings();
-    return remedy === 'Install' ? toolkit.arSession.installArServices() : toolkit.arSession.retry();
-  });
+  const remedyAction = useAction(({ apply }: Remedy) => apply(toolkit));
   return (
     <ScrollView contentContainerStyle={styles.content}>
       <EmptyState icon={CameraOff} title={title} message={message}>
-        <ErrorBanner error={applyRemedy.error} />
+        <ErrorBanner error={remedyAction.error} />
         {remedy && (
-          <Button label={remedy} onPress={applyRemedy.run} isBusy={applyRemedy.isPending} />
+          <Button
+            label={remedy.label}
+            onPress={() => remedyAction.run(remedy)}
+            isBusy={remedyAction.isPending}
+          />
         )}
       </EmptyState>
     </ScrollView>

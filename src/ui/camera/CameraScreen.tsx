@@ -23,7 +23,7 @@ interface Props {
   overlay?: ReactNode;
   /** Notices and panels below the status strip. */
   children?: ReactNode;
-  /** What stands at the bottom, within reach of the thumb. */
+  /** Rendered at the bottom of the screen. */
   controls: ReactNode;
 }
 

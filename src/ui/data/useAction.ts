@@ -11,8 +11,8 @@ export interface Action<Input, Result> {
 }
 
 /**
- * Wraps something that the user does. The screen must show `error`. `onSuccess` is called only if
- * the component is still mounted, so it is the place to navigate.
+ * An operation that the user starts. The screen must show `error`. `onSuccess` is called only if
+ * the component is still mounted, so it can navigate safely.
  */
 export function useAction<Result, Input = void>(
   performAction: (input: Input) => Promise<Result>,

@@ -11,7 +11,7 @@ import { SPACING, useColors } from '../../ui/theme';
 import { formatArea } from './captureFigures';
 
 /** The coverage meter and the figures. A pause reduces them to one row, to fit the findings. */
-export function LiveFigures({ snapshot }: { snapshot: CaptureSnapshot }): ReactNode {
+export function LiveCaptureFigures({ snapshot }: { snapshot: CaptureSnapshot }): ReactNode {
   const { coveragePct, coveredAreaM2, durationS, imageCount, remainingMinutes, status } = snapshot;
   const colors = useColors();
   const coverageText = `${Math.round(coveragePct)}% · ${formatArea(coveredAreaM2)}`;

@@ -11,12 +11,12 @@ import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
 import { SPACING, useColors } from '../../ui/theme';
 
-export function Masthead(): ReactNode {
+export function HomeHeader(): ReactNode {
   const { appInfo, isSimulated } = useToolkit();
   const colors = useColors();
   const paddingTop = useSafeAreaInsets().top + SPACING.xl;
   return (
-    <View style={[styles.masthead, { backgroundColor: colors.header, paddingTop }]}>
+    <View style={[styles.header, { backgroundColor: colors.header, paddingTop }]}>
       <DraftingGrid color={colors.onHeader} />
       <View style={styles.texts}>
         <Text role="heading" variant="display" color="onHeader" maxFontSizeMultiplier={1.3}>
@@ -35,6 +35,6 @@ export function Masthead(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  masthead: { padding: SPACING.lg, paddingRight: SPACING.sm, flexDirection: 'row' },
+  header: { padding: SPACING.lg, paddingRight: SPACING.sm, flexDirection: 'row' },
   texts: { flex: 1, paddingTop: SPACING.xs, alignItems: 'flex-start', gap: SPACING.sm },
 });

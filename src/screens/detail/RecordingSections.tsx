@@ -12,7 +12,7 @@ import { CaptureReview } from '../capture/CaptureReview';
 import { MapTestSection } from '../mapTest/MapTestSection';
 import { PlaybackSection } from './PlaybackSection';
 
-export function RecordingContent({ item }: { item: Item }): ReactNode {
+export function RecordingSections({ item }: { item: Item }): ReactNode {
   const { library } = useToolkit();
   const query = useStoredData(['needsFinalization', item.id], () =>
     library.needsFinalization(item.id),
@@ -27,14 +27,14 @@ export function RecordingContent({ item }: { item: Item }): ReactNode {
             message="Its files are kept. Free up some storage, then export it, which saves it first."
           />
         ) : (
-          <SavedContent item={item} />
+          <SavedRecordingSections item={item} />
         )
       }
     </QueryView>
   );
 }
 
-function SavedContent({ item }: { item: Item }): ReactNode {
+function SavedRecordingSections({ item }: { item: Item }): ReactNode {
   const playbackResult = usePlayback(item.filePath);
   return (
     <>
