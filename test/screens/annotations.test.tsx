@@ -79,7 +79,7 @@ test('names the entry and the field of a bad file', async () => {
   expect(screen.getByText('Entry 1: position.z is missing.')).toBeOnTheScreen();
 });
 
-test('shows no message when the file picker is cancelled', async () => {
+test('shows no message when the file picker is canceled', async () => {
   await openAnnotations();
   await pressControl('Import file');
   expect(screen.queryByRole('alert')).toBeNull();

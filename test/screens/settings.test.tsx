@@ -112,7 +112,7 @@ describe('Delete all my data', () => {
     expect(screen.getByRole('button', { name: 'Delete all' })).toBeDisabled();
   });
 
-  test('keeps the data when it is cancelled', async () => {
+  test('keeps the data when it is canceled', async () => {
     const { toolkit } = await openSettings({ prepareData: addDemoProfile });
     await pressControl('Delete all my data');
     await enterText(CONFIRMATION_LABEL, 'DELETE');

@@ -153,9 +153,9 @@ describe('an abort during encoding', () => {
     return { service, attempt: await pendingAttempt };
   }
 
-  test('gives the error code cancelled', async () => {
+  test('gives the error code canceled', async () => {
     const { attempt } = await localizeAndAbort();
-    expect(attempt.errorCode).toBe('cancelled');
+    expect(attempt.errorCode).toBe('canceled');
   });
 
   test('sends no image', async () => {

@@ -30,7 +30,7 @@ export interface LocalizationAttempt {
   /** Includes a token request and the retry after a rejected token, but not image encoding. */
   latencyMs: number;
   result: RequestResult;
-  /** `unauthorized` if the credentials were rejected, and `cancelled` if the caller aborted. */
+  /** `unauthorized` if the credentials were rejected, and `canceled` if the caller aborted. */
   errorCode: string | null;
   errorMessage: string | null;
   /** Refers to the unrotated camera frame of the captured image. */
@@ -76,7 +76,7 @@ export class MapLocalizer {
   ): Promise<LocalizationAttempt> {
     const attempt = await this.attemptLocalization(image, portraitRotationDeg, signal);
     const { result, errorCode, latencyMs } = attempt;
-    if (errorCode === 'cancelled') return attempt;
+    if (errorCode === 'canceled') return attempt;
 
     const { provider } = this.connection;
     this.toolkit.logger.logEvent('localization_request', {

@@ -90,7 +90,7 @@ export class MapTest {
       if (consecutiveErrorCount > 0) await this.waitForBackoff(consecutiveErrorCount, errorMessage);
       const attempt = await this.sendImage(reader, frame, localizer);
       const { result, errorCode } = attempt;
-      if (errorCode === 'cancelled') return 'cancelled';
+      if (errorCode === 'canceled') return 'canceled';
 
       await replay.addFramesUntil(frame.timestampUs);
       replay.addAttempt(attempt, frame);

@@ -9,7 +9,7 @@ export interface TimeoutOptions {
 }
 
 /**
- * Rejects with the code `timeout` or `cancelled` without waiting for `runTask` to react. The signal
+ * Rejects with the code `timeout` or `canceled` without waiting for `runTask` to react. The signal
  * that `runTask` receives is aborted on every outcome, which releases an unread response.
  */
 export async function runWithTimeout<Result>(
@@ -39,5 +39,5 @@ export async function runWithTimeout<Result>(
 }
 
 function createCancellationError(): RequestError {
-  return new RequestError('cancelled', 'The request was cancelled.');
+  return new RequestError('canceled', 'The request was canceled.');
 }

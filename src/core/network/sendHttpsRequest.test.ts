@@ -56,19 +56,19 @@ describe('a trusted server', () => {
     await expect(sendRequest({ timeoutMs: 300 })).rejects.toMatchObject({ code: 'timeout' });
   });
 
-  test('is cancelled by an abort during the request', async () => {
+  test('is canceled by an abort during the request', async () => {
     const controller = new AbortController();
     server.respond = () => {
       controller.abort();
       return { isStalled: true };
     };
     const { signal } = controller;
-    await expect(sendRequest({ signal })).rejects.toMatchObject({ code: 'cancelled' });
+    await expect(sendRequest({ signal })).rejects.toMatchObject({ code: 'canceled' });
   });
 
-  test('is cancelled by a signal that is already aborted', async () => {
+  test('is canceled by a signal that is already aborted', async () => {
     const signal = AbortSignal.abort();
-    await expect(sendRequest({ signal })).rejects.toMatchObject({ code: 'cancelled' });
+    await expect(sendRequest({ signal })).rejects.toMatchObject({ code: 'canceled' });
   });
 
   test('accepts a body of exactly the size limit', async () => {

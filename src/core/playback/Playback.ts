@@ -17,7 +17,7 @@ import type { Services } from '../Services';
 import { isTracked } from '../tracking/segments';
 import {
   projectLabels,
-  selectLabelledAnnotations,
+  selectLabeledAnnotations,
   type PositionedLabel,
 } from '../verify/annotationLabels';
 import { findLastIndexAtOrBefore } from './findLastIndexAtOrBefore';
@@ -116,7 +116,7 @@ export class Playback {
     if (!fix || !frame.worldFromCamera || !isTracked(frame)) return [];
     const mapFromCamera = composePoses(fix.mapFromWorld, frame.worldFromCamera);
     const camera = createViewCamera(mapFromCamera, frame.intrinsics, uprightRotationDeg, viewSize);
-    return projectLabels(selectLabelledAnnotations(this.annotations, camera), camera);
+    return projectLabels(selectLabeledAnnotations(this.annotations, camera), camera);
   }
 
   async close(): Promise<void> {

@@ -12,7 +12,7 @@ export type RequestResult = 'localized' | 'not_found' | 'error';
 
 /** Every reason except `completed` ends a map test before its last image. */
 export type SessionEndReason =
-  'completed' | 'cancelled' | 'unauthorized' | 'repeated_errors' | 'internal_error';
+  'completed' | 'canceled' | 'unauthorized' | 'repeated_errors' | 'internal_error';
 
 /** The fields of a session that change while it runs. */
 export interface SessionProgress {

@@ -10,7 +10,7 @@ import {
 import {
   LABEL_SELECTION_INTERVAL_MS,
   MAX_LABEL_COUNT,
-  selectLabelledAnnotations,
+  selectLabeledAnnotations,
 } from './annotationLabels';
 
 const CLUSTERS_PER_FRAME = 2;
@@ -41,7 +41,7 @@ export class LabelSelector {
     }
     const batch = this.pendingClusters.splice(0, CLUSTERS_PER_FRAME);
     const annotations = this.candidates.concat(...batch.map((cluster) => cluster.annotations));
-    this.candidates = selectLabelledAnnotations(annotations, camera);
+    this.candidates = selectLabeledAnnotations(annotations, camera);
     this.discardDistantClusters(camera);
     if (this.pendingClusters.length === 0) this.selection = this.candidates;
     return this.selection;

@@ -5,7 +5,7 @@ import { expectNumbersClose } from '../../../test/support/geometry/expectGeometr
 import { REFERENCE_POSE } from '../../../test/support/localization/providerResponders';
 import { computeDistanceM, IDENTITY_POSE, invertPose } from '../geometry/pose';
 import { projectPoint } from '../geometry/projection';
-import { projectLabels, selectLabelledAnnotations } from './annotationLabels';
+import { projectLabels, selectLabeledAnnotations } from './annotationLabels';
 import { LabelSelector } from './LabelSelector';
 
 // A wide angle, so that more than 30 of the generated points can be in view.
@@ -38,7 +38,7 @@ test('selects the same annotations as projecting and sorting all of them', () =>
         .sort((first, second) => first - second)
         .slice(0, 30);
 
-      const selection = selectLabelledAnnotations(createAnnotations(distantPoints), camera);
+      const selection = selectLabeledAnnotations(createAnnotations(distantPoints), camera);
 
       expectNumbersClose(
         selection.map(({ position }) => measureDistanceM(Object.values(position))),
@@ -90,7 +90,7 @@ test('selects the same annotations from clusters as from one pass over all of th
 
       expectNumbersClose(
         selections.at(-1).map(measureDistanceM),
-        selectLabelledAnnotations(annotations, camera).map(measureDistanceM),
+        selectLabeledAnnotations(annotations, camera).map(measureDistanceM),
       );
     }),
     { numRuns: 60 },

@@ -22,7 +22,7 @@ interface Candidate {
  * Returns the 30 nearest annotations in view, nearest first. The world frame of `camera` is the
  * map frame: pass `mapFromCamera` to `createViewCamera`.
  */
-export function selectLabelledAnnotations(
+export function selectLabeledAnnotations(
   annotations: readonly Annotation[],
   camera: PinholeCamera,
 ): Annotation[] {
@@ -58,7 +58,7 @@ export function selectLabelledAnnotations(
   return selectNearest(candidates).map((candidate) => candidate.annotation);
 }
 
-/** Positions the result of `selectLabelledAnnotations`, in drawing order: the nearest is last. */
+/** Positions the result of `selectLabeledAnnotations`, in drawing order: the nearest is last. */
 export function projectLabels(
   annotations: readonly Annotation[],
   camera: PinholeCamera,

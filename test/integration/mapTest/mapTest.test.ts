@@ -149,7 +149,7 @@ describe('a cancellation during the third request', () => {
 
   test('ends the session with the first two results', async () => {
     const { session } = await runCanceledTest();
-    expect(session).toMatchObject({ endReason: 'cancelled', localizedCount: 2, errorCount: 0 });
+    expect(session).toMatchObject({ endReason: 'canceled', localizedCount: 2, errorCount: 0 });
   });
 });
 
@@ -178,7 +178,7 @@ describe('a lost connection', () => {
   test('does not prevent a cancellation', async () => {
     const { toolkit, mapTest, waitForSessionId } = await startTestAndDisconnect();
     mapTest.cancel();
-    expect((await getSession(toolkit, await waitForSessionId())).endReason).toBe('cancelled');
+    expect((await getSession(toolkit, await waitForSessionId())).endReason).toBe('canceled');
   });
 });
 

@@ -22,7 +22,7 @@ export const SIMULATION_CAVEAT: Statement = {
 };
 
 const INCOMPLETE_CAUSES: Record<Exclude<SessionEndReason, 'completed'>, string> = {
-  cancelled: 'The test was stopped before its last image.',
+  canceled: 'The test was stopped before its last image.',
   unauthorized: 'The test stopped because the service rejected the credentials.',
   repeated_errors: 'The test stopped after repeated errors.',
   internal_error: 'The test stopped because the recording could not be read.',
