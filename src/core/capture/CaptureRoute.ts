@@ -1,5 +1,6 @@
 import { computeDistanceM, type Pose } from '../geometry/pose';
 import type { FrameRow } from '../recording/frameRows';
+import { getNormalPose } from '../tracking/frameTracking';
 import { isDiscontinuity, isTrackingLoss } from '../tracking/segments';
 import type { CaptureQuality, CaptureStats } from './CaptureStats';
 import { SiteCoverage } from './SiteCoverage';
@@ -84,6 +85,6 @@ function classifyFrame(previous: FrameRow | null, row: FrameRow): FrameClassific
   if (previous?.segmentIndex === row.segmentIndex && isTrackingLoss(previous, row)) {
     return { type: 'tracking_loss' };
   }
-  if (row.trackingStatus !== 'normal' || !row.worldFromCamera) return { type: 'not_normal' };
-  return { type: 'normal', pose: row.worldFromCamera };
+  const pose = getNormalPose(row);
+  return pose ? { type: 'normal', pose } : { type: 'not_normal' };
 }

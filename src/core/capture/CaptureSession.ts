@@ -3,7 +3,7 @@ import type { Item } from '../library/Item';
 import { Recorder, type RecorderSnapshot } from '../recording/Recorder';
 import type { Unsubscribe } from '../subscription';
 import type { Toolkit } from '../Toolkit';
-import { isTracked } from '../tracking/segments';
+import { getTrackedPose } from '../tracking/frameTracking';
 import { getTrackingState, type TrackingState } from '../tracking/trackingState';
 import type { RouteFigures } from './CaptureRoute';
 import type { Finding, FindingLocation } from './Finding';
@@ -11,6 +11,7 @@ import type { CaptureHint } from './HintSelector';
 import { LiveCapture } from './LiveCapture';
 import type { SiteCoverage } from './SiteCoverage';
 
+/** `frameCount` is that of `RouteFigures`, so it is 0 until tracking is normal. */
 export interface CaptureSnapshot extends RecorderSnapshot, RouteFigures {
   trackingState: TrackingState;
   /** Null while the camera is not tracked. */
@@ -74,7 +75,7 @@ export class CaptureSession {
       ...recording,
       ...extension.route.getFigures(),
       trackingState: getTrackingState(frame?.trackingStatus ?? 'unavailable'),
-      camera: frame && isTracked(frame) ? frame.worldFromCamera : null,
+      camera: frame && getTrackedPose(frame),
       hint: hints.getHint(recording.thermalState),
       coverage: extension.route.coverage,
       defectLocations: extension.listDefectLocations(),

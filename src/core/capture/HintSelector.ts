@@ -1,8 +1,8 @@
 import { DEGREES_PER_RADIAN } from '../geometry/pose';
-import type { ArFrame, ThermalState } from '../tracking/ArDevice';
-import { isTracked } from '../tracking/segments';
+import { isOverheating, type ArFrame, type ThermalState } from '../tracking/ArDevice';
+import { isTracked } from '../tracking/frameTracking';
 import type { TrackingStatus } from '../tracking/trackingState';
-import { MAX_MEAN_BLUR_DEG, WINDOW_DURATION_US, type MotionSummary } from './MotionWindow';
+import { MAX_MEAN_BLUR_DEG, MOTION_WINDOW_US, type MotionSummary } from './MotionWindow';
 
 const MIN_DISPLAY_DURATION_US = 2_000_000;
 /** A hint outlasts its cause by this time, so that a cause near its threshold does not flicker. */
@@ -43,7 +43,7 @@ export class HintSelector {
     const { timestampUs } = frame;
     this.hasTracked ||= isTracked(frame);
     this.recentFrames.push(frame);
-    while (timestampUs - this.recentFrames[0].timestampUs > WINDOW_DURATION_US) {
+    while (timestampUs - this.recentFrames[0].timestampUs > MOTION_WINDOW_US) {
       this.recentFrames.shift();
     }
 
@@ -59,8 +59,7 @@ export class HintSelector {
 
   /** Heat has the lowest priority, because it lasts for minutes and would hide every other hint. */
   getHint(thermalState: ThermalState): CaptureHint | null {
-    const isOverheating = thermalState === 'serious' || thermalState === 'critical';
-    return this.hint ?? (isOverheating ? 'overheating' : null);
+    return this.hint ?? (isOverheating(thermalState) ? 'overheating' : null);
   }
 
   private selectCandidate(frame: ArFrame, motion: MotionSummary | null): CaptureHint | null {
@@ -70,8 +69,8 @@ export class HintSelector {
   }
 
   private isFrequent(status: TrackingStatus): boolean {
-    const { length } = this.recentFrames.filter((frame) => frame.trackingStatus === status);
-    return length >= MIN_STATUS_FRACTION * this.recentFrames.length;
+    const matchingFrames = this.recentFrames.filter((frame) => frame.trackingStatus === status);
+    return matchingFrames.length >= MIN_STATUS_FRACTION * this.recentFrames.length;
   }
 }
 

@@ -1,5 +1,6 @@
 import { computeAngleDeg, computeDistanceM, type Pose } from '../geometry/pose';
 import type { ArFrame } from '../tracking/ArDevice';
+import { getNormalPose } from '../tracking/frameTracking';
 import type { MotionWindow } from './MotionWindow';
 
 const SPACING_M = 0.25;
@@ -24,10 +25,9 @@ export class KeyframeSelector {
 
   /** Whether to request an image after `frame`. */
   isKeyframeDue(frame: ArFrame): boolean {
-    if (frame.trackingStatus !== 'normal' || !frame.worldFromCamera) return false;
-    return (
-      this.computeIntervalRatio(frame) >= 1 && this.computeSpacingRatio(frame.worldFromCamera) >= 1
-    );
+    const pose = getNormalPose(frame);
+    if (!pose) return false;
+    return this.computeIntervalRatio(frame) >= 1 && this.computeSpacingRatio(pose) >= 1;
   }
 
   /** Whether the image of `frame` is a keyframe. If so, later spacing is measured from it. */

@@ -12,6 +12,7 @@ import {
 } from '../geometry/pose';
 import { formatImageEntryName } from '../recording/entryNames';
 import type { ArFrame } from '../tracking/ArDevice';
+import { getNormalPose } from '../tracking/frameTracking';
 import { TextChunks } from './TextChunks';
 
 /** OpenCV camera axes have +Y down and +Z forward. */
@@ -37,10 +38,12 @@ export class MappingEntries {
   private readonly transforms = new TextChunks(TRANSFORMS_HEADER);
   private readonly trajectory = new TextChunks(TRAJECTORY_HEADER);
 
-  addFrame({ timestampUs, trackingStatus, worldFromCamera }: ArFrame): void {
-    if (trackingStatus !== 'normal' || !worldFromCamera) return;
+  addFrame(frame: ArFrame): void {
+    const worldFromCamera = getNormalPose(frame);
+    if (!worldFromCamera) return;
+    const timestampS = frame.timestampUs / 1e6;
     const worldFromOpenCvCamera = composePoses(worldFromCamera, CAMERA_FROM_OPENCV_CAMERA);
-    this.trajectory.appendText(`${formatNumbers([timestampUs / 1e6, ...worldFromOpenCvCamera])}\n`);
+    this.trajectory.appendText(`${formatNumbers([timestampS, ...worldFromOpenCvCamera])}\n`);
   }
 
   /** Each keyframe has its own COLMAP camera, because autofocus changes the intrinsics. */

@@ -1,8 +1,9 @@
 import { computeAngleDeg, computeDistanceM, DEGREES_PER_RADIAN, type Pose } from '../geometry/pose';
 import type { ArFrame } from '../tracking/ArDevice';
+import { getNormalPose } from '../tracking/frameTracking';
 import { isDiscontinuity } from '../tracking/segments';
 
-export const WINDOW_DURATION_US = 2_000_000;
+export const MOTION_WINDOW_US = 2_000_000;
 /** A mean above this leaves few feature matches. Walking at 1 m/s and 1/60 s gives about 0.45°. */
 export const MAX_MEAN_BLUR_DEG = 0.9;
 
@@ -36,7 +37,7 @@ export class MotionWindow {
   private samples: MotionSample[] = [];
 
   addFrame(frame: ArFrame): void {
-    const pose = frame.trackingStatus === 'normal' ? frame.worldFromCamera : null;
+    const pose = getNormalPose(frame);
     const previous = this.samples.at(-1);
     if (!pose || (previous && isDiscontinuity(previous.frame, frame))) {
       this.clear();
@@ -44,7 +45,7 @@ export class MotionWindow {
     }
     const blurDeg = previous ? predictBlurDeg(previous, frame, pose) : null;
     this.samples.push({ frame, pose, blurDeg });
-    while (frame.timestampUs - this.samples[0].frame.timestampUs > WINDOW_DURATION_US) {
+    while (frame.timestampUs - this.samples[0].frame.timestampUs > MOTION_WINDOW_US) {
       this.samples.shift();
     }
   }

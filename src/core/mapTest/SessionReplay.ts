@@ -8,7 +8,7 @@ import type { LocalizationAttempt } from '../localization/MapLocalizer';
 import type { FrameRow } from '../recording/frameRows';
 import type { SessionWriter } from '../sessions/SessionWriter';
 import { TimeSlice } from '../TimeSlice';
-import { isTracked } from '../tracking/segments';
+import { isTracked } from '../tracking/frameTracking';
 import {
   INITIAL_LOCALIZATION_STATUS,
   reduceLocalizationStatus,

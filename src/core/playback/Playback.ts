@@ -9,12 +9,12 @@ import {
   type ImageRotationDeg,
 } from '../geometry/imageRotation';
 import type { Size } from '../geometry/intrinsics';
-import { composePoses, type Pose } from '../geometry/pose';
+import { composePoses } from '../geometry/pose';
 import { createViewCamera } from '../geometry/projection';
 import type { FrameRow } from '../recording/frameRows';
 import { RecordingReader } from '../recording/RecordingReader';
 import type { Services } from '../Services';
-import { isTracked } from '../tracking/segments';
+import { getTrackedPose } from '../tracking/frameTracking';
 import {
   projectLabels,
   selectLabeledAnnotations,
@@ -96,12 +96,6 @@ export class Playback {
     return { uri, uprightRotationDeg: this.computeRotationDeg(frame), frame };
   }
 
-  /** Null if tracking was lost when the image was taken. */
-  getTrackedPose(imageIndex: number): Pose | null {
-    const frame = this.imageFrames[imageIndex];
-    return isTracked(frame) ? frame.worldFromCamera : null;
-  }
-
   /** Width over height, at the middle of the recording: the phone may be turned at either end. */
   computeUprightAspectRatio(): number {
     const frame = this.imageFrames[Math.floor(this.imageFrames.length / 2)];
@@ -113,8 +107,9 @@ export class Playback {
   listLabels({ frame, uprightRotationDeg }: PlaybackImage, viewSize: Size): PositionedLabel[] {
     const { fixes } = this.timeline;
     const fix = fixes[findLastIndexAtOrBefore(fixes, frame.timestampUs)];
-    if (!fix || !frame.worldFromCamera || !isTracked(frame)) return [];
-    const mapFromCamera = composePoses(fix.mapFromWorld, frame.worldFromCamera);
+    const worldFromCamera = getTrackedPose(frame);
+    if (!fix || !worldFromCamera) return [];
+    const mapFromCamera = composePoses(fix.mapFromWorld, worldFromCamera);
     const camera = createViewCamera(mapFromCamera, frame.intrinsics, uprightRotationDeg, viewSize);
     return projectLabels(selectLabeledAnnotations(this.annotations, camera), camera);
   }

@@ -4,6 +4,7 @@ import { getPlanPoint, type Plan, type PlanMarker, type PlanMarkerKind } from '.
 import { PlanPath } from '../plan/PlanPath';
 import type { RecordingEvent } from '../recording/events';
 import type { FrameRow } from '../recording/frameRows';
+import { getNormalPose } from '../tracking/frameTracking';
 
 /** What happened during a recording, and where. Every list is ordered by time. */
 export interface Timeline {
@@ -27,12 +28,13 @@ export class TimelineBuilder {
     this.events = [...events].sort((first, second) => first.timestampUs - second.timestampUs);
   }
 
-  addFrame({ timestampUs, worldFromCamera, trackingStatus, segmentIndex }: FrameRow): void {
-    this.addEventsBefore(timestampUs);
-    this.previousPose = worldFromCamera;
-    if (!worldFromCamera || trackingStatus !== 'normal') return;
-    this.startPose ??= worldFromCamera;
-    this.path.addPosition(worldFromCamera, segmentIndex);
+  addFrame(row: FrameRow): void {
+    this.addEventsBefore(row.timestampUs);
+    this.previousPose = row.worldFromCamera;
+    const pose = getNormalPose(row);
+    if (!pose) return;
+    this.startPose ??= pose;
+    this.path.addPosition(pose, row.segmentIndex);
   }
 
   finish(): Timeline {
@@ -48,8 +50,9 @@ export class TimelineBuilder {
 
   /** An event has the pose of the last frame at or before it. */
   private addEventsBefore(timestampUs: number): void {
-    while (this.events[this.eventIndex]?.timestampUs < timestampUs) {
-      const event = this.events[this.eventIndex++];
+    for (; this.eventIndex < this.events.length; this.eventIndex++) {
+      const event = this.events[this.eventIndex];
+      if (event.timestampUs >= timestampUs) return;
       if (this.previousPose) this.addEvent(event, this.previousPose);
     }
   }

@@ -1,6 +1,7 @@
 import { computeDistanceM, type Pose } from '../geometry/pose';
 import type { ArFrame } from '../tracking/ArDevice';
-import { isTracked, SegmentCounter } from '../tracking/segments';
+import { isTracked } from '../tracking/frameTracking';
+import { SegmentCounter } from '../tracking/segments';
 import type { PathPoint } from './VerifySession';
 
 const POINT_SPACING_M = 0.25;

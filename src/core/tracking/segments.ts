@@ -1,15 +1,16 @@
 import { computeDistanceM } from '../geometry/pose';
 import type { ArFrame } from './ArDevice';
-import { getTrackingState } from './trackingState';
+import { getNormalPose, isTracked } from './frameTracking';
 
 const MIN_DISCONTINUITY_STEP_M = 0.05;
 const MIN_DISCONTINUITY_SPEED_M_PER_S = 5;
 
 /** Whether the tracker moved the camera further between two consecutive frames than a person can. */
 export function isDiscontinuity(previous: ArFrame, frame: ArFrame): boolean {
-  if (previous.trackingStatus !== 'normal' || frame.trackingStatus !== 'normal') return false;
-  if (!previous.worldFromCamera || !frame.worldFromCamera) return false;
-  const stepM = computeDistanceM(previous.worldFromCamera, frame.worldFromCamera);
+  const previousPose = getNormalPose(previous);
+  const pose = getNormalPose(frame);
+  if (!previousPose || !pose) return false;
+  const stepM = computeDistanceM(previousPose, pose);
   const intervalS = (frame.timestampUs - previous.timestampUs) / 1e6;
   return stepM > MIN_DISCONTINUITY_STEP_M && stepM > MIN_DISCONTINUITY_SPEED_M_PER_S * intervalS;
 }
@@ -17,11 +18,6 @@ export function isDiscontinuity(previous: ArFrame, frame: ArFrame): boolean {
 /** Whether tracking stopped between two consecutive frames. */
 export function isTrackingLoss(previous: ArFrame, frame: ArFrame): boolean {
   return isTracked(previous) && !isTracked(frame);
-}
-
-/** Whether tracking is normal or limited. */
-export function isTracked(frame: ArFrame): boolean {
-  return getTrackingState(frame.trackingStatus) !== 'not_tracking';
 }
 
 /** Numbers the runs of frames within which poses are continuous. */

@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { Player } from '../../core/playback/Player';
+import { getTrackedPose } from '../../core/tracking/frameTracking';
 import { Banner } from '../../ui/Banner';
 import { PlanView } from '../../ui/plan/PlanView';
 import { CAMERA_COLORS } from '../../ui/theme';
@@ -65,7 +66,7 @@ const PositionPlan = memo(function PositionPlan({
   const camera = useStore(player.store, ({ imageIndex, isPlaying }) => {
     const { timestampUs } = playback.imageFrames[imageIndex];
     const planTimestampUs = timestampUs - (isPlaying ? timestampUs % PLAN_UPDATE_INTERVAL_US : 0);
-    return playback.getTrackedPose(playback.findImageIndex(planTimestampUs));
+    return getTrackedPose(playback.imageFrames[playback.findImageIndex(planTimestampUs)]);
   });
   const plan = useMemo(() => ({ ...playback.timeline.plan, camera }), [playback, camera]);
   // The plan's two borders are outside its height.

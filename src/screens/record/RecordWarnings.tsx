@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import type { RecordSnapshot } from '../../core/recording/RecordSession';
+import { isOverheating } from '../../core/tracking/ArDevice';
 import { Banner } from '../../ui/Banner';
 import { HINT_TEXTS } from '../../ui/camera/hintTexts';
 import { isStorageLow } from '../../ui/camera/storageFigure';
@@ -19,9 +20,7 @@ export function RecordWarnings({ snapshot }: { snapshot: RecordSnapshot }): Reac
           message="The recording will stop and save by itself."
         />
       )}
-      {(thermalState === 'serious' || thermalState === 'critical') && (
-        <Banner tone="warning" title={HINT_TEXTS.overheating} />
-      )}
+      {isOverheating(thermalState) && <Banner tone="warning" title={HINT_TEXTS.overheating} />}
     </>
   );
 }
