@@ -30,10 +30,10 @@ export type LocalZipEntry = ZipEntry & { dataOffset: number };
 /** Uses UTC, so that the bytes of an archive do not depend on the time zone. */
 export function encodeDosDateTime(date: Date): number {
   const year = Math.max(0, date.getUTCFullYear() - DOS_EPOCH_YEAR);
-  const day = (year << 9) | ((date.getUTCMonth() + 1) << 5) | date.getUTCDate();
-  const time =
+  const dosDate = (year << 9) | ((date.getUTCMonth() + 1) << 5) | date.getUTCDate();
+  const dosTime =
     (date.getUTCHours() << 11) | (date.getUTCMinutes() << 5) | (date.getUTCSeconds() >> 1);
-  return ((day << 16) | time) >>> 0;
+  return ((dosDate << 16) | dosTime) >>> 0;
 }
 
 /** Entry names are ASCII. Expo's `TextDecoder` is too slow for 100,000 of them. */

@@ -1,6 +1,6 @@
 import { createNanoEvents } from 'nanoevents';
 
-import type { ArchiveExtension } from '../recording/ArchiveExtension';
+import type { ArchiveExtension, ExtensionResult } from '../recording/ArchiveExtension';
 import type { FrameRow } from '../recording/frameRows';
 import type { ImuBatch } from '../tracking/ArDevice';
 import { CaptureRoute } from './CaptureRoute';
@@ -53,7 +53,7 @@ export class CaptureExtension implements ArchiveExtension {
     return { ...route.getFigures(), keyframeCount, findings };
   }
 
-  async finish(): ReturnType<ArchiveExtension['finish']> {
+  async finish(): Promise<ExtensionResult> {
     return { entries: this.mappingEntries.listEntries(), captureStats: this.computeStats() };
   }
 }

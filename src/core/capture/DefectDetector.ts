@@ -56,7 +56,7 @@ export class DefectDetector {
 
   addKeyframe(row: FrameRow): void {
     this.lastKeyframePose = row.worldFromCamera;
-    this.gapStart &&= this.lastView;
+    if (this.gapStart) this.gapStart = this.lastView;
   }
 
   private addView(view: CameraView): void {
@@ -89,7 +89,7 @@ export class DefectDetector {
         .some((earlierView) => isSameDirection(earlierView, view));
       if (!hasSharpImages) defects.addDefect('blurred_stretch', view);
     } else if (lastKeyframePose && computeDistanceM(lastKeyframePose, pose) <= MAX_KEYFRAME_GAP_M) {
-      defects.addFaultlessView(view);
+      defects.addUsableView(view);
     }
   }
 

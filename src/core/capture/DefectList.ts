@@ -20,11 +20,11 @@ interface Defect extends CameraView {
   type: DefectType;
 }
 
-/** The locations that must be walked again. A second pass without a fault removes a defect. */
+/** The locations that must be walked again. A second pass with usable views removes a defect. */
 export class DefectList {
   private readonly defects = new Set<Defect>();
   private readonly defectIndex = new LocationIndex<Defect>(DEFECT_RADIUS_M);
-  private readonly faultlessViews = new LocationIndex<CameraView>(DEFECT_RADIUS_M);
+  private readonly usableViews = new LocationIndex<CameraView>(DEFECT_RADIUS_M);
   /** The defects that the camera has not left since they last occurred. */
   private readonly currentDefects = new Set<Defect>();
 
@@ -42,7 +42,7 @@ export class DefectList {
   }
 
   /** `view` is in the middle of a stretch with normal tracking, keyframes and little blur. */
-  addFaultlessView(view: CameraView): void {
+  addUsableView(view: CameraView): void {
     this.updateCurrentDefects(view);
     for (const defect of this.defectIndex.listNearEntries(view)) {
       if (this.currentDefects.has(defect) || !isNear(defect, view, SECOND_PASS_RADIUS_M)) continue;
@@ -50,15 +50,15 @@ export class DefectList {
       this.defects.delete(defect);
       this.defectIndex.removeEntry(defect);
     }
-    const isDuplicate = this.faultlessViews
+    const isDuplicate = this.usableViews
       .listNearEntries(view)
       .some((other) => isNear(other, view, SECOND_PASS_RADIUS_M) && isSameDirection(other, view));
-    if (!isDuplicate) this.faultlessViews.addEntry(view);
+    if (!isDuplicate) this.usableViews.addEntry(view);
   }
 
-  /** The faultless views that earlier passes had near `view`. */
+  /** The usable views that earlier passes had near `view`. */
   listEarlierViews(view: CameraView): CameraView[] {
-    return this.faultlessViews
+    return this.usableViews
       .listNearEntries(view)
       .filter((other) => view.timestampUs - other.timestampUs >= MIN_EARLIER_PASS_AGE_US);
   }

@@ -17,7 +17,7 @@ const MAX_OVERSHOOT_FRACTION = 0.05;
 const MIN_KEYFRAME_COUNT = 8;
 const MIN_KEYFRAMES_PER_M = 1;
 
-interface Evidence {
+interface FindingInput {
   route: CaptureRoute;
   defects: DefectList;
   keyframeCount: number;
@@ -25,17 +25,17 @@ interface Evidence {
 }
 
 /** The order of the result gives each finding its number on the plan. */
-export function listFindings(evidence: Evidence): Finding[] {
-  const { route, missingImuDurationS } = evidence;
+export function listFindings(input: FindingInput): Finding[] {
+  const { route, missingImuDurationS } = input;
   return [
-    ...listDefectFindings(evidence),
+    ...listDefectFindings(input),
     findOneDirectionStretches(route.coverage),
     findOpenRoute(route.coverage),
     findMissingImuData(missingImuDurationS),
   ].filter((finding) => finding !== null);
 }
 
-function listDefectFindings({ route, defects, keyframeCount }: Evidence): Finding[] {
+function listDefectFindings({ route, defects, keyframeCount }: FindingInput): Finding[] {
   const { pathLengthM } = route.getFigures();
   const minKeyframeCount = Math.max(MIN_KEYFRAME_COUNT, pathLengthM * MIN_KEYFRAMES_PER_M);
   const allDefects = defects.listDefects();

@@ -156,7 +156,7 @@ export class Library {
     try {
       await exportArchive(services, await this.mutex.runExclusive(() => this.getFinalizedItem(id)));
     } catch (error) {
-      // The unfinished file is the only way to get a damaged recording's images off the phone.
+      // A damaged recording cannot be finalized, so its images are exported in the unfinished file.
       if (error instanceof DamagedRecordingError) {
         await shareItemFile(services, await requireItem(services, id));
       }

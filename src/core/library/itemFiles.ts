@@ -42,8 +42,9 @@ export async function moveArchive(
   const directory = getItemDirectory(itemId);
   const fileNames = await files.listDirectory(directory);
   const fileName = fileNames.find((name) => /\.(zip|moving)$/.test(name));
+  if (!fileName) return;
   let sourcePath = `${directory}/${fileName}`;
-  if (!fileName || sourcePath === destinationPath) return;
+  if (sourcePath === destinationPath) return;
   // A file system that ignores case would report that the destination exists.
   if (foldCase(sourcePath) === foldCase(destinationPath)) {
     const temporaryPath = `${directory}/archive.moving`;

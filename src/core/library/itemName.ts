@@ -14,7 +14,7 @@ const DEFAULT_NAME_PREFIXES: Record<ItemType, string> = {
   diagnostic_dump: 'Dump',
 };
 
-/** Cleans a name as typed, and checks it. Lengths are in code points. */
+/** Normalizes and validates a typed name. Lengths are in code points. */
 export const ItemNameSchema = v.pipe(
   v.string(),
   v.transform(normalizeTypedText),

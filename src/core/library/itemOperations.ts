@@ -16,7 +16,7 @@ import {
   type ItemChanges,
 } from './itemStorage';
 
-/** A position that takes longer no longer tells where the item was started. */
+/** A location that arrives later can be far from where the item was started. */
 const MAX_LOCATION_DELAY_MS = 5 * 60_000;
 
 export type LibraryServices = ArchiveServices &
@@ -114,7 +114,7 @@ export function tryUpdateItem(
   );
 }
 
-/** Nothing waits for this. The manifest has the position only if it arrives before the save. */
+/** This is not awaited, so the manifest has the location only if it arrives before the save. */
 async function tagLocation(
   { database, settings, locationProvider }: LibraryServices,
   id: string,

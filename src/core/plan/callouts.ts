@@ -10,7 +10,7 @@ const LEADER_LENGTH_PX = 9;
 const MIN_GAP_PX = 2;
 const MARKER_SIZE: Size = { width: 10, height: 10 };
 
-/** Where a callout can stand relative to its anchor, in order of preference. */
+/** The directions from an anchor to its callout, in order of preference. */
 const DIRECTIONS: Pixel[] = [
   { x: 1, y: -1 },
   { x: -1, y: -1 },

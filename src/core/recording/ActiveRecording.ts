@@ -50,15 +50,17 @@ export class ActiveRecording {
   constructor(
     private readonly services: RecordingServices,
     private readonly options: RecordingOptions & { format: CameraFormat },
-    private readonly files: RecordingFiles,
+    private readonly recordingFiles: RecordingFiles,
     private readonly requestStop: (reason: StopReason) => void,
   ) {
-    const writer = new RecordingWriter(files, (firstFrame) => this.createSummary(firstFrame));
+    const writer = new RecordingWriter(recordingFiles, (firstFrame) =>
+      this.createSummary(firstFrame),
+    );
     const { annotations, preTrigger } = options;
     annotations?.forEach((annotation) => this.addAnnotation(annotation));
     preTrigger?.writeContent(writer);
     this.writer = writer;
-    this.meter = new RecordingMeter(files, writer);
+    this.meter = new RecordingMeter(recordingFiles, writer);
     this.isLive = true;
 
     const { events } = services.arSession;
@@ -76,7 +78,7 @@ export class ActiveRecording {
   }
 
   addAnnotation(annotation: Annotation): void {
-    this.files.journals.annotations.addRecord(annotation);
+    this.recordingFiles.journals.annotations.addRecord(annotation);
   }
 
   pause(): void {
@@ -90,16 +92,18 @@ export class ActiveRecording {
   }
 
   flush(): Promise<void> {
-    return this.files.flush();
+    return this.recordingFiles.flush();
   }
 
-  /** Returns null if no frame arrived or a write failed; then only the files tell what exists. */
+  /** Returns null if no frame arrived or a write failed; the save then uses `recoverContent`. */
   async close(): Promise<RecordingContent | null> {
     this.isLive = false;
     this.subscriptions.forEach((unsubscribe) => unsubscribe());
-    await this.files.close();
+    await this.recordingFiles.close();
     const { summary } = this.writer;
-    return summary && !this.files.hasFailed ? { summary, ...this.files.getStoredStreams() } : null;
+    return summary && !this.recordingFiles.hasFailed
+      ? { summary, ...this.recordingFiles.getStoredStreams() }
+      : null;
   }
 
   private createSummary(firstFrame: ArFrame): RecordingSummary {

@@ -2,6 +2,11 @@ import type { CaptureStats } from '../capture/CaptureStats';
 import type { ImuBatch } from '../tracking/ArDevice';
 import type { FrameRow } from './frameRows';
 
+export interface ExtensionResult {
+  entries: { name: string; chunks: Uint8Array[] }[];
+  captureStats?: CaptureStats;
+}
+
 /**
  * What an item type adds to its archive. The recorder feeds it live, and recovery feeds it from
  * the journals. Timestamps are on the recording's clock.
@@ -13,8 +18,5 @@ export interface ArchiveExtension {
   /** Recovery delivers the samples after all frames, one sensor after the other. */
   addImuSamples(batch: ImuBatch): void;
   /** Can be called more than once. */
-  finish(): Promise<{
-    entries: { name: string; chunks: Uint8Array[] }[];
-    captureStats?: CaptureStats;
-  }>;
+  finish(): Promise<ExtensionResult>;
 }

@@ -70,32 +70,32 @@ export class Recorder {
   }
 
   pause(): void {
-    this.getOpenRecording()?.pause();
+    this.getActiveRecording()?.pause();
   }
 
   resume(): void {
-    this.getOpenRecording()?.resume();
+    this.getActiveRecording()?.resume();
   }
 
   addImage(image: CapturedImage): void {
-    void this.getOpenRecording()?.writer.addImage(image);
+    void this.getActiveRecording()?.writer.addImage(image);
   }
 
   addQueryImage(image: QueryImage): void {
-    this.getOpenRecording()?.writer.addQueryImage(image);
+    this.getActiveRecording()?.writer.addQueryImage(image);
   }
 
   addEvent(event: RecordingEvent): void {
-    this.getOpenRecording()?.writer.addEvent(event);
+    this.getActiveRecording()?.writer.addEvent(event);
   }
 
   addAnnotation(annotation: Annotation): void {
-    this.getOpenRecording()?.addAnnotation(annotation);
+    this.getActiveRecording()?.addAnnotation(annotation);
   }
 
   /** Resolves when the data received so far is in the files. Never waits for `captureImage`. */
   async waitForWrites(): Promise<void> {
-    await this.getOpenRecording()?.flush();
+    await this.getActiveRecording()?.flush();
   }
 
   getSnapshot(): RecorderSnapshot {
@@ -108,7 +108,7 @@ export class Recorder {
     return { ...meter.getFigures(), status, thermalState };
   }
 
-  private getOpenRecording(): ActiveRecording | null {
+  private getActiveRecording(): ActiveRecording | null {
     return this.state.status === 'recording' ? this.state.recording : null;
   }
 
@@ -119,18 +119,18 @@ export class Recorder {
     const unlockItem = library.lockItem(itemId);
     try {
       const item = await library.createRecordingItem(itemId, options.type, options.sessionId);
-      const files = await RecordingFiles.create(this.toolkit, item, (error) => {
+      const recordingFiles = await RecordingFiles.create(this.toolkit, item, (error) => {
         logger.logError('recording_write_failed', error, { itemId });
         void this.stopRecording('error');
       });
       if (arSession.state.status !== 'running') {
-        await files.close();
+        await recordingFiles.close();
         throw new UserFacingError('Nothing was recorded, because the camera isn’t running.');
       }
       const recording = new ActiveRecording(
         this.toolkit,
         { ...options, format: arSession.state.format },
-        files,
+        recordingFiles,
         (reason) => void this.stopRecording(reason),
       );
       this.state = { status: 'recording', recording, itemId, unlockItem };

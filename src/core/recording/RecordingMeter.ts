@@ -27,7 +27,7 @@ export class RecordingMeter {
   private rateSamples: { timeMs: number; imageCount: number }[] = [];
 
   constructor(
-    private readonly files: RecordingFiles,
+    private readonly recordingFiles: RecordingFiles,
     private readonly writer: RecordingWriter,
   ) {
     this.sampleImageCount();
@@ -44,7 +44,8 @@ export class RecordingMeter {
   getFigures(): RecordingFigures {
     const { summary } = this.writer;
     const durationS = summary?.getDurationS() ?? 0;
-    const sizeBytes = this.files.getStoredStreams().index.endOffset + this.getTrailerBytes();
+    const sizeBytes =
+      this.recordingFiles.getStoredStreams().index.endOffset + this.getTrailerBytes();
     const awaitedImageCount = this.writer.countFramesAwaitingImage(MAX_PENDING_IMAGE_COUNT);
     return {
       durationS,
@@ -77,7 +78,7 @@ export class RecordingMeter {
 
   /** The journals and the central directory, which finalization appends to the archive. */
   private getTrailerBytes(): number {
-    const { index, journalSizesBytes } = this.files.getStoredStreams();
+    const { index, journalSizesBytes } = this.recordingFiles.getStoredStreams();
     const { frames, accelerometer, gyroscope, events } = journalSizesBytes;
     return frames + accelerometer + gyroscope + events + index.directorySizeBytes;
   }

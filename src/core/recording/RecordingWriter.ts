@@ -38,7 +38,7 @@ export class RecordingWriter {
   private readonly segmentCounter = new SegmentCounter();
 
   constructor(
-    private readonly files: RecordingFiles,
+    private readonly recordingFiles: RecordingFiles,
     private readonly createSummary: (firstFrame: ArFrame) => RecordingSummary,
   ) {}
 
@@ -55,7 +55,7 @@ export class RecordingWriter {
     this.runStartUs ??= timestampUs;
 
     const row = { ...frame, timestampUs, segmentIndex: this.segmentCounter.addFrame(frame) };
-    this.files.journals.frames.addRecord(row);
+    this.recordingFiles.journals.frames.addRecord(row);
     summary.addFrame(row);
     this.recentRows.push(row);
     if (this.recentRows.length > 2 * RECENT_ROW_COUNT) this.recentRows.splice(0, RECENT_ROW_COUNT);
@@ -77,14 +77,14 @@ export class RecordingWriter {
     if (!row || row.timestampUs <= this.lastImageUs) return;
     this.lastImageUs = row.timestampUs;
     this.summary?.addImage(row);
-    await this.files.addEntry(formatImageEntryName(row.timestampUs), jpegBytes);
+    await this.recordingFiles.addEntry(formatImageEntryName(row.timestampUs), jpegBytes);
   }
 
   addQueryImage({ timestampUs, format, bytes }: QueryImage): void {
     const row = this.findRow(timestampUs);
     if (!row || row.timestampUs <= this.lastQueryUs) return;
     this.lastQueryUs = row.timestampUs;
-    void this.files.addEntry(formatQueryEntryName(row.timestampUs, format), bytes);
+    void this.recordingFiles.addEntry(formatQueryEntryName(row.timestampUs, format), bytes);
   }
 
   /** Returns whether the event was written. */
@@ -111,7 +111,7 @@ export class RecordingWriter {
   private startClock(firstFrame: ArFrame): RecordingSummary {
     this.originUs = firstFrame.timestampUs;
     this.summary = this.createSummary(firstFrame);
-    this.files.journals.header.addRecord(this.summary.header);
+    this.recordingFiles.journals.header.addRecord(this.summary.header);
     return this.summary;
   }
 
@@ -126,7 +126,7 @@ export class RecordingWriter {
   }
 
   private writeEvent(event: RecordingEvent): void {
-    this.files.journals.events.addRecord(event);
+    this.recordingFiles.journals.events.addRecord(event);
   }
 
   private writeImuSamples(sessionBatch: ImuBatch, startUs: number, endUs: number): void {
@@ -135,9 +135,10 @@ export class RecordingWriter {
       for (const { timestampUs, x, y, z } of sessionBatch[sensor]) {
         const sample = { timestampUs: this.convertTimestamp(timestampUs), x, y, z };
         const isInRange = sample.timestampUs >= startUs && sample.timestampUs <= endUs;
-        if (!isInRange || !Number.isFinite(x + y + z)) continue;
+        const hasFiniteValues = Number.isFinite(x + y + z);
+        if (!isInRange || !hasFiniteValues) continue;
         batch[sensor].push(sample);
-        this.files.journals[sensor].addRecord(sample);
+        this.recordingFiles.journals[sensor].addRecord(sample);
       }
     }
     this.summary?.addImuSamples(batch);

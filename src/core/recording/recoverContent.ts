@@ -74,10 +74,10 @@ async function replayStreams(
   const extension = header.type === 'map_capture' ? new CaptureExtension() : undefined;
   const summary = new RecordingSummary(header, extension);
 
-  const frames = await replayFrames(readJournal, summary, entries);
+  const framesSizeBytes = await replayFrames(readJournal, summary, entries);
   if (summary.frameCount === 0) return null;
   const journalSizesBytes = {
-    frames,
+    frames: framesSizeBytes,
     accelerometer: await replayImuSamples(readJournal, summary, 'accelerometer'),
     gyroscope: await replayImuSamples(readJournal, summary, 'gyroscope'),
     events: (await readEvents(readJournal, summary.lastFrameUs)).sizeBytes,
@@ -85,7 +85,7 @@ async function replayStreams(
   return { summary, journalSizesBytes };
 }
 
-/** Passes the frames to `summary`, with the pauses and the images between them. */
+/** Passes the frames, pauses and images to `summary`. Returns the valid size of the journal. */
 async function replayFrames(
   readJournal: JournalReader,
   summary: RecordingSummary,
@@ -102,7 +102,8 @@ async function replayFrames(
     if (resumeTimestampsUs.has(row.timestampUs)) summary.addResume(row.timestampUs);
     summary.addFrame(row);
     while (entryIndex < entries.length && entries[entryIndex].timestampUs <= row.timestampUs) {
-      if (entries[entryIndex++].isCameraImage) summary.addImage(row);
+      if (entries[entryIndex].isCameraImage) summary.addImage(row);
+      entryIndex++;
     }
   });
 }
