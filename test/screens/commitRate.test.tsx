@@ -1,5 +1,7 @@
 import { writeFileSync } from 'node:fs';
 
+import { screen } from 'expo-router/testing-library';
+
 import { addDemoProfile } from '../../dev/fakes/addDemoProfile';
 import { advanceTime, pressControl, renderApp } from '../support/renderApp';
 
@@ -39,6 +41,7 @@ test.each(Object.entries(CONTROLS_BY_TOOL))(
   '%s commits at most five times a second while it records',
   async (toolName, controls) => {
     peakRates[toolName] = Math.max(...(await countCommitsPerSecond(controls)));
+    expect(screen.getByRole('button', { name: /^Stop/ })).toBeOnTheScreen();
     expect(peakRates[toolName]).toBeGreaterThan(0);
     expect(peakRates[toolName]).toBeLessThanOrEqual(5);
   },
