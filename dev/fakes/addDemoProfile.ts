@@ -19,6 +19,7 @@ const DEMO_MAP = {
 
 /** Stores a tested profile that `FakeLocalizationService` accepts. */
 export function addDemoProfile(toolkit: ProfileStores): Promise<Profile> {
+  // Unlike `saveProfile`, this imports no HTTP client, which fails to load under `node --jitless`.
   return writeProfile(toolkit, { ...DEMO_CONNECTION, name: 'Demo', maps: [DEMO_MAP] }, [
     { connection: DEMO_CONNECTION, result: 'ok', testedAt: new Date().toISOString() },
   ]);

@@ -1,4 +1,4 @@
-import { computeViewDirection, type Pose } from '../geometry/pose';
+import { computeViewDirection, type Pose, type Vector3 } from '../geometry/pose';
 
 /** A position seen from above. On a drawing, +X points right and +Z points down. */
 export type PlanPoint = readonly [xM: number, zM: number];
@@ -46,15 +46,15 @@ export interface Plan {
 /** Below this horizontal length of the view direction, the camera looks straight up or down. */
 const MIN_HORIZONTAL_VIEW_LENGTH = 0.25;
 
-export function getPlanPoint(pose: Pose): PlanPoint {
-  return [pose[0], pose[2]];
+export function getPlanPoint(position: Pose | Vector3): PlanPoint {
+  return [position[0], position[2]];
 }
 
 export function computePlanDistanceM(first: PlanPoint, second: PlanPoint): number {
   return Math.hypot(first[0] - second[0], first[1] - second[1]);
 }
 
-/** The angle of the view direction from +X towards +Z, or null if the camera looks along gravity. */
+/** The angle of the view direction from +X toward +Z, or null if the camera looks along gravity. */
 export function computeHeadingRad(worldFromCamera: Pose): number | null {
   const direction = computeViewDirection(worldFromCamera);
   if (Math.hypot(direction[0], direction[2]) < MIN_HORIZONTAL_VIEW_LENGTH) return null;

@@ -1,4 +1,4 @@
-import type { Pose } from '../geometry/pose';
+import type { Pose, Vector3 } from '../geometry/pose';
 import { computePlanDistanceM, getPlanPoint, type PlanPoint } from './Plan';
 
 const MIN_SPACING_M = 0.2;
@@ -13,11 +13,11 @@ export class PlanPath {
   private decimatedSpacingM = MIN_SPACING_M;
 
   /** A change of `segmentIndex` starts a new path. */
-  addPosition(pose: Pose, segmentIndex: number): void {
+  addPosition(position: Pose | Vector3, segmentIndex: number): void {
     if (segmentIndex !== this.segmentIndex) this.paths.push([]);
     this.segmentIndex = segmentIndex;
     const path = this.paths[this.paths.length - 1];
-    const point = getPlanPoint(pose);
+    const point = getPlanPoint(position);
     const lastPoint = path.at(-1);
     if (lastPoint && computePlanDistanceM(lastPoint, point) < MIN_SPACING_M) return;
     path.push(point);

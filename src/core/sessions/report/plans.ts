@@ -62,19 +62,19 @@ class PlanBuilder {
 
   addPathPoint(point: PathPoint): void {
     const { lastPoint } = this;
-    const pose = this.transformToPlan(point.runIndex, [point.xM, point.yM, point.zM]);
-    if (!lastPoint) this.markers.push({ kind: 'start', position: getPlanPoint(pose) });
+    const position = this.transformToPlan(point.runIndex, [point.xM, point.yM, point.zM]);
+    if (!lastPoint) this.markers.push({ kind: 'start', position: getPlanPoint(position) });
     if (lastPoint?.runIndex !== point.runIndex || lastPoint.segmentIndex !== point.segmentIndex) {
       this.pathIndex++;
     }
-    this.path.addPosition(pose, this.pathIndex);
+    this.path.addPosition(position, this.pathIndex);
     this.lastPoint = point;
   }
 
   addMarker(kind: PlanMarkerKind, location: WalkLocation, label?: string): void {
     if (!location.worldFromCamera) return;
-    const pose = this.transformToPlan(location.runIndex, getPosition(location.worldFromCamera));
-    this.markers.push({ kind, position: getPlanPoint(pose), label });
+    const position = this.transformToPlan(location.runIndex, getPosition(location.worldFromCamera));
+    this.markers.push({ kind, position: getPlanPoint(position), label });
   }
 
   getPlan(): ReportPlan {
@@ -84,9 +84,8 @@ class PlanBuilder {
     };
   }
 
-  /** A plan shows no orientation, so the result has none. */
-  private transformToPlan(runIndex: number, positionInWorld: Vector3): Pose {
+  private transformToPlan(runIndex: number, positionInWorld: Vector3): Vector3 {
     const planFromWorld = this.planFromWorldByRun.get(runIndex) ?? IDENTITY_POSE;
-    return [...transformPoint(planFromWorld, positionInWorld), 0, 0, 0, 1];
+    return transformPoint(planFromWorld, positionInWorld);
   }
 }
