@@ -10,14 +10,6 @@ const LEGS: Leg[] = [
   { durationS: 9, to: [3, 0, -9] },
 ];
 
-/** Splits at white space, commas and brackets. Recovery reads rounded poses, so digits can differ. */
-function parseTokens(entry: Buffer, convertNumber = (value: number): unknown => value) {
-  return entry
-    .toString()
-    .split(/[\s,[\]]+/)
-    .map((token) => (Number.isNaN(Number(token)) ? token : convertNumber(Number(token))));
-}
-
 async function startPausedCapture() {
   const capture = await startCapture(LEGS);
   await capture.pauseBetween(9, 14);
@@ -57,11 +49,19 @@ test('the coverage that is read from the archive has the live area', async () =>
 });
 
 describe('a capture that is recovered after a crash', () => {
-  test('has the statistics and findings that Stop gives', async () => {
-    const { stats } = await (await startPausedCapture()).finishCapture();
-    expect((await recoverCapture()).manifest).toMatchObject({
+  let stoppedArchive;
+  let recoveredArchive;
+
+  beforeAll(async () => {
+    const { finishCapture } = await startPausedCapture();
+    stoppedArchive = (await finishCapture()).archive;
+    recoveredArchive = await recoverCapture();
+  });
+
+  test('has the statistics and findings that Stop gives', () => {
+    expect(recoveredArchive.manifest).toMatchObject({
       stopReason: 'recovered',
-      captureStats: stats,
+      captureStats: stoppedArchive.manifest.captureStats,
     });
   });
 
@@ -71,11 +71,8 @@ describe('a capture that is recovered after a crash', () => {
     'sparse/0/points3D.txt',
     'transforms.json',
     'trajectory.tum',
-  ])('has the %s that Stop gives', async (name) => {
-    const { archive } = await (await startPausedCapture()).finishCapture();
-    const expectedTokens = parseTokens(archive.entries.get(name), (value) =>
-      expect.closeTo(value, 4),
-    );
-    expect(parseTokens((await recoverCapture()).entries.get(name))).toEqual(expectedTokens);
+  ])('has the %s that Stop gives', (name) => {
+    const expectedText = stoppedArchive.entries.get(name).toString();
+    expect(recoveredArchive.entries.get(name).toString()).toBe(expectedText);
   });
 });

@@ -136,11 +136,20 @@ describe('one_direction_only', () => {
     });
   });
 
-  test('shows at a pause and is removed by walking the corridor back', async () => {
-    const { session, advanceTo, finishCapture } = await startCapture(OUT_AND_BACK);
-    await advanceTo(15);
-    session.pause();
+  async function pauseAtCorridorEnd() {
+    const capture = await startCapture(OUT_AND_BACK);
+    await capture.advanceTo(15);
+    capture.session.pause();
+    return capture;
+  }
+
+  test('is reported at a pause', async () => {
+    const { session } = await pauseAtCorridorEnd();
     expect(listTypes(session.getSnapshot().findings)).toContain('one_direction_only');
+  });
+
+  test('is removed by walking back after the pause', async () => {
+    const { session, finishCapture } = await pauseAtCorridorEnd();
     session.resume();
     expect((await finishCapture()).stats.findings).toEqual([]);
   });

@@ -12,12 +12,12 @@ async function getHintAt(timeS: number, legs: Leg[], thermalState = 'nominal') {
 }
 
 test.each([
-  ['walking at 1 m/s and 1/60 s', null, { to: [0, 0, -3], exposureUs: 16_667 }],
+  ['walking at 1 m/s, with a 1/60 s exposure', null, { to: [0, 0, -3], exposureUs: 16_667 }],
   ['standing still', null, {}],
   ['turning while walking', null, { to: [0, 0, -2], yawDeg: 90 }],
   ['walking at 1.2 m/s', 'excessive_motion', { to: [0, 0, -3.6] }],
   [
-    'the same turn at 1/30 s',
+    'turning while walking, with a 1/30 s exposure',
     'excessive_motion',
     { to: [0, 0, -2], yawDeg: 90, exposureUs: 33_333 },
   ],

@@ -25,7 +25,7 @@ test('a turn at 10°/s stores a keyframe every 10°', async () => {
   await expectKeyframeIntervals([{ durationS: 12, yawDeg: 120 }], 1, 1.1);
 });
 
-test('a run stores at most three keyframes a second', async () => {
+test('a speed of 3 m/s stores at most three keyframes a second', async () => {
   await expectKeyframeIntervals([{ durationS: 4, to: [0, 0, -12] }], 1 / 3, 0.41);
 });
 
@@ -34,7 +34,7 @@ test('increasing blur delays a keyframe by at most 0.15 m', async () => {
   await expectKeyframeIntervals(walk, 0.6, 0.8);
 });
 
-test('a phone in a trembling hand adds none after the first', async () => {
+test('jitter of 2 cm and 2° adds no keyframe after the first', async () => {
   const walk = createWalk(20, (timeS) => ({
     worldFromCamera: createPortraitPose(
       [0.02 * Math.sin(9 * timeS), 0, 0],

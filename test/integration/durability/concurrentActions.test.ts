@@ -4,6 +4,8 @@ import { UserFacingError } from '../../../src/core/errors';
 import { createTestServices } from '../../support/createTestServices';
 import { createWalk } from '../../support/createWalk';
 import { openRecorder, RECORD_OPTIONS, startRecorder } from '../../support/recording/openRecorder';
+import { createPendingPromise } from '../recording/stubs';
+import { listItemPaths } from './itemPaths';
 
 async function saveItem() {
   const app = await openRecorder();
@@ -13,7 +15,7 @@ async function saveItem() {
 /** An item whose share sheet is open. */
 async function startExport() {
   const app = await saveItem();
-  app.services.shareSheet.shareFile = () => new Promise(() => {});
+  app.services.shareSheet.shareFile = createPendingPromise;
   void app.library.exportItem(app.item.id);
   await jest.advanceTimersByTimeAsync(0);
   return app;
@@ -33,7 +35,8 @@ describe('a double tap', () => {
     const savedItems = [];
     recorder.events.on('saved', (item) => savedItems.push(item));
     const results = await callTwice(() => recorder.stop());
-    expect(results).toEqual([...savedItems, ...savedItems]);
+    expect(savedItems).toHaveLength(1);
+    expect(results).toEqual([savedItems[0], savedItems[0]]);
   });
 
   test('on Save adds no suffix', async () => {
@@ -139,7 +142,7 @@ test('any sequence of overlapping actions leaves one valid archive for each item
       await jest.advanceTimersByTimeAsync(0);
 
       const items = await app.listItems();
-      const paths = app.services.files.listFilePaths().filter((path) => path.startsWith('items/'));
+      const paths = listItemPaths(app.services.files);
       expect(unexpectedErrors).toEqual([]);
       expect(paths.sort()).toEqual(items.map((item) => item.filePath).sort());
       for (const item of items) {

@@ -1,7 +1,8 @@
 import { listAllItems } from '../../support/recording/libraryItems';
 import { launchApp, openRecorder } from '../../support/recording/openRecorder';
 import { readArchive } from '../../support/recording/readArchive';
-import { createFaultyServices, FAULT_TYPES } from './FaultyStorage';
+import { createFaultyServices, FAULT_TYPES } from './createFaultyServices';
+import { listItemPaths } from './itemPaths';
 import { SHORT_WALK, TOOL_SCRIPTS } from './toolScripts';
 
 const TOOLS = Object.entries(TOOL_SCRIPTS);
@@ -93,7 +94,7 @@ async function runCase({ runTool, runPhase, reference, faultType }, writeIndex) 
 
   files.clearFault();
   const items = await listAllItems(await launchApp(services));
-  const itemPaths = files.listFilePaths().filter((path) => path.startsWith('items/'));
+  const itemPaths = listItemPaths(files);
   expect(items.map((item) => item.state)).toEqual(frameCount === 0 ? [] : ['saved']);
   expect(itemPaths).toEqual(items.map((item) => item.filePath));
   for (const { filePath } of items) {

@@ -1,6 +1,6 @@
 import { listAllItems } from '../../support/recording/libraryItems';
 import { launchApp, startRecorder } from '../../support/recording/openRecorder';
-import { createFaultyServices } from './FaultyStorage';
+import { createFaultyServices } from './createFaultyServices';
 
 test('an item that was saved at 200 MB free exports without another file', async () => {
   const { services, library, advanceTo, listItems } = await startRecorder(1);

@@ -8,14 +8,14 @@ import {
   startRecorder,
 } from '../../support/recording/openRecorder';
 import { readZipEntries } from '../../support/recording/readArchive';
-import { createFaultyServices } from './FaultyStorage';
+import { createPendingPromise, createStubExtension } from '../recording/stubs';
+import { createFaultyServices } from './createFaultyServices';
+import { listItemPaths } from './itemPaths';
 import { SHORT_WALK, TOOL_SCRIPTS } from './toolScripts';
-
-const neverSettle = () => new Promise<never>(() => {});
 
 async function relaunchApp(services) {
   const { library } = await launchApp(services);
-  const itemPaths = services.files.listFilePaths().filter((path) => path.startsWith('items/'));
+  const itemPaths = listItemPaths(services.files);
   return { library, itemPaths, items: await listAllItems({ library }) };
 }
 
@@ -43,7 +43,7 @@ describe('an interrupted recording', () => {
 
   test('becomes a partial item if it was being saved', async () => {
     const { services, recorder, advanceTo } = await openRecorder();
-    const extension = { addFrame() {}, addImage() {}, addImuSamples() {}, finish: neverSettle };
+    const extension = createStubExtension(createPendingPromise);
     await recorder.start({ ...RECORD_OPTIONS, extension });
     await advanceTo(1);
     void recorder.stop();
@@ -62,14 +62,20 @@ describe('an interrupted recording', () => {
     expect(manifest.location).toEqual(services.locationProvider.location);
   });
 
-  test('is announced by one launch only', async () => {
+  test('is listed as recovered by the launch that recovers it', async () => {
     const { services } = await startRecorder(1);
     const { library, items } = await relaunchApp(services);
-    expect(await library.listRecoveredItems()).toEqual(items);
-    services.shareSheet.shareFile = neverSettle;
+    expect(await library.listRecoveredItems()).toEqual([items[0]]);
+  });
+
+  test('is not listed as recovered again after an interrupted export', async () => {
+    const { services } = await startRecorder(1);
+    const { library, items } = await relaunchApp(services);
+    services.shareSheet.shareFile = createPendingPromise;
     void library.exportItem(items[0].id);
     await jest.advanceTimersByTimeAsync(0);
-    expect(await (await relaunchApp(services)).library.listRecoveredItems()).toEqual([]);
+    const nextLaunch = await relaunchApp(services);
+    expect(await nextLaunch.library.listRecoveredItems()).toEqual([]);
   });
 
   test.each(Object.keys(TOOL_SCRIPTS))('of %s gets the entries that Stop writes', async (name) => {

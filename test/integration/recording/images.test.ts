@@ -1,12 +1,11 @@
 import { createTestServices } from '../../support/createTestServices';
 import { createWalk } from '../../support/createWalk';
 import { startRecorder } from '../../support/recording/openRecorder';
-
-const neverSettle = () => new Promise<never>(() => {});
+import { createPendingPromise } from './stubs';
 
 function createServicesWithStalledEncoder() {
   const services = createTestServices();
-  jest.spyOn(services.arDevice, 'captureImage').mockImplementation(neverSettle);
+  jest.spyOn(services.arDevice, 'captureImage').mockImplementation(createPendingPromise);
   return services;
 }
 
@@ -24,7 +23,11 @@ test('keeps three images pending while the encoder stalls', async () => {
 
 test('holds three images while the disk stalls', async () => {
   const services = createTestServices();
-  const stalledFile = { append: neverSettle, sync: neverSettle, close: neverSettle };
+  const stalledFile = {
+    append: createPendingPromise,
+    sync: createPendingPromise,
+    close: createPendingPromise,
+  };
   jest.spyOn(services.files, 'openForAppend').mockResolvedValue(stalledFile);
   jest.spyOn(services.arDevice, 'captureImage');
   await startRecorder(2, services);

@@ -156,11 +156,17 @@ describe('delete', () => {
   });
 });
 
-test('a dump has a manifest and its entries', async () => {
+test('a dump has its entries', async () => {
   const { services, library } = await openLibrary();
   const dump = await library.createDump({ entries: [{ name: 'a.txt', bytes: Uint8Array.of(65) }] });
   const entries = await readZipEntries(services.files.getBytes(dump.filePath));
   expect(entries.get('a.txt').toString()).toBe('A');
+});
+
+test('a dump has a manifest', async () => {
+  const { services, library } = await openLibrary();
+  const dump = await library.createDump({ entries: [] });
+  const entries = await readZipEntries(services.files.getBytes(dump.filePath));
   expect(JSON.parse(entries.get('manifest.json').toString())).toEqual({
     formatVersion: 1,
     id: dump.id,

@@ -1,8 +1,9 @@
 import { openRecorder } from '../../support/recording/openRecorder';
+import { createPendingPromise } from './stubs';
 
 const LOCATION = { lat: 47.3769, lng: 8.5417 };
 
-/** The position arrives when the test calls `deliverLocation`. */
+/** The location arrives when the test calls `deliverLocation`. */
 async function openWithTagging() {
   const app = await openRecorder();
   await app.toolkit.settings.setValue('locationTagging', true);
@@ -16,7 +17,7 @@ async function openWithTagging() {
   return { ...app, deliverLocation };
 }
 
-test('neither reads nor writes a position by default', async () => {
+test('neither reads nor writes a location by default', async () => {
   const { services, recordItem, readItemArchive } = await openRecorder();
   const getLocation = jest.spyOn(services.locationProvider, 'getLocation');
   const item = await recordItem();
@@ -24,7 +25,7 @@ test('neither reads nor writes a position by default', async () => {
   expect([item.location, (await readItemArchive(item)).manifest.location]).toEqual([null, null]);
 });
 
-test('writes the position to the item and the manifest', async () => {
+test('writes the location to the item and the manifest', async () => {
   const { deliverLocation, recordItem, readItemArchive } = await openWithTagging();
   await deliverLocation(LOCATION);
   const item = await recordItem();
@@ -42,14 +43,14 @@ test('does not ask for the permission at Start', async () => {
 test.each([
   ['the permission is refused', async () => null],
   ['the provider fails', () => Promise.reject(new Error('Location services are off'))],
-  ['the position never arrives', () => new Promise(() => {})],
+  ['the location never arrives', createPendingPromise],
 ])('saves without a location if %s', async (_, getLocation) => {
   const { services, recordItem } = await openWithTagging();
   services.locationProvider.getLocation = getLocation;
   expect(await recordItem()).toMatchObject({ state: 'saved', location: null });
 });
 
-describe('a position that arrives after the save', () => {
+describe('a location that arrives after the save', () => {
   test('is added to the item', async () => {
     const { library, deliverLocation, recordItem } = await openWithTagging();
     const { id } = await recordItem();

@@ -2,6 +2,7 @@ import { computeReservedBytes } from '../../../src/core/recording/limits';
 import { createTestServices } from '../../support/createTestServices';
 import { createFrame, createWalk } from '../../support/createWalk';
 import { openRecorder, RECORD_OPTIONS, startRecorder } from '../../support/recording/openRecorder';
+import { createStubExtension } from './stubs';
 
 const DEFAULT_NAME = 'Recording 2027-01-07 14-05-09';
 const PARTIAL_ITEM = { state: 'saved', name: `${DEFAULT_NAME} partial` };
@@ -37,7 +38,7 @@ describe('Start and Stop', () => {
       items = await listItems();
       return { entries: [] };
     };
-    const extension = { addFrame() {}, addImage() {}, addImuSamples() {}, finish };
+    const extension = createStubExtension(finish);
     await recordItem(1, { ...RECORD_OPTIONS, extension });
     expect(items).toMatchObject([{ state: 'saving' }]);
   });

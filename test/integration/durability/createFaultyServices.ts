@@ -3,6 +3,7 @@ import * as fc from 'fast-check';
 import { MemoryFileSystem } from '../../../dev/fakes/MemoryFileSystem';
 import type { ReplaySource } from '../../../dev/replay/ReplaySource';
 import { createTestServices } from '../../support/createTestServices';
+import { isItemPath, listItemPaths } from './itemPaths';
 
 /**
  * - `crash`: the process ends before the write.
@@ -16,7 +17,7 @@ export const FAULT_TYPES = ['crash', 'torn_write', 'power_loss', 'enospc', 'enos
 type FaultType = (typeof FAULT_TYPES)[number];
 
 /** Fails at a chosen write to the items' files or to the database. */
-class FaultyStorage extends MemoryFileSystem {
+class FaultyFileSystem extends MemoryFileSystem {
   /** Whether the scheduled fault has occurred. */
   hasFailed = false;
 
@@ -62,7 +63,7 @@ class FaultyStorage extends MemoryFileSystem {
     return {
       close: file.close,
       append: async (bytes) => {
-        const writePart = () => file.append(bytes.subarray(0, this.drawInteger(bytes.length)));
+        const writePart = () => file.append(bytes.subarray(0, this.getRandomInteger(bytes.length)));
         this.checkWrite({ writePart });
         await file.append(bytes);
       },
@@ -98,23 +99,23 @@ class FaultyStorage extends MemoryFileSystem {
 
   private deleteRandomFiles(directory: string) {
     for (const path of this.listFilePaths()) {
-      if (path.startsWith(directory) && this.drawInteger(2) === 0) void super.deletePath(path);
+      if (path.startsWith(directory) && this.getRandomInteger(2) === 0) void super.deletePath(path);
     }
   }
 
   /** A file system can lose the size of a file, or keep the size and lose the data. */
   private damageUnsyncedBytes() {
-    for (const path of this.listFilePaths().filter(isItemPath)) {
+    for (const path of listItemPaths(this)) {
       const bytes = this.getBytes(path);
       const syncedBytes = this.syncedSizesBytes.get(path) ?? 0;
-      const intactBytes = syncedBytes + this.drawInteger(bytes.length - syncedBytes + 1);
-      if (this.drawInteger(2) === 0) void super.truncateFile(path, intactBytes);
+      const intactBytes = syncedBytes + this.getRandomInteger(bytes.length - syncedBytes + 1);
+      if (this.getRandomInteger(2) === 0) void super.truncateFile(path, intactBytes);
       else bytes.fill(0, intactBytes);
     }
   }
 
   /** A seeded integer from 0 up to, but not including, `limit`. */
-  private drawInteger(limit: number) {
+  private getRandomInteger(limit: number) {
     const arbitrary = fc.noBias(fc.nat(Math.max(0, limit - 1)));
     return fc.sample(arbitrary, { seed: this.seed++, numRuns: 1 })[0];
   }
@@ -122,14 +123,10 @@ class FaultyStorage extends MemoryFileSystem {
 
 export function createFaultyServices(source?: ReplaySource) {
   const services = createTestServices(source);
-  const files = new FaultyStorage();
+  const files = new FaultyFileSystem();
   const execute = async (sql, parameters) => {
     files.checkWrite();
     await services.sqlConnection.execute(sql, parameters);
   };
   return { ...services, files, sqlConnection: { ...services.sqlConnection, execute } };
-}
-
-function isItemPath(path: string) {
-  return path.startsWith('items');
 }
