@@ -37,15 +37,20 @@ describe('a running capture', () => {
     expect(screen.getByLabelText('Plan of your surroundings')).toBeOnTheScreen();
   });
 
-  test('expands and collapses the plan', async () => {
+  test('expands the plan', async () => {
     await captureForDuration(1);
     await pressControl('Plan');
     expect(screen.getByLabelText(/^Floor plan, \d+ m² covered$/)).toBeOnTheScreen();
+  });
+
+  test('collapses the plan', async () => {
+    await captureForDuration(1);
+    await pressControl('Plan');
     await pressControl('Camera');
     expect(screen.queryByLabelText(/^Floor plan/)).toBeNull();
   });
 
-  test('tells a fast walker to move slower', async () => {
+  test('shows the speed hint at 1.5 m/s', async () => {
     await captureForDuration(2, [{ durationS: 10, to: [0, 0, -15] }]);
     expect(screen.getByRole('alert')).toHaveTextContent('Move slower');
   });
@@ -68,7 +73,7 @@ describe('Pause', () => {
     expect(screen.getByText(/^It ends 6 m from the start point/)).toBeOnTheScreen();
   });
 
-  test('says so if nothing is missing', async () => {
+  test('confirms that there are no findings', async () => {
     await captureForDuration(6, [
       { durationS: 3, to: [0, 0, -2] },
       { durationS: 4, to: [0, 0, 0] },
@@ -163,12 +168,23 @@ describe('back navigation', () => {
   });
 });
 
-test('backgrounding saves a partial capture and explains the stop', async () => {
-  const { services, toolkit } = await captureForDuration(1);
-  await act(async () => services.appLifecycle.setValue('background'));
-  await advanceTime(500);
-  expect(screen.getByText('Stopped when the app went to the background')).toBeOnTheScreen();
-  expect(await listItemNames(toolkit)).toEqual([expect.stringMatching(/ partial$/)]);
+describe('backgrounding', () => {
+  async function interruptCapture() {
+    const app = await captureForDuration(1);
+    await act(async () => app.services.appLifecycle.setValue('background'));
+    await advanceTime(500);
+    return app;
+  }
+
+  test('saves a partial capture', async () => {
+    const { toolkit } = await interruptCapture();
+    expect(await listItemNames(toolkit)).toEqual([expect.stringMatching(/ partial$/)]);
+  });
+
+  test('shows the stop reason', async () => {
+    await interruptCapture();
+    expect(screen.getByText('Stopped when the app went to the background')).toBeOnTheScreen();
+  });
 });
 
 describe('low storage', () => {

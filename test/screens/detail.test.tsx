@@ -13,7 +13,7 @@ async function openDetail(prepareData = (toolkit) => addRecording(toolkit, 'hall
   return app;
 }
 
-test('shows the position of a tagged item', async () => {
+test('shows the location of a tagged item', async () => {
   await openDetail(async (toolkit) => {
     await toolkit.settings.setValue('locationTagging', true);
     return addRecording(toolkit, 'hall a');
@@ -75,18 +75,25 @@ describe('export', () => {
     expect(services.shareSheet.sharedFiles).toHaveLength(2);
   });
 
-  test('can be retried after a failure', async () => {
+  test('shows the state Failed if the share sheet fails', async () => {
     const { services } = await openDetail();
     services.shareSheet.error = new Error('No receiver');
     await pressControl('Export');
     expect(screen.getByText('Failed')).toBeOnTheScreen();
+  });
 
+  test('can be retried after a failure', async () => {
+    const { services } = await openDetail();
+    services.shareSheet.error = new Error('No receiver');
+    await pressControl('Export');
     services.shareSheet.error = null;
     await pressControl('Retry export');
     expect(screen.getByText('Exported')).toBeOnTheScreen();
   });
+});
 
-  test('completes a save that has failed', async () => {
+describe('a recording whose save has failed', () => {
+  async function openUnsavedRecording() {
     const services = createTestServices();
     jest.spyOn(services.files, 'openForRead').mockRejectedValueOnce(new Error('EIO'));
     await openRecord(services);
@@ -94,8 +101,15 @@ describe('export', () => {
     await navigateBack();
     await pressControl(/^Library/);
     await pressControl(/^Recording 2/);
-    expect(screen.getByText('This recording isn’t saved yet')).toBeOnTheScreen();
+  }
 
+  test('is shown as not saved', async () => {
+    await openUnsavedRecording();
+    expect(screen.getByText('This recording isn’t saved yet')).toBeOnTheScreen();
+  });
+
+  test('is saved by an export', async () => {
+    await openUnsavedRecording();
     await pressControl('Retry export');
     expect(screen.getByLabelText('Duration: 0:02')).toBeOnTheScreen();
   });

@@ -1,7 +1,14 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 import { strFromU8, unzipSync } from 'fflate';
 
-import { enterText, openRoute, pressControl, renderApp } from '../support/renderApp';
+import { listAllItems } from '../support/recording/libraryItems';
+import {
+  enterText,
+  openRoute,
+  pressControl,
+  pressControlTwice,
+  renderApp,
+} from '../support/renderApp';
 
 async function openDiagnostics(options = {}) {
   const app = await renderApp(options);
@@ -13,10 +20,6 @@ async function openDiagnostics(options = {}) {
 async function createDump(reason = 'Labels drift') {
   await enterText('Reason', reason);
   await pressControl('Create dump');
-}
-
-function listDumps({ library }) {
-  return library.listItems({ types: ['diagnostic_dump'], limit: 10, offset: 0 });
 }
 
 test('lists what a dump contains', async () => {
@@ -37,7 +40,7 @@ test('saves a dump with the typed reason and ticket', async () => {
   const { toolkit, services } = await openDiagnostics();
   await enterText('Support ticket', ' SUP-17 ');
   await createDump('Labels drift');
-  const [{ filePath }] = await listDumps(toolkit);
+  const [{ filePath }] = await listAllItems(toolkit);
   const reasonJson = strFromU8(unzipSync(services.files.getBytes(filePath))['reason.json']);
   expect(JSON.parse(reasonJson)).toEqual({ reason: 'Labels drift', ticketReference: 'SUP-17' });
 });
@@ -49,15 +52,14 @@ test.each([
   const { toolkit } = await openDiagnostics();
   await createDump(reason);
   expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
-  expect(await listDumps(toolkit)).toEqual([]);
+  expect(await listAllItems(toolkit)).toEqual([]);
 });
 
 test('saves one dump after a double tap', async () => {
   const { toolkit } = await openDiagnostics();
   await enterText('Reason', 'Labels drift');
-  fireEvent.press(screen.getByRole('button', { name: 'Create dump' }));
-  await pressControl('Create dump');
-  expect(await listDumps(toolkit)).toHaveLength(1);
+  await pressControlTwice('Create dump');
+  expect(await listAllItems(toolkit)).toMatchObject([{ type: 'diagnostic_dump' }]);
 });
 
 test('keeps the typed reason when saving fails', async () => {
@@ -75,7 +77,7 @@ test('asks before it discards a typed reason', async () => {
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });
 
-test('closes without a question after saving', async () => {
+test('closes without a confirmation after saving', async () => {
   await openDiagnostics();
   await createDump();
   await pressControl('Done');
@@ -86,7 +88,7 @@ test('exports the saved dump', async () => {
   const { toolkit } = await openDiagnostics();
   await createDump();
   await pressControl('Export');
-  expect(await listDumps(toolkit)).toMatchObject([{ state: 'exported' }]);
+  expect(await listAllItems(toolkit)).toMatchObject([{ state: 'exported' }]);
 });
 
 test('offers no export while the camera runs', async () => {
@@ -100,5 +102,5 @@ test('links the dump to the session that it was opened from', async () => {
   const { toolkit } = await renderApp();
   await openRoute('/diagnostics?sessionId=session-1');
   await createDump();
-  expect(await listDumps(toolkit)).toMatchObject([{ sessionId: 'session-1' }]);
+  expect(await listAllItems(toolkit)).toMatchObject([{ sessionId: 'session-1' }]);
 });

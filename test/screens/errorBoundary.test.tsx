@@ -40,7 +40,7 @@ test('reuses the dump for a second export', async () => {
   expect(await toolkit.library.countItems()).toBe(1);
 });
 
-test('returns to Home', async () => {
+test('returns to Home after Try again', async () => {
   await openFailingScreen();
   await pressControl('Try again');
   expect(screen.getByRole('button', { name: 'Settings' })).toBeOnTheScreen();

@@ -39,9 +39,13 @@ test('shows the ARCore disclosure on a phone with ARCore', async () => {
   expect(screen.getByText('Google Play Services for AR')).toBeOnTheScreen();
 });
 
-test('leads to a recording that the launch has recovered', async () => {
+test('shows a banner for a recording that the launch has recovered', async () => {
   await relaunchDuringRecording();
   expect(screen.getByText('Recording recovered')).toBeOnTheScreen();
+});
+
+test('leads from the recovery banner to the recording', async () => {
+  await relaunchDuringRecording();
   await pressControl('Open');
   expect(screen.getByText('Recovered after the app closed unexpectedly')).toBeOnTheScreen();
 });

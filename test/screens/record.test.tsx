@@ -26,14 +26,16 @@ describe('live figures', () => {
     expect(screen.getByLabelText(label)).toBeOnTheScreen();
   });
 
-  test('measures the rate of a camera that delivers every third image', async () => {
-    const walk = createWalk(10);
-    const readImage = async (timestampUs) =>
-      timestampUs % 100_000 === 0 ? walk.readImage(timestampUs) : null;
-    await startRecording(createTestServices({ ...walk, readImage }));
-    expect(screen.getByLabelText('Image rate: 10 fps')).toBeOnTheScreen();
-    expect(screen.getByLabelText(/^Dropped: 6\d$/)).toBeOnTheScreen();
-  });
+  test.each(['Image rate: 10 fps', /^Dropped: 6\d$/])(
+    'shows %s if the camera delivers every third image',
+    async (label) => {
+      const walk = createWalk(10);
+      const readImage = async (timestampUs) =>
+        timestampUs % 100_000 === 0 ? walk.readImage(timestampUs) : null;
+      await startRecording(createTestServices({ ...walk, readImage }));
+      expect(screen.getByLabelText(label)).toBeOnTheScreen();
+    },
+  );
 
   test('warns when storage lasts less than three minutes', async () => {
     const { services } = await startRecording();

@@ -33,10 +33,15 @@ test('returns to the tool, also if Save is pressed twice', async () => {
   expect(screen).toHavePathname('/record');
 });
 
-test('names a forbidden character and keeps the typed text', async () => {
+test('names a forbidden character', async () => {
   await openSaveSheet();
   await saveWithName('hall/a');
   expect(screen.getByText(/Remove “\/”/)).toBeOnTheScreen();
+});
+
+test('keeps an invalid name in the field', async () => {
+  await openSaveSheet();
+  await saveWithName('hall/a');
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('hall/a');
 });
 
@@ -62,12 +67,18 @@ test('keeps the item if Discard is canceled', async () => {
   expect(await listItemNames(toolkit)).toHaveLength(1);
 });
 
-test('deletes the item and closes if Discard is confirmed', async () => {
+test('deletes the item if Discard is confirmed', async () => {
   const { toolkit } = await openSaveSheet();
-  await enterText('Name', 'hall a');
   await pressControl('Discard');
   await pressControl('Delete');
   expect(await listItemNames(toolkit)).toEqual([]);
+});
+
+test('closes after Discard although the name was edited', async () => {
+  await openSaveSheet();
+  await enterText('Name', 'hall a');
+  await pressControl('Discard');
+  await pressControl('Delete');
   expect(screen).toHavePathname('/record');
 });
 

@@ -120,10 +120,15 @@ describe('Delete all my data', () => {
     expect(await listProfiles(toolkit)).toHaveLength(1);
   });
 
-  test('frees the storage and says that it is done', async () => {
+  test('frees the storage', async () => {
     await openSettings({ prepareData: addLargeItem });
     await confirmDeletion();
     expect(screen.getByLabelText('Used: 0 kB')).toBeOnTheScreen();
+  });
+
+  test('confirms the deletion', async () => {
+    await openSettings();
+    await confirmDeletion();
     expect(screen.getByText('Your data was deleted from this phone')).toBeOnTheScreen();
   });
 

@@ -2,7 +2,14 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { addDemoProfile } from '../../dev/fakes/addDemoProfile';
 import { listProfiles } from '../../src/core/profiles/profileStorage';
-import { enterText, navigateBack, openRoute, pressControl, renderApp } from '../support/renderApp';
+import {
+  enterText,
+  navigateBack,
+  openRoute,
+  pressControl,
+  pressControlTwice,
+  renderApp,
+} from '../support/renderApp';
 import {
   openDemoProfileForm,
   openNewProfileForm,
@@ -93,17 +100,24 @@ describe('form', () => {
   test('saves one profile for a double tap', async () => {
     const { toolkit } = await openNewProfileForm();
     await fillProfileForm();
-    fireEvent.press(screen.getByRole('button', { name: 'Save' }));
-    await pressControl('Save');
+    await pressControlTwice('Save');
     expect(await listProfiles(toolkit)).toHaveLength(1);
   });
 
-  test('shows a failed save and keeps the typed text', async () => {
+  async function saveWithLockedKeychain() {
     const { services } = await openNewProfileForm();
     jest.spyOn(services.secretStore, 'setSecret').mockRejectedValue(new Error('Keychain locked'));
     await fillProfileForm();
     await pressControl('Save');
+  }
+
+  test('shows the error of a failed save', async () => {
+    await saveWithLockedKeychain();
     expect(screen.getByText(/Keychain locked/)).toBeOnTheScreen();
+  });
+
+  test('keeps the typed text after a failed save', async () => {
+    await saveWithLockedKeychain();
     expect(screen.getByLabelText('Profile name')).toHaveDisplayValue('Head office');
   });
 
@@ -114,7 +128,7 @@ describe('form', () => {
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
 
-  test('closes without a question when nothing has changed', async () => {
+  test('closes without a confirmation when nothing has changed', async () => {
     await openDemoProfileForm();
     await navigateBack();
     expect(screen).toHavePathname('/setup');

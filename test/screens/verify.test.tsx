@@ -28,7 +28,7 @@ describe('status', () => {
     expect(screen.getByText('Last fix 5 s ago')).toBeOnTheScreen();
   });
 
-  test('says that localization is unavailable while offline', async () => {
+  test('says that localization is unavailable after the connection is lost', async () => {
     const { services } = await openScriptedVerify();
     services.network.setValue(false);
     await advanceTime(300);
