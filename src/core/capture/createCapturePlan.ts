@@ -11,12 +11,12 @@ export interface PlanContent {
   findings?: Finding[];
   /** Marked without a number. */
   defectLocations?: FindingLocation[];
-  camera?: Pose | null;
+  worldFromCamera?: Pose | null;
 }
 
 /** The plan of one floor. */
 export function createCapturePlan(coverage: SiteCoverage, content: PlanContent): Plan {
-  const { floorIndex, findings = [], defectLocations = [], camera } = content;
+  const { floorIndex, findings = [], defectLocations = [], worldFromCamera } = content;
   const floor = coverage.floors.get(floorIndex);
   const createMarkers = (locations: FindingLocation[], label?: string): PlanMarker[] =>
     locations
@@ -29,10 +29,12 @@ export function createCapturePlan(coverage: SiteCoverage, content: PlanContent):
   if (floorIndex === 0 && coverage.startPose) {
     markers.push({ kind: 'start', position: getPlanPoint(coverage.startPose) });
   }
+  const isCameraOnFloor =
+    worldFromCamera && coverage.computeFloorIndex(worldFromCamera, floorIndex) === floorIndex;
   return {
     paths: floor?.path.getPaths() ?? [],
     coverage: floor?.grid,
     markers,
-    camera: camera && coverage.computeFloorIndex(camera, floorIndex) === floorIndex ? camera : null,
+    worldFromCamera: isCameraOnFloor ? worldFromCamera : null,
   };
 }

@@ -40,7 +40,7 @@ export interface Plan {
   paths: PlanPoint[][];
   markers: PlanMarker[];
   coverage?: PlanCoverage;
-  camera?: Pose | null;
+  worldFromCamera?: Pose | null;
 }
 
 /** Below this horizontal length of the view direction, the camera looks straight up or down. */

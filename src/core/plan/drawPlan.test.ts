@@ -53,7 +53,7 @@ test('a drawing that follows the camera centers it, with +X right and +Z down', 
         [41, 9],
       ],
     ],
-    camera: createPortraitPose([40, 0, 7]),
+    worldFromCamera: createPortraitPose([40, 0, 7]),
   };
   expect(getPathData(drawContent(content, FOLLOW_RADIUS_M), 'path')).toBe('M150 100L160 120');
 });
@@ -61,7 +61,7 @@ test('a drawing that follows the camera centers it, with +X right and +Z down', 
 test('the camera arrow points along the view direction', () => {
   fc.assert(
     fc.property(fc.integer({ min: -180, max: 180 }), (yawDeg) => {
-      const drawing = drawContent({ camera: createPortraitPose([0, 0, 0], yawDeg) });
+      const drawing = drawContent({ worldFromCamera: createPortraitPose([0, 0, 0], yawDeg) });
       const [[tipX, tipY]] = listVertices(drawing, 'camera');
       const yawRad = (yawDeg * Math.PI) / 180;
       const direction = [(tipX - 150) / 9, (tipY - 100) / 9];
@@ -88,7 +88,7 @@ test('the filled rectangles contain exactly the cells of their level', () => {
         cells.some((cell) => cell[0] === column && cell[1] === row) ? level : 'none';
       const coverage = { cellSizeM: 1, radiusM: 0, getLevel };
       const drawing = drawContent(
-        { coverage, camera: createPortraitPose([0, 0, 0]) },
+        { coverage, worldFromCamera: createPortraitPose([0, 0, 0]) },
         FOLLOW_RADIUS_M,
       );
       const rectangles = listMatchedNumbers(

@@ -39,7 +39,7 @@ interface PlanDrawing {
  * The number of shapes and labels is bounded.
  */
 export function drawPlan(plan: Plan, size: Size, followRadiusM?: number): PlanDrawing {
-  const { paths, markers, coverage, camera } = plan;
+  const { paths, markers, coverage, worldFromCamera } = plan;
   const viewport = selectViewport(plan, size, followRadiusM);
   const callouts = layOutCallouts(
     markers.flatMap(({ label, position }) =>
@@ -54,8 +54,11 @@ export function drawPlan(plan: Plan, size: Size, followRadiusM?: number): PlanDr
     scaleBar.shape,
     { role: 'leader', pathData: callouts.map(drawLeader).join('') },
     ...PLAN_MARKER_KINDS.map((kind) => drawMarkers(markers, kind, viewport)),
-    ...(camera
-      ? drawCamera(projectToPixel(viewport, getPlanPoint(camera)), computeHeadingRad(camera))
+    ...(worldFromCamera
+      ? drawCamera(
+          projectToPixel(viewport, getPlanPoint(worldFromCamera)),
+          computeHeadingRad(worldFromCamera),
+        )
       : []),
     { role: 'callout', pathData: callouts.map(drawCalloutBox).join('') },
   ];
@@ -69,9 +72,9 @@ export function drawPlan(plan: Plan, size: Size, followRadiusM?: number): PlanDr
 }
 
 function selectViewport(plan: Plan, size: Size, followRadiusM?: number): Viewport {
-  if (!plan.camera || followRadiusM === undefined) return fitViewport(plan, size);
+  if (!plan.worldFromCamera || followRadiusM === undefined) return fitViewport(plan, size);
   const pixelsPerMeter = Math.min(size.width, size.height) / (2 * followRadiusM);
-  return { ...size, center: getPlanPoint(plan.camera), pixelsPerMeter };
+  return { ...size, center: getPlanPoint(plan.worldFromCamera), pixelsPerMeter };
 }
 
 function drawPath(path: PlanPoint[], viewport: Viewport): string {

@@ -19,7 +19,7 @@ export interface Pixel {
 /** The viewport that shows all of `plan`. */
 export function fitViewport(plan: Plan, size: Size): Viewport {
   const points = plan.paths.flat().concat(plan.markers.map((marker) => marker.position));
-  if (plan.camera) points.push(getPlanPoint(plan.camera));
+  if (plan.worldFromCamera) points.push(getPlanPoint(plan.worldFromCamera));
   const marginM = plan.coverage?.radiusM ?? 0;
   const xRange = computeRange(points, 0, marginM);
   const zRange = computeRange(points, 1, marginM);

@@ -13,7 +13,7 @@ const PAUSED_PLAN_HEIGHT_FRACTION = 0.27;
 
 /** The expanded plan over the camera. While the capture is paused it also has the findings. */
 export function PlanPanel({ snapshot }: { snapshot: CaptureSnapshot }): ReactNode {
-  const { coverage, findings, defectLocations, camera } = snapshot;
+  const { coverage, findings, defectLocations, worldFromCamera } = snapshot;
   const colors = useColors();
   const heightFraction = findings ? PAUSED_PLAN_HEIGHT_FRACTION : PLAN_HEIGHT_FRACTION;
   const planHeight = Math.round(useWindowDimensions().height * heightFraction);
@@ -29,7 +29,7 @@ export function PlanPanel({ snapshot }: { snapshot: CaptureSnapshot }): ReactNod
         coverage={coverage}
         findings={findings ?? []}
         defectLocations={defectLocations}
-        camera={camera ?? coverage.latestPose}
+        worldFromCamera={worldFromCamera ?? coverage.latestPose}
         defaultFloorIndex={coverage.floorIndex}
         height={planHeight}
       />

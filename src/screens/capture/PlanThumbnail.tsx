@@ -14,11 +14,11 @@ export function PlanThumbnail(props: {
   snapshot: CaptureSnapshot;
   onPress: () => void;
 }): ReactNode {
-  const { coverage, defectLocations, camera } = props.snapshot;
+  const { coverage, defectLocations, worldFromCamera } = props.snapshot;
   const plan = createCapturePlan(coverage, {
     floorIndex: coverage.floorIndex,
     defectLocations,
-    camera: camera ?? coverage.latestPose,
+    worldFromCamera: worldFromCamera ?? coverage.latestPose,
   });
   return (
     <Pressable

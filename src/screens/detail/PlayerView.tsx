@@ -63,12 +63,15 @@ const PositionPlan = memo(function PositionPlan({
   height: number;
 }): ReactNode {
   const { playback } = player;
-  const camera = useStore(player.store, ({ imageIndex, isPlaying }) => {
+  const worldFromCamera = useStore(player.store, ({ imageIndex, isPlaying }) => {
     const { timestampUs } = playback.imageFrames[imageIndex];
     const planTimestampUs = timestampUs - (isPlaying ? timestampUs % PLAN_UPDATE_INTERVAL_US : 0);
     return getTrackedPose(playback.imageFrames[playback.findImageIndex(planTimestampUs)]);
   });
-  const plan = useMemo(() => ({ ...playback.timeline.plan, camera }), [playback, camera]);
+  const plan = useMemo(
+    () => ({ ...playback.timeline.plan, worldFromCamera }),
+    [playback, worldFromCamera],
+  );
   // The plan's two borders are outside its height.
   return (
     <PlanView

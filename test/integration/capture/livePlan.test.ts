@@ -12,12 +12,12 @@ const listInterruptedLegs = (interruption: Leg): Leg[] => [
 ];
 
 function createPlan(session, floorIndex = 0) {
-  const { coverage, findings, defectLocations, camera } = session.getSnapshot();
+  const { coverage, findings, defectLocations, worldFromCamera } = session.getSnapshot();
   return createCapturePlan(coverage, {
     floorIndex,
     findings: findings ?? [],
     defectLocations,
-    camera,
+    worldFromCamera,
   });
 }
 
@@ -61,8 +61,11 @@ describe.each([
 test('the start and the camera appear only on their own floors', async () => {
   const { session, advanceTo } = await startCapture([{ durationS: 8, to: [0, 3, -5] }]);
   await advanceTo(8);
-  expect(createPlan(session, 0)).toMatchObject({ markers: [{ kind: 'start' }], camera: null });
-  expect(createPlan(session, 1)).toMatchObject({ markers: [], camera: expect.any(Array) });
+  expect(createPlan(session, 0)).toMatchObject({
+    markers: [{ kind: 'start' }],
+    worldFromCamera: null,
+  });
+  expect(createPlan(session, 1)).toMatchObject({ markers: [], worldFromCamera: expect.any(Array) });
 });
 
 test('a defect is marked until the second pass, without a pause', async () => {
