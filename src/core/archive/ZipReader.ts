@@ -1,5 +1,6 @@
 import { concatBytes } from '../concatBytes';
 import type { ReadableFile } from '../files/FileSystem';
+import { TimeSlice } from '../TimeSlice';
 import { ArchiveFormatError } from './ArchiveFormatError';
 import { readCentralDirectory, type DirectoryEntry } from './centralDirectory';
 import { createFileSource, type ChunkSource } from './chunks';
@@ -14,8 +15,12 @@ export class ZipReader {
     private readonly entries: Map<string, DirectoryEntry>,
   ) {}
 
-  static async open(file: ReadableFile, computeCrc32: Crc32Function): Promise<ZipReader> {
-    return new ZipReader(file, computeCrc32, await readCentralDirectory(file));
+  static async open(
+    file: ReadableFile,
+    computeCrc32: Crc32Function,
+    timeSlice = new TimeSlice(),
+  ): Promise<ZipReader> {
+    return new ZipReader(file, computeCrc32, await readCentralDirectory(file, timeSlice));
   }
 
   listEntryNames(): Iterable<string> {

@@ -1,6 +1,6 @@
 import { concatBytes } from '../concatBytes';
 import type { ReadableFile } from '../files/FileSystem';
-import { TimeSlice } from '../TimeSlice';
+import type { TimeSlice } from '../TimeSlice';
 import { ArchiveFormatError } from './ArchiveFormatError';
 import { createFileSource, readRange } from './chunks';
 import { decodeEntryName } from './zipHeaders';
@@ -37,6 +37,7 @@ type DirectoryLocation = Record<'entryCount' | 'directoryOffset' | 'directorySiz
 /** Returns the entries by name. */
 export async function readCentralDirectory(
   file: ReadableFile,
+  timeSlice: TimeSlice,
 ): Promise<Map<string, DirectoryEntry>> {
   const { entryCount, directoryOffset, directorySize } = await locateDirectory(file);
   if (directorySize > MAX_DIRECTORY_BYTES) {
@@ -46,7 +47,6 @@ export async function readCentralDirectory(
   }
   const entries = new Map<string, DirectoryEntry>();
   const source = createFileSource(file, directoryOffset, directorySize);
-  const timeSlice = new TimeSlice();
   let remainder: Uint8Array = new Uint8Array();
   await source(async (chunk) => {
     const bytes = concatBytes([remainder, chunk]);

@@ -7,6 +7,7 @@ import { SIMULATION_CAVEAT, type Statement } from '../sessions/report/verdict';
 import { isConclusive } from '../sessions/requestResults';
 import type { LocalizationRequest, VerifySession } from '../sessions/VerifySession';
 import { formatCount } from '../text/format';
+import { TimeSlice } from '../TimeSlice';
 import type { Toolkit } from '../Toolkit';
 
 const MAX_LISTED_CHANGE_COUNT = 20;
@@ -39,8 +40,11 @@ export async function loadComparison(
   sessionIdA: string,
   sessionIdB: string,
 ): Promise<Comparison> {
+  const timeSlice = new TimeSlice();
   const reportA = await loadReport(toolkit, sessionIdA);
+  await timeSlice.yieldIfExpired();
   const reportB = await loadReport(toolkit, sessionIdB);
+  await timeSlice.yieldIfExpired();
   const { sourceItemId } = reportA.session;
   if (sourceItemId === null || sourceItemId !== reportB.session.sourceItemId) {
     throw new UserFacingError('Only two tests of the same recording can be compared.');

@@ -26,6 +26,8 @@ export class RecordingReader {
   private constructor(
     private readonly file: ReadableFile,
     private readonly zip: ZipReader,
+    /** Shared by all reads, because consecutive reads block the thread as one task. */
+    private readonly timeSlice: TimeSlice,
     readonly manifest: Manifest,
     /** In ascending order. */
     readonly imageTimestampsUs: readonly number[],
@@ -34,15 +36,16 @@ export class RecordingReader {
   static async open(services: ArchiveServices, path: string): Promise<RecordingReader> {
     const file = await services.files.openForRead(path);
     try {
-      const zip = await ZipReader.open(file, services.computeCrc32);
+      const timeSlice = new TimeSlice();
+      const zip = await ZipReader.open(file, services.computeCrc32, timeSlice);
       const manifest = await readJsonEntry(zip, ENTRY_NAMES.manifest, ManifestSchema);
-      const imageTimestampsUs = await listImageTimestamps(zip);
+      const imageTimestampsUs = await listImageTimestamps(zip, timeSlice);
       if (imageTimestampsUs.length !== manifest.imageCount) {
         throw new ArchiveFormatError(
           `The archive has ${imageTimestampsUs.length} images; expected ${manifest.imageCount}`,
         );
       }
-      return new RecordingReader(file, zip, manifest, imageTimestampsUs);
+      return new RecordingReader(file, zip, timeSlice, manifest, imageTimestampsUs);
     } catch (error) {
       await file.close();
       throw error;
@@ -97,11 +100,10 @@ export class RecordingReader {
   async readAnnotations(): Promise<Annotation[]> {
     const name = ENTRY_NAMES.annotations;
     if (this.manifest.type !== 'diagnostic_recording' && !this.zip.hasEntry(name)) return [];
-    const timeSlice = new TimeSlice();
     const annotations: Annotation[] = [];
     const getLocation = (): string => `${name}, index ${annotations.length}`;
     for (const value of await readJsonEntry(this.zip, name, v.array(v.unknown()))) {
-      await timeSlice.yieldIfExpired();
+      await this.timeSlice.yieldIfExpired();
       annotations.push(parseWithLocation(getLocation, () => parseValue(AnnotationSchema, value)));
     }
     return annotations;
@@ -131,7 +133,7 @@ export class RecordingReader {
   ): Promise<void> {
     let rowNumber = 0;
     const getLocation = (): string => `${name}, row ${rowNumber}`;
-    await readTextBlocks(this.zip.createEntrySource(name), new TimeSlice(), (text) =>
+    await readTextBlocks(this.zip.createEntrySource(name), this.timeSlice, (text) =>
       parseWithLocation(getLocation, () => {
         for (const row of splitRows(text)) {
           rowNumber++;
@@ -154,8 +156,7 @@ async function readJsonEntry<Output>(
   );
 }
 
-async function listImageTimestamps(zip: ZipReader): Promise<number[]> {
-  const timeSlice = new TimeSlice();
+async function listImageTimestamps(zip: ZipReader, timeSlice: TimeSlice): Promise<number[]> {
   const timestampsUs: number[] = [];
   let isSorted = true;
   for (const name of zip.listEntryNames()) {
