@@ -76,7 +76,7 @@ async function replayInput(
 }
 
 async function addCaptureStats({ library }: Toolkit, item: Item): Promise<PrintedItem> {
-  const { captureStats } = await library.getItemFindings(item.id);
+  const { captureStats } = await library.getItemStats(item.id);
   return captureStats ? { ...item, captureStats } : item;
 }
 

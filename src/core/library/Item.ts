@@ -34,7 +34,7 @@ export interface Item {
 }
 
 /** The parts of the manifest that are stored with the item too. */
-export interface ItemFindings {
+export interface ItemStats {
   captureStats: CaptureStats | null;
   streamGaps: StreamGap[];
 }

@@ -7,7 +7,7 @@ import type { RecordingType, StopReason } from '../recording/manifest';
 import { TimeSlice } from '../TimeSlice';
 import { createDump, type DumpContent } from './createDump';
 import { exportArchive, shareItemFile } from './exportArchive';
-import type { Item, ItemFindings } from './Item';
+import type { Item, ItemStats } from './Item';
 import { ITEMS_DIRECTORY, moveArchive } from './itemFiles';
 import { ItemNameSchema } from './itemName';
 import {
@@ -56,8 +56,8 @@ export class Library {
     return itemStorage.getItem(this.services.database, id);
   }
 
-  getItemFindings(id: string): Promise<ItemFindings> {
-    return itemStorage.getItemFindings(this.services.database, id);
+  getItemStats(id: string): Promise<ItemStats> {
+    return itemStorage.getItemStats(this.services.database, id);
   }
 
   getUsedBytes(): Promise<number> {

@@ -1,5 +1,5 @@
 import type { SqlExecutor, SqlValue } from '../database/Database';
-import type { Item, ItemFindings, ItemType } from './Item';
+import type { Item, ItemStats, ItemType } from './Item';
 import { createUniqueName, foldCase, normalizeTypedText } from './itemName';
 
 /**
@@ -12,7 +12,7 @@ import { createUniqueName, foldCase, normalizeTypedText } from './itemName';
 type PendingOperation = 'finalize' | 'reconcile' | 'delete';
 
 export type ItemChanges = Partial<
-  Item & { pendingOperation: PendingOperation | null; findings: ItemFindings }
+  Item & { pendingOperation: PendingOperation | null; stats: ItemStats }
 >;
 
 export interface ItemQuery {
@@ -93,12 +93,12 @@ export async function getPendingOperation(
   return row?.pendingOperation ?? null;
 }
 
-export async function getItemFindings(database: SqlExecutor, id: string): Promise<ItemFindings> {
-  const [row] = await database.query<{ findingsJson: string | null }>(
-    'SELECT findingsJson FROM items WHERE id = ?',
+export async function getItemStats(database: SqlExecutor, id: string): Promise<ItemStats> {
+  const [row] = await database.query<{ statsJson: string | null }>(
+    'SELECT statsJson FROM items WHERE id = ?',
     [id],
   );
-  return row?.findingsJson ? JSON.parse(row.findingsJson) : { captureStats: null, streamGaps: [] };
+  return row?.statsJson ? JSON.parse(row.statsJson) : { captureStats: null, streamGaps: [] };
 }
 
 export async function getItemTotal(
@@ -143,15 +143,11 @@ async function selectItems(
   }));
 }
 
-function convertToColumns({
-  location,
-  findings,
-  ...fields
-}: ItemChanges): Record<string, SqlValue> {
+function convertToColumns({ location, stats, ...fields }: ItemChanges): Record<string, SqlValue> {
   const columns: Record<string, SqlValue> = fields;
   if (fields.name) columns.foldedName = foldCase(fields.name);
   if (location) columns.locationJson = JSON.stringify(location);
-  if (findings) columns.findingsJson = JSON.stringify(findings);
+  if (stats) columns.statsJson = JSON.stringify(stats);
   return columns;
 }
 

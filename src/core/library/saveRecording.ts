@@ -84,7 +84,7 @@ async function finalizeItem(
     stopReason,
     durationS: content.summary.getDurationS(),
     thumbnailRotationDeg: content.summary.firstImageRotationDeg,
-    findings: { captureStats: captureStats ?? null, streamGaps: streamGaps ?? [] },
+    stats: { captureStats: captureStats ?? null, streamGaps: streamGaps ?? [] },
     pendingOperation: 'reconcile',
   });
   const { id: itemId, type: itemType, sizeBytes } = savedItem;

@@ -6,7 +6,7 @@ import type { Item } from '../../core/library/Item';
 import { formatDuration } from '../../core/text/format';
 import { QueryView } from '../../ui/data/QueryView';
 import { FigureGrid, type Figure } from '../../ui/FigureGrid';
-import { useItemFindings } from '../../ui/items/itemQueries';
+import { useItemStats } from '../../ui/items/itemQueries';
 import type { PlaybackResult } from '../../ui/items/usePlayback';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
@@ -28,7 +28,7 @@ interface Props extends PlaybackResult {
 
 /** The figures, the plan and the findings of a saved capture. */
 export function CaptureReview({ item, playback, error }: Props): ReactNode {
-  const query = useItemFindings(item.id);
+  const query = useItemStats(item.id);
   return (
     <QueryView query={query}>
       {({ captureStats: stats }) =>

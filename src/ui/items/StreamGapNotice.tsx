@@ -4,7 +4,7 @@ import { MAX_GAPS_PER_STREAM, type StreamGap } from '../../core/recording/stream
 import { formatDuration } from '../../core/text/format';
 import { Banner } from '../Banner';
 import { QueryView } from '../data/QueryView';
-import { useItemFindings } from './itemQueries';
+import { useItemStats } from './itemQueries';
 
 const STREAM_LABELS: Record<StreamGap['stream'], string> = {
   frames: 'Frames',
@@ -15,7 +15,7 @@ const STREAM_LABELS: Record<StreamGap['stream'], string> = {
 
 /** Tells whether a saved recording lacks data in any of its streams. */
 export function StreamGapNotice({ itemId }: { itemId: string }): ReactNode {
-  const query = useItemFindings(itemId);
+  const query = useItemStats(itemId);
   return (
     <QueryView query={query}>
       {({ streamGaps }) =>

@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 
-import type { Item, ItemFindings } from '../../core/library/Item';
+import type { Item, ItemStats } from '../../core/library/Item';
 import { useToolkit } from '../AppRuntime';
 import { useStoredData } from '../data/useStoredData';
 
@@ -17,7 +17,7 @@ export function useRouteItem(): UseQueryResult<Item | null> {
   return useItem(itemId);
 }
 
-export function useItemFindings(itemId: string): UseQueryResult<ItemFindings> {
+export function useItemStats(itemId: string): UseQueryResult<ItemStats> {
   const { library } = useToolkit();
-  return useStoredData(['itemFindings', itemId], () => library.getItemFindings(itemId));
+  return useStoredData(['itemStats', itemId], () => library.getItemStats(itemId));
 }

@@ -38,7 +38,7 @@ test('the COLMAP model and transforms.json name exactly the stored images', asyn
 test('the library has the statistics of the manifest', async () => {
   const { library, finishCapture } = await startCapture(LEGS);
   const { item, stats } = await finishCapture();
-  expect((await library.getItemFindings(item.id)).captureStats).toEqual(stats);
+  expect((await library.getItemStats(item.id)).captureStats).toEqual(stats);
 });
 
 test('the coverage that is read from the archive has the live area', async () => {

@@ -101,7 +101,7 @@ describe('the version 1 database', () => {
 
   test('has the statistics of its capture', async () => {
     const [capture] = await listAllItems(toolkit);
-    const { captureStats } = await toolkit.library.getItemFindings(capture.id);
+    const { captureStats } = await toolkit.library.getItemStats(capture.id);
     expect(captureStats).toMatchObject({ quality: 'good', frameCount: 91 });
   });
 });

@@ -9,7 +9,7 @@ const isOutsideGap = ({ timestampUs }) => timestampUs <= 1e6 || timestampUs >= 2
 async function listStreamGaps(changes, options = RECORD_OPTIONS) {
   const { library, recordItem } = await openRecorder(createTestServices({ ...WALK, ...changes }));
   const item = await recordItem(10, options);
-  return (await library.getItemFindings(item.id)).streamGaps;
+  return (await library.getItemStats(item.id)).streamGaps;
 }
 
 test.each(['frames', 'accelerometer', 'gyroscope'])('reports a gap in the %s', async (stream) => {

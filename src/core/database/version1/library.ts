@@ -14,7 +14,7 @@ export const LIBRARY_TABLES = `
     stopReason TEXT,
     thumbnailRotationDeg INTEGER,
     pendingOperation TEXT,
-    findingsJson TEXT,
+    statsJson TEXT,
     UNIQUE (foldedName, type)
   );
   CREATE INDEX itemsByDate ON items (type, createdAt, foldedName);
