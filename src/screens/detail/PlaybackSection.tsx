@@ -13,13 +13,15 @@ import { PlayerView, usePlayerHeight } from './PlayerView';
 
 export function PlaybackSection({ playback, error }: PlaybackResult): ReactNode {
   const playerHeight = usePlayerHeight();
-  if (error)
+  if (error) {
     return <Banner tone="danger" title="This item can’t be played" message={error.message} />;
+  }
   if (!playback) {
     return <Spinner label="Opening playback" style={{ height: playerHeight }} />;
   }
-  if (playback.imageFrames.length === 0)
+  if (playback.imageFrames.length === 0) {
     return <Banner tone="warning" title="This item has no images" />;
+  }
   return <PlayerPanel playback={playback} />;
 }
 
