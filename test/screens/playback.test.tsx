@@ -23,15 +23,20 @@ async function openPlayback(changeArchive = async (_files, _path) => {}) {
   return app;
 }
 
-/** Does what the native image view does when it has decoded its file. */
+const decodedImages = new WeakSet();
+
+/** Does what a native image view does, once, when it has decoded its file. */
 async function finishImageDecoding() {
   const images = screen.getAllByTestId('playback-image', { includeHiddenElements: true });
-  fireEvent(images.at(-1), 'loadEnd');
+  const image = images.at(-1);
+  if (!decodedImages.has(image)) fireEvent(image, 'loadEnd');
+  decodedImages.add(image);
   await advanceTime(100);
 }
 
-async function scrubToImage(imageIndex: number) {
-  fireEvent(screen.getByLabelText('Position'), 'valueChange', imageIndex);
+async function scrubToFraction(fraction: number) {
+  const slider = screen.getByLabelText('Position');
+  fireEvent(slider, 'valueChange', fraction * slider.props.maximumValue);
   await advanceTime(100);
 }
 
@@ -69,10 +74,20 @@ test('pauses at the last image', async () => {
 
 test('shows the image at the slider’s position once it is decoded', async () => {
   await openPlayback();
-  await scrubToImage(60);
+  await scrubToFraction(0.67);
   expect(getVisibleImageUri()).toMatch(/-0\.jpg$/);
   await finishImageDecoding();
   expect(getVisibleImageUri()).toMatch(/-2000000\.jpg$/);
+});
+
+test('returns to the visible image after a step back during a decode', async () => {
+  await openPlayback();
+  await finishImageDecoding();
+  await pressControl('Next image');
+  await pressControl('Previous image');
+  await finishImageDecoding();
+  await finishImageDecoding();
+  expect(getVisibleImageUri()).toMatch(/-0\.jpg$/);
 });
 
 test('keeps at most 16 images in the cache', async () => {
@@ -116,7 +131,7 @@ describe('a diagnostic recording', () => {
 
   test('labels the annotations that were in view', async () => {
     await openDiagnosticPlayback();
-    await scrubToImage(10);
+    await scrubToFraction(0.6);
     await finishImageDecoding();
     expect(screen.getByText('Site plan')).toBeOnTheScreen();
     expect(screen.queryByText('Exit door')).toBeNull();

@@ -14,24 +14,30 @@ import { Text } from '../../ui/Text';
 import { MIN_TOUCH_SIZE, SPACING, useColors } from '../../ui/theme';
 
 /** `Slider` builds an array of all its steps in every render, and it renders for every image. */
-const MAX_SLIDER_STEP_COUNT = 1000;
+const SLIDER_STEP_COUNT = 1000;
 
 export function PlayerControls({ player }: { player: Player }): ReactNode {
   const colors = useColors();
   const imageIndex = useStore(player.store, (state) => state.imageIndex);
   const isPlaying = useStore(player.store, (state) => state.isPlaying);
-  const { imageFrames } = player.playback;
+  const { playback, lastImageIndex } = player;
+  const { imageFrames } = playback;
+  const positionUs = imageFrames[imageIndex].timestampUs;
+  const durationUs = imageFrames[lastImageIndex].timestampUs;
+
+  function seekToStep(step: number): void {
+    player.seekToImage(playback.findImageIndex((step * durationUs) / SLIDER_STEP_COUNT));
+  }
+
   return (
     <View style={[styles.panel, { backgroundColor: colors.surface, borderColor: colors.rule }]}>
       <Slider
         accessibilityLabel="Position"
-        step={Math.ceil(imageFrames.length / MAX_SLIDER_STEP_COUNT)}
-        value={imageIndex}
-        maximumValue={player.lastImageIndex}
+        step={1}
+        value={durationUs > 0 ? Math.round((positionUs / durationUs) * SLIDER_STEP_COUNT) : 0}
+        maximumValue={SLIDER_STEP_COUNT}
         onSlidingStart={() => player.pause()}
-        onValueChange={(value) => {
-          if (value !== imageIndex) player.seekToImage(Math.round(value));
-        }}
+        onValueChange={seekToStep}
         minimumTrackTintColor={colors.primary}
         maximumTrackTintColor={colors.outline}
         thumbTintColor={colors.primary}
@@ -39,7 +45,7 @@ export function PlayerControls({ player }: { player: Player }): ReactNode {
       />
       <View style={styles.row}>
         <Text variant="code" style={styles.time}>
-          {formatDuration(imageFrames[imageIndex].timestampUs / 1e6)}
+          {formatDuration(positionUs / 1e6)}
         </Text>
         <IconButton
           label="Previous image"
@@ -57,7 +63,7 @@ export function PlayerControls({ player }: { player: Player }): ReactNode {
         <IconButton
           label="Next image"
           icon={StepForward}
-          isDisabled={imageIndex === player.lastImageIndex}
+          isDisabled={imageIndex === lastImageIndex}
           onPress={() => player.seekToImage(imageIndex + 1)}
         />
         <Text

@@ -22,19 +22,21 @@ interface LayerProps extends Props {
  * and replaces the visible one, together with its labels, when it is ready.
  */
 export function UprightImage({ image, ...layerProps }: Props): ReactNode {
-  // The visible image, and the hidden one if there is one.
-  const [layerImages, setLayerImages] = useState([image]);
-  if (layerImages.length === 1 && layerImages[0].uri !== image.uri) {
-    setLayerImages([layerImages[0], image]);
+  // The visible layer, and the hidden one if there is one. The key is not the URI, because only a
+  // new image view reports that it has decoded a file.
+  const [layers, setLayers] = useState([{ key: 0, image }]);
+  const [visibleLayer, hiddenLayer] = layers;
+  if (!hiddenLayer && visibleLayer.image.uri !== image.uri) {
+    setLayers([visibleLayer, { key: visibleLayer.key + 1, image }]);
   }
   const handleDecoded = useCallback((uri: string) => {
-    setLayerImages((images) => (images[1]?.uri === uri ? [images[1]] : images));
+    setLayers((current) => (current[1]?.image.uri === uri ? [current[1]] : current));
   }, []);
-  return layerImages.map((layerImage, index) => (
+  return layers.map((layer) => (
     <ImageLayer
-      key={layerImage.uri}
-      image={layerImage}
-      isVisible={index === 0}
+      key={layer.key}
+      image={layer.image}
+      isVisible={layer === visibleLayer}
       onDecoded={handleDecoded}
       {...layerProps}
     />
