@@ -36,6 +36,8 @@ function createNodeProject(displayName, directoryPattern) {
 module.exports = {
   // The first screen test compiles the whole app when the cache is empty.
   testTimeout: 120_000,
+  // Jest retains memory after each test file. This restarts its workers, also if there is only one.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     createNodeProject('node', '{src,dev,modules,test/integration}'),
     createPhoneProject('ios', iosPreset),
