@@ -3,9 +3,8 @@ import type { Pose } from '../geometry/pose';
 import type { Item } from '../library/Item';
 import type { FrameRow } from '../recording/frameRows';
 import { RecordingReader } from '../recording/RecordingReader';
-import { visitItems } from '../sessions/report/lists';
-import { TimeSlice } from '../TimeSlice';
 import type { Toolkit } from '../Toolkit';
+import { getNormalPose } from '../tracking/frameTracking';
 
 export const QUERY_INTERVAL_S = 2;
 
@@ -34,8 +33,7 @@ export async function processRecording<Result>(
     const item = await toolkit.library.getItem(itemId);
     if (!item) throw new UserFacingError('This recording has been deleted.');
     reader = await RecordingReader.open(toolkit, item.filePath);
-    const frames = await reader.readFrames(signal);
-    const queryFrames = await selectQueryFrames(frames, reader.imageTimestampsUs);
+    const { frames, queryFrames } = await readInputFrames(reader, signal);
     return await processInput({ item, reader, frames, queryFrames });
   } finally {
     unlockItem();
@@ -51,21 +49,20 @@ export function countMapTestRequests(
   return processRecording(toolkit, itemId, ({ queryFrames }) => queryFrames.length, signal);
 }
 
-/** In each interval, the first frame that has an image and normal tracking. */
-async function selectQueryFrames(
-  frames: FrameRow[],
-  imageTimestampsUs: readonly number[],
-): Promise<QueryFrame[]> {
+/** The query frame of each interval is its first frame with an image and normal tracking. */
+async function readInputFrames(
+  reader: RecordingReader,
+  signal?: AbortSignal,
+): Promise<Pick<RecordingInput, 'frames' | 'queryFrames'>> {
+  const frames: FrameRow[] = [];
   const frameByInterval = new Map<number, QueryFrame>();
-  let imageIndex = 0;
-  await visitItems(frames, new TimeSlice(), (frame) => {
-    const { timestampUs, trackingStatus, worldFromCamera } = frame;
-    while (imageTimestampsUs[imageIndex] < timestampUs) imageIndex++;
-    const hasImage = imageTimestampsUs[imageIndex] === timestampUs;
-    if (!hasImage || trackingStatus !== 'normal' || !worldFromCamera) return;
-    const intervalIndex = Math.floor(timestampUs / (QUERY_INTERVAL_S * 1e6));
+  await reader.visitFrames((frame, hasImage) => {
+    frames.push(frame);
+    const worldFromCamera = getNormalPose(frame);
+    if (!hasImage || !worldFromCamera) return;
+    const intervalIndex = Math.floor(frame.timestampUs / (QUERY_INTERVAL_S * 1e6));
     if (frameByInterval.has(intervalIndex)) return;
     frameByInterval.set(intervalIndex, { ...frame, worldFromCamera });
-  });
-  return [...frameByInterval.values()];
+  }, signal);
+  return { frames, queryFrames: [...frameByInterval.values()] };
 }

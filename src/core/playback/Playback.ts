@@ -54,15 +54,12 @@ export class Playback {
     const reader = await RecordingReader.open(services, archivePath);
     try {
       const timelineBuilder = new TimelineBuilder(await reader.readEvents());
-      const { manifest, imageTimestampsUs } = reader;
-      const route = manifest.type === 'map_capture' ? new CaptureRoute() : null;
+      const route = reader.manifest.type === 'map_capture' ? new CaptureRoute() : null;
       const imageFrames: FrameRow[] = [];
-      let imageIndex = 0;
-      await reader.visitFrames((frame) => {
+      await reader.visitFrames((frame, hasImage) => {
         timelineBuilder.addFrame(frame);
         route?.addFrame(frame);
-        while (imageTimestampsUs[imageIndex] < frame.timestampUs) imageIndex++;
-        if (imageTimestampsUs[imageIndex] === frame.timestampUs) imageFrames.push(frame);
+        if (hasImage) imageFrames.push(frame);
       }, signal);
       return new Playback(
         reader,

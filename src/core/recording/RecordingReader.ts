@@ -65,14 +65,20 @@ export class RecordingReader {
   }
 
   /** Keeps no row in memory. Rejects within one time slice after `signal` is aborted. */
-  async visitFrames(handleRow: (row: FrameRow) => void, signal?: AbortSignal): Promise<void> {
+  async visitFrames(
+    handleRow: (row: FrameRow, hasImage: boolean) => void,
+    signal?: AbortSignal,
+  ): Promise<void> {
+    const { imageTimestampsUs } = this;
+    let imageIndex = 0;
     let previousTimestampUs: number | null = null;
     await this.readCsv(ENTRY_NAMES.frames, FRAME_HEADER, (cells) => {
       if (signal?.aborted) throw new Error(`Reading ${ENTRY_NAMES.frames} was aborted`);
       const row = parseFrameRow(cells, this.manifest.camera);
       checkFrameOrder(row, previousTimestampUs);
       previousTimestampUs = row.timestampUs;
-      handleRow(row);
+      while (imageTimestampsUs[imageIndex] < row.timestampUs) imageIndex++;
+      handleRow(row, imageTimestampsUs[imageIndex] === row.timestampUs);
     });
     if (previousTimestampUs === null) {
       throw new ArchiveFormatError(`${ENTRY_NAMES.frames} has no rows`);
