@@ -5,12 +5,10 @@ import type { ReactNode } from 'react';
 
 import { PROVIDERS } from '../core/localization/providers/registry';
 import type { MapTarget, Profile } from '../core/profiles/Profile';
-import { listProfiles } from '../core/profiles/profileStorage';
-import { useToolkit } from './AppRuntime';
 import { Banner } from './Banner';
 import { Button } from './Button';
 import { QueryView } from './data/QueryView';
-import { useStoredData } from './data/useStoredData';
+import { useProfiles } from './data/useProfiles';
 import { EmptyState } from './EmptyState';
 import { ListRow } from './ListRow';
 import { RowSection, Section } from './Section';
@@ -41,8 +39,7 @@ interface Props {
 
 /** Lists each profile's maps, or what must be done in Setup before they can be used. */
 export function MapPicker(props: Props): ReactNode {
-  const toolkit = useToolkit();
-  const query = useStoredData(['profiles'], () => listProfiles(toolkit));
+  const query = useProfiles();
   return (
     <QueryView query={query}>
       {(profiles) =>

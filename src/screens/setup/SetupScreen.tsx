@@ -3,18 +3,15 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 
-import { listProfiles } from '../../core/profiles/profileStorage';
-import { useToolkit } from '../../ui/AppRuntime';
 import { Button } from '../../ui/Button';
 import { QueryView } from '../../ui/data/QueryView';
-import { useStoredData } from '../../ui/data/useStoredData';
+import { useProfiles } from '../../ui/data/useProfiles';
 import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
 import { ProfileSection } from './ProfileSection';
 
 export function SetupScreen(): ReactNode {
-  const toolkit = useToolkit();
-  const query = useStoredData(['profiles'], () => listProfiles(toolkit));
+  const query = useProfiles();
   return (
     <Screen
       title="Setup"
