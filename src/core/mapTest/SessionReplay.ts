@@ -55,7 +55,7 @@ export class SessionReplay {
     } else {
       this.dispatchEvent({ type: 'request_failed' });
     }
-    this.writer.addFrame(queryFrame, { localizationState: this.status.state });
+    this.writer.addFrame(queryFrame, this.status.state);
     this.writer.addRequest(attempt, queryFrame, deviation);
   }
 
@@ -65,7 +65,7 @@ export class SessionReplay {
     if (startsSegment) this.writer.addPause();
     if (startsSegment || !isTracked(frame)) this.dispatchEvent({ type: 'tracking_interrupted' });
     this.segmentIndex = frame.segmentIndex;
-    this.writer.addFrame(frame, { localizationState: this.status.state });
+    this.writer.addFrame(frame, this.status.state);
   }
 
   private dispatchEvent(event: LocalizationStatusEvent): void {

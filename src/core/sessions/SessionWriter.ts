@@ -102,7 +102,7 @@ export class SessionWriter {
   }
 
   /** `localizationState` counts from this frame to the next. */
-  addFrame(frame: ArFrame, { localizationState }: { localizationState: LocalizationState }): void {
+  addFrame(frame: ArFrame, localizationState: LocalizationState): void {
     const { progress } = this;
     const intervalMs = this.computeTimeSinceLastFrameMs(frame);
     if (progress.localizationState === 'localized') {

@@ -170,7 +170,7 @@ export class Verifier {
     }
     this.loop.addFrame(frame);
     const { state, fix } = this.loop.status;
-    this.sessionWriter.addFrame(frame, { localizationState: state });
+    this.sessionWriter.addFrame(frame, state);
     if (fix && isTracked(frame)) this.overlay.show(fix.mapFromWorld, this.annotations.items, frame);
     else this.overlay.hide();
   }

@@ -24,7 +24,7 @@ async function createPlansWithRestart(requests) {
   const writer = await createSessionWriter(toolkit);
   function addRequest(request, trueFrame, worldFromCamera) {
     const frame = { ...trueFrame, worldFromCamera };
-    writer.addFrame(frame, { localizationState: 'requesting' });
+    writer.addFrame(frame, 'requesting');
     writer.addRequest(createAttempt(request, trueFrame), frame, null);
   }
   addRequest(FIRST_FIX, createFrame(0), createFrame(0).worldFromCamera);

@@ -61,7 +61,7 @@ export async function storeSession(toolkit, options: SessionOptions = {}) {
   for (const [index, request] of requests.entries()) {
     frame = createFrame(2 * index);
     const attempt = createAttempt(request, frame);
-    writer.addFrame(frame, { localizationState: attempt.mapFromCamera ? 'localized' : 'failed' });
+    writer.addFrame(frame, attempt.mapFromCamera ? 'localized' : 'failed');
     writer.addRequest(attempt, frame, request.deviation ?? null);
   }
   for (const checkpoint of checkpoints) {
