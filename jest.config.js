@@ -2,7 +2,7 @@ const iosPreset = require('jest-expo/ios/jest-preset');
 const androidPreset = require('jest-expo/android/jest-preset');
 
 const SOURCE_PATTERN = '\\.[jt]sx?$';
-const ES_MODULE_PACKAGES = 'destr|geodesy|lucide-react-native|nanoevents|ofetch|ufo|uuid';
+const ES_MODULE_PACKAGES = 'destr|flatqueue|geodesy|lucide-react-native|nanoevents|ofetch|ufo|uuid';
 
 /** Extends the preset's Babel transform to `.mjs` files and to packages that ship ES modules. */
 function createTransformOptions(preset) {

@@ -2,12 +2,7 @@ import { useEffect, useRef, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 
 import type { Mesh } from '../../src/core/geometry/mesh';
-import type { Vector3 } from '../../src/core/geometry/pose';
-import {
-  createViewCamera,
-  projectPoint,
-  type PinholeCamera,
-} from '../../src/core/geometry/projection';
+import { createViewCamera, type PinholeCamera } from '../../src/core/geometry/projection';
 import type { ReplayArDevice } from '../replay/ReplayArDevice';
 import { drawRotatedImage } from './browserAdapters';
 
@@ -59,8 +54,8 @@ function drawMesh(context: CanvasRenderingContext2D, camera: PinholeCamera, mesh
   context.fillStyle = `rgb(${color.map((component) => component * 255).join(' ')})`;
   for (let offset = 0; offset < positions.length; offset += 9) {
     const vertices = [offset, offset + 3, offset + 6]
-      .map((index): Vector3 => [positions[index], positions[index + 1], positions[index + 2]])
-      .map((pointInWorld) => projectPoint(camera, pointInWorld))
+      .map((index) => ({ x: positions[index], y: positions[index + 1], z: positions[index + 2] }))
+      .map((pointInWorld) => camera.projectPoint(pointInWorld))
       .filter((vertex) => vertex !== null)
       .filter((vertex) => vertex.depthM >= NEAR_PLANE_M);
     if (vertices.length < 3) continue;

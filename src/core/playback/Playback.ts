@@ -1,4 +1,3 @@
-import type { Annotation } from '../annotations/Annotation';
 import { ArchiveFormatError } from '../archive/ArchiveFormatError';
 import { CaptureRoute } from '../capture/CaptureRoute';
 import type { SiteCoverage } from '../capture/SiteCoverage';
@@ -15,11 +14,9 @@ import type { FrameRow } from '../recording/frameRows';
 import { RecordingReader } from '../recording/RecordingReader';
 import type { Services } from '../Services';
 import { getTrackedPose } from '../tracking/frameTracking';
-import {
-  projectLabels,
-  selectLabeledAnnotations,
-  type PositionedLabel,
-} from '../verify/annotationLabels';
+import { AnnotationCluster } from '../verify/AnnotationCluster';
+import { projectLabels, type PositionedLabel } from '../verify/annotationLabels';
+import { LabelSearch } from '../verify/LabelSearch';
 import { findLastIndexAtOrBefore } from './findLastIndexAtOrBefore';
 import { TimelineBuilder, type Timeline } from './Timeline';
 
@@ -38,7 +35,7 @@ export class Playback {
   private constructor(
     private readonly reader: RecordingReader,
     private readonly imageCache: FileCache,
-    private readonly annotations: Annotation[],
+    private readonly annotationCluster: AnnotationCluster,
     /** The frames that have an image. */
     readonly imageFrames: FrameRow[],
     readonly timeline: Timeline,
@@ -64,7 +61,7 @@ export class Playback {
       return new Playback(
         reader,
         new FileCache(services.cacheFiles, CACHE_DIRECTORY, MAX_CACHED_IMAGE_COUNT),
-        await reader.readAnnotations(),
+        new AnnotationCluster(await reader.readAnnotations()),
         imageFrames,
         timelineBuilder.finish(),
         route?.coverage ?? null,
@@ -108,7 +105,9 @@ export class Playback {
     if (!fix || !worldFromCamera) return [];
     const mapFromCamera = composePoses(fix.mapFromWorld, worldFromCamera);
     const camera = createViewCamera(mapFromCamera, frame.intrinsics, uprightRotationDeg, viewSize);
-    return projectLabels(selectLabeledAnnotations(this.annotations, camera), camera);
+    const search = new LabelSearch(this.annotationCluster, camera);
+    search.advance(Infinity);
+    return projectLabels(search.annotations, camera);
   }
 
   async close(): Promise<void> {

@@ -1,66 +1,42 @@
 import type { Annotation } from '../annotations/Annotation';
-import { transformPoint } from '../geometry/pose';
 import type { PinholeCamera } from '../geometry/projection';
-import {
-  createClusters,
-  listVisibleClusters,
-  type AnnotationCluster,
-  type VisibleCluster,
-} from './annotationClusters';
-import {
-  LABEL_SELECTION_INTERVAL_MS,
-  MAX_LABEL_COUNT,
-  selectLabeledAnnotations,
-} from './annotationLabels';
+import { AnnotationCluster } from './AnnotationCluster';
+import { LabelSearch } from './LabelSearch';
 
-const CLUSTERS_PER_FRAME = 2;
+const SEARCH_INTERVAL_US = 500_000;
+const VISIBILITY_TESTS_PER_FRAME = 50;
 
-/**
- * Selects the labeled annotations twice a second. A search visits the clusters in view from near to
- * far, a few in each frame, because one pass over 5,000 annotations would exceed a frame's 1 ms.
- */
+/** Selects the labeled annotations twice a second, and spreads each search over several frames. */
 export class LabelSelector {
-  private readonly clusters: AnnotationCluster[];
+  private readonly rootCluster: AnnotationCluster;
   private selection: Annotation[] = [];
-  private candidates: Annotation[] = [];
-  /** Empty between searches. */
-  private pendingClusters: VisibleCluster[] = [];
+  /** Null between searches. */
+  private search: LabelSearch | null = null;
   private nextSearchUs = 0;
 
   constructor(readonly annotations: readonly Annotation[]) {
-    this.clusters = createClusters(annotations);
+    this.rootCluster = new AnnotationCluster(annotations);
   }
 
   /** Call for every frame. Returns the result of the last complete search. */
   updateSelection(camera: PinholeCamera, timestampUs: number): Annotation[] {
-    if (this.pendingClusters.length === 0) {
+    if (!this.search) {
       if (timestampUs < this.nextSearchUs) return this.selection;
-      this.nextSearchUs = timestampUs + LABEL_SELECTION_INTERVAL_MS * 1000;
-      this.candidates = [];
-      this.pendingClusters = listVisibleClusters(this.clusters, camera);
+      this.nextSearchUs = timestampUs + SEARCH_INTERVAL_US;
+      this.search = new LabelSearch(this.rootCluster, camera);
     }
-    const batch = this.pendingClusters.splice(0, CLUSTERS_PER_FRAME);
-    const annotations = this.candidates.concat(...batch.map((cluster) => cluster.annotations));
-    this.candidates = selectLabeledAnnotations(annotations, camera);
-    this.discardDistantClusters(camera);
-    if (this.pendingClusters.length === 0) this.selection = this.candidates;
+    this.search.advance(VISIBILITY_TESTS_PER_FRAME);
+    if (this.search.isComplete) {
+      this.selection = this.search.annotations;
+      this.search = null;
+    }
     return this.selection;
   }
 
   /** The next frame starts a search, whatever its timestamp is. */
   clearSelection(): void {
     this.selection = [];
-    this.pendingClusters = [];
+    this.search = null;
     this.nextSearchUs = 0;
-  }
-
-  /** A cluster beyond the farthest of a full list of candidates cannot change that list. */
-  private discardDistantClusters(camera: PinholeCamera): void {
-    if (this.candidates.length < MAX_LABEL_COUNT) return;
-    const { x, y, z } = this.candidates[MAX_LABEL_COUNT - 1].position;
-    const maxDistanceM = Math.hypot(...transformPoint(camera.cameraFromWorld, [x, y, z]));
-    this.pendingClusters = this.pendingClusters.filter(
-      (cluster) => cluster.minDistanceM < maxDistanceM,
-    );
   }
 }

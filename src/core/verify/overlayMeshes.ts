@@ -13,11 +13,6 @@ export const ORIGIN_AXES: { meshId: string; tipInMap: Vector3; color: Rgb }[] = 
   { meshId: 'map-axis-z', tipInMap: [0, 0, 1], color: [0.2, 0.45, 1] },
 ];
 
-/** An octahedron has one triangle in each octant. */
-const MARKER_POSITIONS = [MARKER_RADIUS_M, -MARKER_RADIUS_M].flatMap((x, _index, extents) =>
-  extents.flatMap((y) => extents.flatMap((z) => [x, 0, 0, 0, y, 0, 0, 0, z])),
-);
-
 export function createAxisMesh(axis: (typeof ORIGIN_AXES)[number], worldFromMap: Pose): Mesh {
   const tipInWorld = transformPoint(worldFromMap, axis.tipInMap);
   const positions = createLinePositions(getPosition(worldFromMap), tipInWorld, AXIS_WIDTH_M);
@@ -46,14 +41,14 @@ export class MarkerMeshBuilder {
   }
 }
 
+/** An octahedron, which has one triangle in each octant. */
 function createMarkerPositions([x, y, z]: Vector3): number[] {
   const positions: number[] = [];
-  for (let offset = 0; offset < MARKER_POSITIONS.length; offset += 3) {
-    positions.push(
-      x + MARKER_POSITIONS[offset],
-      y + MARKER_POSITIONS[offset + 1],
-      z + MARKER_POSITIONS[offset + 2],
-    );
+  for (let octant = 0; octant < 8; octant++) {
+    const tipX = octant & 1 ? x - MARKER_RADIUS_M : x + MARKER_RADIUS_M;
+    const tipY = octant & 2 ? y - MARKER_RADIUS_M : y + MARKER_RADIUS_M;
+    const tipZ = octant & 4 ? z - MARKER_RADIUS_M : z + MARKER_RADIUS_M;
+    positions.push(tipX, y, z, x, tipY, z, x, y, tipZ);
   }
   return positions;
 }

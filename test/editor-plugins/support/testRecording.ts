@@ -22,7 +22,7 @@ import {
   transformPoint,
   type Vector3,
 } from '../../../src/core/geometry/pose';
-import { createViewCamera, projectPoint } from '../../../src/core/geometry/projection';
+import { createViewCamera } from '../../../src/core/geometry/projection';
 import type { ArFrame } from '../../../src/core/tracking/ArDevice';
 import type { Pixel, RenderedView } from './ReplayEngine';
 import { createTestPath } from './testDirectory';
@@ -145,13 +145,9 @@ function createLocalizationEvent(frame: ArFrame, result, mapFromWorld = null) {
   };
 }
 
-function projectToView(
-  frame: ArFrame,
-  rotationDeg: ImageRotationDeg,
-  pointInWorld: Vector3,
-): Pixel {
+function projectToView(frame: ArFrame, rotationDeg: ImageRotationDeg, [x, y, z]: Vector3): Pixel {
   const viewSize = rotateSize(IMAGE_SIZE, rotationDeg);
   const camera = createViewCamera(frame.worldFromCamera, frame.intrinsics, rotationDeg, viewSize);
-  const { x, y } = projectPoint(camera, pointInWorld);
-  return [x, y];
+  const pixel = camera.projectPoint({ x, y, z });
+  return [pixel.x, pixel.y];
 }
