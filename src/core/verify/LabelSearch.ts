@@ -1,6 +1,7 @@
 import FlatQueue from 'flatqueue';
 
 import type { Annotation } from '../annotations/Annotation';
+import { Frustum } from '../geometry/Frustum';
 import type { PinholeCamera, Point3 } from '../geometry/projection';
 import { AnnotationCluster } from './AnnotationCluster';
 
@@ -15,13 +16,12 @@ export class LabelSearch {
 
   /** What is in view, by distance. No annotation is nearer than the cluster that contains it. */
   private readonly queue = new FlatQueue<QueueItem>();
+  private readonly frustum: Frustum;
   private totalTestCount = 0;
 
   /** The world frame of `camera` is the map frame: pass `mapFromCamera` to `createViewCamera`. */
-  constructor(
-    rootCluster: AnnotationCluster,
-    private readonly camera: PinholeCamera,
-  ) {
+  constructor(rootCluster: AnnotationCluster, camera: PinholeCamera) {
+    this.frustum = new Frustum(camera);
     this.queue.push(rootCluster, 0);
   }
 
@@ -52,7 +52,7 @@ export class LabelSearch {
 
   private enqueueIfInView(item: QueueItem, center: Point3, radiusM: number): void {
     this.totalTestCount++;
-    const distanceM = this.camera.measureDistanceInViewM(center, radiusM);
+    const distanceM = this.frustum.measureDistanceM(center, radiusM);
     if (distanceM !== null) this.queue.push(item, distanceM);
   }
 }
