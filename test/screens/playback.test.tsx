@@ -1,4 +1,5 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
+import { StyleSheet } from 'react-native';
 
 import { addRecording } from '../support/recording/libraryItems';
 import {
@@ -42,6 +43,12 @@ async function scrubToFraction(fraction: number) {
 
 function getVisibleImageUri() {
   return screen.getByTestId('playback-image').props.source.uri;
+}
+
+function getLabelTransform(text: string) {
+  let element = screen.getByText(text);
+  while (!StyleSheet.flatten(element.props.style)?.transform) element = element.parent;
+  return StyleSheet.flatten(element.props.style).transform;
 }
 
 test('shows a portrait recording upright', async () => {
@@ -135,5 +142,14 @@ describe('a diagnostic recording', () => {
     await finishImageDecoding();
     expect(screen.getByText('Site plan')).toBeOnTheScreen();
     expect(screen.queryByText('Exit door')).toBeNull();
+  });
+
+  test('moves a label only when the next image is decoded', async () => {
+    await openDiagnosticPlayback();
+    const firstTransform = getLabelTransform('Site plan');
+    await scrubToFraction(0.6);
+    expect(getLabelTransform('Site plan')).toEqual(firstTransform);
+    await finishImageDecoding();
+    expect(getLabelTransform('Site plan')).not.toEqual(firstTransform);
   });
 });

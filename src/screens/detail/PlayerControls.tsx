@@ -1,17 +1,13 @@
 import Slider from '@react-native-community/slider';
-import Pause from 'lucide-react-native/icons/pause';
-import Play from 'lucide-react-native/icons/play';
-import StepBack from 'lucide-react-native/icons/step-back';
-import StepForward from 'lucide-react-native/icons/step-forward';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { Player } from '../../core/playback/Player';
 import { formatDuration } from '../../core/text/format';
-import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
 import { MIN_TOUCH_SIZE, SPACING, useColors } from '../../ui/theme';
+import { PlayerButtons } from './PlayerButtons';
 
 /** `Slider` builds an array of all its steps in every render, and it renders for every image. */
 const SLIDER_STEP_COUNT = 1000;
@@ -19,7 +15,6 @@ const SLIDER_STEP_COUNT = 1000;
 export function PlayerControls({ player }: { player: Player }): ReactNode {
   const colors = useColors();
   const imageIndex = useStore(player.store, (state) => state.imageIndex);
-  const isPlaying = useStore(player.store, (state) => state.isPlaying);
   const { playback, lastImageIndex } = player;
   const { imageFrames } = playback;
   const positionUs = imageFrames[imageIndex].timestampUs;
@@ -47,25 +42,7 @@ export function PlayerControls({ player }: { player: Player }): ReactNode {
         <Text variant="code" style={styles.time}>
           {formatDuration(positionUs / 1e6)}
         </Text>
-        <IconButton
-          label="Previous image"
-          icon={StepBack}
-          isDisabled={imageIndex === 0}
-          onPress={() => player.seekToImage(imageIndex - 1)}
-        />
-        <IconButton
-          hasBackground
-          label={isPlaying ? 'Pause' : 'Play'}
-          icon={isPlaying ? Pause : Play}
-          color="primary"
-          onPress={() => (isPlaying ? player.pause() : player.play())}
-        />
-        <IconButton
-          label="Next image"
-          icon={StepForward}
-          isDisabled={imageIndex === lastImageIndex}
-          onPress={() => player.seekToImage(imageIndex + 1)}
-        />
+        <PlayerButtons player={player} />
         <Text
           variant="code"
           color="secondary"

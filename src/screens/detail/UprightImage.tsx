@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { memo, useCallback, useState, type ReactNode } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 
 import { rotateSize } from '../../core/geometry/imageRotation';
@@ -12,16 +12,11 @@ interface Props {
   bounds: Size;
 }
 
-interface LayerProps extends Props {
-  isVisible: boolean;
-  onDecoded: (uri: string) => void;
-}
-
 /**
  * An image view is blank while it decodes a new file. So the next image loads in a hidden layer,
- * and replaces the visible one, together with its labels, when it is ready.
+ * and replaces the visible one when it is ready. The labels follow the visible image.
  */
-export function UprightImage({ image, ...layerProps }: Props): ReactNode {
+export function UprightImage({ playback, image, bounds }: Props): ReactNode {
   // The visible layer, and the hidden one if there is one. The key is not the URI, because only a
   // new image view reports that it has decoded a file.
   const [layers, setLayers] = useState([{ key: 0, image }]);
@@ -32,47 +27,61 @@ export function UprightImage({ image, ...layerProps }: Props): ReactNode {
   const handleDecoded = useCallback((uri: string) => {
     setLayers((current) => (current[1]?.image.uri === uri ? [current[1]] : current));
   }, []);
-  return layers.map((layer) => (
-    <ImageLayer
-      key={layer.key}
-      image={layer.image}
-      isVisible={layer === visibleLayer}
-      onDecoded={handleDecoded}
-      {...layerProps}
-    />
-  ));
+  const visibleSize = computeUprightSize(visibleLayer.image, bounds);
+  return (
+    <>
+      {layers.map((layer) => (
+        <ImageLayer
+          key={layer.key}
+          image={layer.image}
+          size={computeUprightSize(layer.image, bounds)}
+          isVisible={layer === visibleLayer}
+          onDecoded={handleDecoded}
+        />
+      ))}
+      <ImageLabels playback={playback} image={visibleLayer.image} {...visibleSize} />
+    </>
+  );
 }
 
-function ImageLayer({ playback, image, bounds, isVisible, onDecoded }: LayerProps): ReactNode {
-  const { uri, frame, uprightRotationDeg } = image;
-  const { width, height } = scaleSizeToFit(
-    rotateSize(frame.intrinsics, uprightRotationDeg),
-    bounds,
-  );
-  const labels = useMemo(
-    () => playback.listLabels(image, { width, height }),
-    [playback, image, width, height],
-  );
+function computeUprightSize({ frame, uprightRotationDeg }: PlaybackImage, bounds: Size): Size {
+  return scaleSizeToFit(rotateSize(frame.intrinsics, uprightRotationDeg), bounds);
+}
+
+interface LayerProps {
+  image: PlaybackImage;
+  size: Size;
+  isVisible: boolean;
+  onDecoded: (uri: string) => void;
+}
+
+function ImageLayer({ image, size, isVisible, onDecoded }: LayerProps): ReactNode {
+  const { uri, uprightRotationDeg } = image;
   const handleLoadEnd = useCallback(() => onDecoded(uri), [onDecoded, uri]);
   const transform = [{ rotate: `${uprightRotationDeg}deg` }];
   return (
-    <View
-      aria-hidden={!isVisible}
-      style={[styles.layer, { width, height, opacity: isVisible ? 1 : 0 }]}
-    >
+    <View aria-hidden={!isVisible} style={[styles.layer, size, { opacity: isVisible ? 1 : 0 }]}>
       <Image
         testID="playback-image"
         source={{ uri }}
         fadeDuration={0}
         onLoadEnd={handleLoadEnd}
-        style={{ ...rotateSize({ width, height }, uprightRotationDeg), transform }}
+        style={{ ...rotateSize(size, uprightRotationDeg), transform }}
       />
-      {labels.map((label) => (
+    </View>
+  );
+}
+
+const ImageLabels = memo(function ImageLabels(props: Omit<Props, 'bounds'> & Size): ReactNode {
+  const { playback, image, ...size } = props;
+  return (
+    <View style={[styles.layer, size]}>
+      {playback.listLabels(image, size).map((label) => (
         <AnnotationLabel key={label.id} label={label} />
       ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   layer: {
