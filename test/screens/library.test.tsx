@@ -117,6 +117,21 @@ describe('selection', () => {
     expect(await listItemNames(toolkit)).toEqual(['item Straße', 'item hall', 'item floor']);
   });
 
+  test('unchecks an item on the second press', async () => {
+    await openLibrary();
+    await selectItems(/^item hall/, /^item hall/);
+    expect(screen.getByRole('checkbox', { name: /^item hall/ })).not.toBeChecked();
+  });
+
+  test('keeps the items that were checked under different search texts', async () => {
+    await openLibrary();
+    await selectItems(/^item hall/);
+    await enterText('Search by name', 'roof');
+    await pressControl(/^item roof/, 'checkbox');
+    await pressControl('Clear search');
+    expect(screen.getAllByRole('checkbox', { checked: true })).toHaveLength(2);
+  });
+
   test('ends on back navigation without leaving Library', async () => {
     await openLibrary();
     await selectItems(/^item hall/);

@@ -36,7 +36,13 @@ export function ItemList({ items, searchText, selection, onEndReached }: Props):
     <FlatList
       testID="item-list"
       data={items}
-      renderItem={({ item }) => <ItemRow item={item} selection={selection} />}
+      renderItem={({ item }) => (
+        <ItemRow
+          {...item}
+          isChecked={selection.isActive ? selection.items.includes(item) : null}
+          onToggle={selection.toggleItem}
+        />
+      )}
       ListEmptyComponent={emptyState}
       onEndReached={onEndReached}
       windowSize={WINDOW_SIZE}

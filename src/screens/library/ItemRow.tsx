@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Item } from '../../core/library/Item';
@@ -11,20 +11,26 @@ import { RuledRow } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
 import { Thumbnail } from './Thumbnail';
-import type { ItemSelection } from './useItemSelection';
 
-export function ItemRow({ item, selection }: { item: Item; selection: ItemSelection }): ReactNode {
+/** The item's fields are separate props, so that `memo` skips an item that a search loads again. */
+interface Props extends Item {
+  /** Null outside the selection mode. */
+  isChecked: boolean | null;
+  onToggle: (itemId: string) => void;
+}
+
+export const ItemRow = memo(function ItemRow({ isChecked, onToggle, ...item }: Props): ReactNode {
   const durationText = item.type === 'diagnostic_dump' ? 'Dump' : formatDuration(item.durationS);
-  const checkbox = { role: 'checkbox', isChecked: selection.items.includes(item) } as const;
-  const toggleItem = (): void => selection.toggleItem(item);
+  const isSelecting = isChecked !== null;
+  const toggleItem = (): void => onToggle(item.id);
   return (
     <RuledRow>
       <ListRow
         title={item.name}
         subtitle={formatDateTime(item.createdAt)}
         leading={<Thumbnail item={item} />}
-        selection={selection.isActive ? checkbox : undefined}
-        onPress={selection.isActive ? toggleItem : () => router.navigate(`/library/${item.id}`)}
+        selection={isSelecting ? { role: 'checkbox', isChecked } : undefined}
+        onPress={isSelecting ? toggleItem : () => router.navigate(`/library/${item.id}`)}
         onLongPress={toggleItem}
       >
         <View style={styles.figures}>
@@ -36,7 +42,7 @@ export function ItemRow({ item, selection }: { item: Item; selection: ItemSelect
       </ListRow>
     </RuledRow>
   );
-}
+});
 
 const styles = StyleSheet.create({
   figures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },

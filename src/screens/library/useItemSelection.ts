@@ -1,5 +1,5 @@
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import type { Item } from '../../core/library/Item';
 
@@ -8,7 +8,7 @@ export interface ItemSelection {
   /** Only listed items count, so a filter never hides an item that would be deleted. */
   items: Item[];
   setItems: (items: Item[]) => void;
-  toggleItem: (item: Item) => void;
+  toggleItem: (itemId: string) => void;
   end: () => void;
 }
 
@@ -24,9 +24,14 @@ export function useItemSelection(listedItems: Item[]): ItemSelection {
     setSelectedIds(new Set(newItems.map((item) => item.id)));
   }
 
-  function toggleItem(item: Item): void {
-    setItems(items.includes(item) ? items.filter((other) => other !== item) : [...items, item]);
-  }
+  const toggleItem = useCallback((itemId: string) => {
+    setSelectedIds((previousIds) => {
+      const ids = new Set(previousIds);
+      if (ids.has(itemId)) ids.delete(itemId);
+      else ids.add(itemId);
+      return ids;
+    });
+  }, []);
 
   return { isActive, items, setItems, toggleItem, end };
 }
