@@ -1,11 +1,17 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from './Text';
 import { useColors, type ColorName } from './theme';
 
 /** A short state, such as "Saved", in an outlined box. */
-export function Badge({ label, color }: { label: string; color: ColorName }): ReactNode {
+export const Badge = memo(function Badge({
+  label,
+  color,
+}: {
+  label: string;
+  color: ColorName;
+}): ReactNode {
   const borderColor = useColors()[color];
   return (
     <View style={[styles.badge, { borderColor }]}>
@@ -14,7 +20,7 @@ export function Badge({ label, color }: { label: string; color: ColorName }): Re
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   badge: { paddingHorizontal: 6, paddingVertical: 1, borderWidth: 1 },

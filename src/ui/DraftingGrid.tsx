@@ -1,11 +1,11 @@
-import { useId, type ReactNode } from 'react';
+import { memo, useId, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Defs, Path, Pattern, Rect, Svg } from 'react-native-svg';
 
 const CELL_SIZE = 16;
 
 /** A faint grid that fills its parent, behind the parent's other children. */
-export function DraftingGrid({ color }: { color: string }): ReactNode {
+export const DraftingGrid = memo(function DraftingGrid({ color }: { color: string }): ReactNode {
   const patternId = useId();
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
@@ -29,4 +29,4 @@ export function DraftingGrid({ color }: { color: string }): ReactNode {
       </Svg>
     </View>
   );
-}
+});

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 
 import { DISABLED_OPACITY, MIN_TOUCH_SIZE, useColors, type ColorName } from './theme';
@@ -15,7 +15,7 @@ interface Props {
   isDisabled?: boolean;
 }
 
-export function IconButton(props: Props): ReactNode {
+export const IconButton = memo(function IconButton(props: Props): ReactNode {
   const { label, icon: Icon, onPress, color = 'text', hasBackground, isDisabled } = props;
   const colors = useColors();
   return (
@@ -37,7 +37,7 @@ export function IconButton(props: Props): ReactNode {
       <Icon size={22} color={colors[color]} />
     </Pressable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

@@ -1,4 +1,4 @@
-import { use, type ReactNode } from 'react';
+import { memo, use, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 
 import { MaxFontScaleContext, TYPOGRAPHY, useColors, type ColorName } from './theme';
@@ -8,7 +8,12 @@ interface Props extends TextProps {
   color?: ColorName;
 }
 
-export function Text({ variant = 'body', color = 'text', style, ...props }: Props): ReactNode {
+export const Text = memo(function Text({
+  variant = 'body',
+  color = 'text',
+  style,
+  ...props
+}: Props): ReactNode {
   const colors = useColors();
   const { lineHeight, ...fontStyle } = TYPOGRAPHY[variant];
   // `adjustsFontSizeToFit` does not scale `lineHeight`, so a line that is too high would never fit.
@@ -20,4 +25,4 @@ export function Text({ variant = 'body', color = 'text', style, ...props }: Prop
       {...props}
     />
   );
-}
+});

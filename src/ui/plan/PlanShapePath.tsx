@@ -1,4 +1,4 @@
-import { useId, type ReactNode } from 'react';
+import { memo, useId, type ReactNode } from 'react';
 import { Defs, Path, Pattern } from 'react-native-svg';
 
 import { PLAN_STYLES, type PlanShape } from '../../core/plan/planStyles';
@@ -9,7 +9,7 @@ const HATCH_TILE_SIZE = 6;
 const HATCH_PATH_DATA = 'M0 6L6 0M-1 1L1-1M5 7L7 5';
 
 /** One shape of a plan, in the style of its role. It belongs inside an `Svg`. */
-export function PlanShapePath({ role, pathData }: PlanShape): ReactNode {
+export const PlanShapePath = memo(function PlanShapePath({ role, pathData }: PlanShape): ReactNode {
   const colors = useColors();
   const patternId = useId();
   const { fill, fillOpacity, isHatched, stroke, strokeWidth } = PLAN_STYLES[role];
@@ -39,4 +39,4 @@ export function PlanShapePath({ role, pathData }: PlanShape): ReactNode {
       />
     </>
   );
-}
+});
