@@ -1,15 +1,21 @@
 import { vec3 } from 'gl-matrix';
 
-import { rotateVector, type Vector3 } from './pose';
-import type { PinholeCamera, Point3 } from './projection';
+import type { Box } from './box';
+import { getPosition, rotateVector, type Vector3 } from './pose';
+import type { PinholeCamera } from './projection';
 
-/** The volume that a camera sees. */
+/** A point is on the inner side if its dot product with `normal` exceeds `offset`. */
+interface Plane {
+  normal: Vector3;
+  offset: number;
+}
+
+/** The volume that a camera sees, in the world frame. */
 export class Frustum {
-  /** Unit vectors in the world frame that point inward. Every plane passes through the camera. */
-  private readonly planeNormals: Vector3[];
+  private readonly planes: Plane[];
 
-  constructor(private readonly camera: PinholeCamera) {
-    const { width, height, fx, fy, cx, cy } = camera.intrinsics;
+  constructor({ worldFromCamera, intrinsics }: PinholeCamera) {
+    const { width, height, fx, fy, cx, cy } = intrinsics;
     const normalsInCamera: Record<string, Vector3> = {
       left: [fx, 0, -cx],
       right: [-fx, 0, cx - width],
@@ -17,23 +23,21 @@ export class Frustum {
       bottom: [0, fy, cy - height],
       near: [0, 0, -1],
     };
-    this.planeNormals = Object.values(normalsInCamera).map((normal) =>
-      rotateVector(camera.worldFromCamera, vec3.normalize([0, 0, 0], normal) as Vector3),
-    );
+    this.planes = Object.values(normalsInCamera).map((normalInCamera) => {
+      const normal = rotateVector(worldFromCamera, normalInCamera);
+      return { normal, offset: vec3.dot(normal, getPosition(worldFromCamera)) };
+    });
   }
 
-  /**
-   * The distance from the camera to the surface of a sphere, negative from inside it. Returns null
-   * if the whole sphere is outside one of the planes. A sphere of radius 0 is a point.
-   */
-  measureDistanceM(centerInWorld: Point3, radiusM: number): number | null {
-    const { worldFromCamera } = this.camera;
-    const x = centerInWorld.x - worldFromCamera[0];
-    const y = centerInWorld.y - worldFromCamera[1];
-    const z = centerInWorld.z - worldFromCamera[2];
-    for (const normal of this.planeNormals) {
-      if (x * normal[0] + y * normal[1] + z * normal[2] <= -radiusM) return null;
+  /** Exact for a point. A larger box can pass although it is just outside an edge of the frustum. */
+  intersectsBox({ min, max }: Box): boolean {
+    for (const { normal, offset } of this.planes) {
+      const maxDotProduct =
+        normal[0] * (normal[0] > 0 ? max.x : min.x) +
+        normal[1] * (normal[1] > 0 ? max.y : min.y) +
+        normal[2] * (normal[2] > 0 ? max.z : min.z);
+      if (maxDotProduct <= offset) return false;
     }
-    return Math.hypot(x, y, z) - radiusM;
+    return true;
   }
 }

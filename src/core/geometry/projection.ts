@@ -1,12 +1,7 @@
+import type { Point3 } from './box';
 import { rotateCameraPose, rotateIntrinsics, type ImageRotationDeg } from './imageRotation';
 import { cropIntrinsicsToCover, type Intrinsics, type Size } from './intrinsics';
 import { computeViewDirection, rotateVector, type Pose } from './pose';
-
-export interface Point3 {
-  x: number;
-  y: number;
-  z: number;
-}
 
 /** `x` and `y` are measured from the top left corner, in the units of the intrinsics. */
 interface ProjectedPoint {

@@ -16,7 +16,7 @@ import type { Services } from '../Services';
 import { getTrackedPose } from '../tracking/frameTracking';
 import { AnnotationCluster } from '../verify/AnnotationCluster';
 import { projectLabels, type PositionedLabel } from '../verify/annotationLabels';
-import { LabelSearch } from '../verify/LabelSearch';
+import { selectLabeledAnnotations } from '../verify/LabelSearch';
 import { findLastIndexAtOrBefore } from './findLastIndexAtOrBefore';
 import { TimelineBuilder, type Timeline } from './Timeline';
 
@@ -105,9 +105,7 @@ export class Playback {
     if (!fix || !worldFromCamera) return [];
     const mapFromCamera = composePoses(fix.mapFromWorld, worldFromCamera);
     const camera = createViewCamera(mapFromCamera, frame.intrinsics, uprightRotationDeg, viewSize);
-    const search = new LabelSearch(this.annotationCluster, camera);
-    search.advance(Infinity);
-    return projectLabels(search.annotations, camera);
+    return projectLabels(selectLabeledAnnotations(this.annotationCluster, camera), camera);
   }
 
   async close(): Promise<void> {

@@ -1,26 +1,30 @@
 import FlatQueue from 'flatqueue';
 
 import type { Annotation } from '../annotations/Annotation';
+import { computeDistanceToBoxM, type Box } from '../geometry/box';
 import { Frustum } from '../geometry/Frustum';
-import type { PinholeCamera, Point3 } from '../geometry/projection';
+import type { PinholeCamera } from '../geometry/projection';
 import { AnnotationCluster } from './AnnotationCluster';
 
 const MAX_LABEL_COUNT = 30;
 
 type QueueItem = AnnotationCluster | Annotation;
 
-/** A best-first search for the 30 nearest annotations in view. */
+/** A best-first search for the 30 nearest annotations in view, which can run in steps. */
 export class LabelSearch {
   /** Nearest first. */
   readonly annotations: Annotation[] = [];
 
-  /** What is in view, by distance. No annotation is nearer than the cluster that contains it. */
+  /** Clusters and annotations in the frustum, by distance. A cluster precedes its annotations. */
   private readonly queue = new FlatQueue<QueueItem>();
   private readonly frustum: Frustum;
-  private totalTestCount = 0;
+  private testCount = 0;
 
   /** The world frame of `camera` is the map frame: pass `mapFromCamera` to `createViewCamera`. */
-  constructor(rootCluster: AnnotationCluster, camera: PinholeCamera) {
+  constructor(
+    rootCluster: AnnotationCluster,
+    private readonly camera: PinholeCamera,
+  ) {
     this.frustum = new Frustum(camera);
     this.queue.push(rootCluster, 0);
   }
@@ -29,10 +33,10 @@ export class LabelSearch {
     return this.annotations.length === MAX_LABEL_COUNT || this.queue.length === 0;
   }
 
-  /** Continues until the search is complete or has made about `testCount` more visibility tests. */
-  advance(testCount: number): void {
-    const endTestCount = this.totalTestCount + testCount;
-    while (this.totalTestCount < endTestCount && this.annotations.length < MAX_LABEL_COUNT) {
+  /** Runs one step, which expands no further cluster after `maxTestCount` frustum tests. */
+  advance(maxTestCount: number): void {
+    this.testCount = 0;
+    while (this.testCount < maxTestCount && this.annotations.length < MAX_LABEL_COUNT) {
       const nearest = this.queue.pop();
       if (!nearest) return;
       if (nearest instanceof AnnotationCluster) this.expandCluster(nearest);
@@ -42,17 +46,27 @@ export class LabelSearch {
 
   private expandCluster(cluster: AnnotationCluster): void {
     if (cluster.isLeaf) {
-      for (const item of cluster.annotations) this.enqueueIfInView(item, item.position, 0);
-    } else {
-      for (const item of cluster.listChildren()) {
-        this.enqueueIfInView(item, item.center, item.radiusM);
+      for (const annotation of cluster.annotations) {
+        this.enqueueIfInView(annotation, { min: annotation.position, max: annotation.position });
       }
+    } else {
+      for (const child of cluster.listChildren()) this.enqueueIfInView(child, child.box);
     }
   }
 
-  private enqueueIfInView(item: QueueItem, center: Point3, radiusM: number): void {
-    this.totalTestCount++;
-    const distanceM = this.frustum.measureDistanceM(center, radiusM);
-    if (distanceM !== null) this.queue.push(item, distanceM);
+  private enqueueIfInView(item: QueueItem, box: Box): void {
+    this.testCount++;
+    if (!this.frustum.intersectsBox(box)) return;
+    this.queue.push(item, computeDistanceToBoxM(this.camera.worldFromCamera, box));
   }
+}
+
+/** Runs a whole search at once. */
+export function selectLabeledAnnotations(
+  rootCluster: AnnotationCluster,
+  camera: PinholeCamera,
+): Annotation[] {
+  const search = new LabelSearch(rootCluster, camera);
+  search.advance(Infinity);
+  return search.annotations;
 }

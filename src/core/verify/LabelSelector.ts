@@ -4,7 +4,8 @@ import { AnnotationCluster } from './AnnotationCluster';
 import { LabelSearch } from './LabelSearch';
 
 const SEARCH_INTERVAL_US = 500_000;
-const VISIBILITY_TESTS_PER_FRAME = 50;
+/** About a tenth of a frame's budget of 1 ms. A search of a large map needs 100 to 400. */
+const FRUSTUM_TESTS_PER_FRAME = 24;
 
 /** Selects the labeled annotations twice a second, and spreads each search over several frames. */
 export class LabelSelector {
@@ -25,7 +26,7 @@ export class LabelSelector {
       this.nextSearchUs = timestampUs + SEARCH_INTERVAL_US;
       this.search = new LabelSearch(this.rootCluster, camera);
     }
-    this.search.advance(VISIBILITY_TESTS_PER_FRAME);
+    this.search.advance(FRUSTUM_TESTS_PER_FRAME);
     if (this.search.isComplete) {
       this.selection = this.search.annotations;
       this.search = null;

@@ -41,7 +41,7 @@ export class MarkerMeshBuilder {
   }
 }
 
-/** An octahedron, which has one triangle in each octant. */
+/** An octahedron: one triangle for each `octant`, whose three bits are the signs of the axes. */
 function createMarkerPositions([x, y, z]: Vector3): number[] {
   const positions: number[] = [];
   for (let octant = 0; octant < 8; octant++) {

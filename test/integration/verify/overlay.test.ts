@@ -1,3 +1,5 @@
+import { chunk } from 'simple-statistics';
+
 import { FAKE_MAP_FROM_WORLD } from '../../../dev/fakes/FakeLocalizationService';
 import { transformPoint } from '../../../src/core/geometry/pose';
 import { createDriftingWalk, createWalkWithStatus } from '../../support/faultyWalks';
@@ -62,6 +64,14 @@ test('draws a marker at the map position of an annotation', async () => {
   await serveAnnotations([createAnnotationInWorld('Valve', [1, 2, 3])]);
   await advanceTo(1);
   expectNumbersClose(computeCentroid(meshes.get(MARKER_MESH_ID)), [1, 2, 3]);
+});
+
+test('a marker has eight distinct triangles', async () => {
+  const { meshes, advanceTo, serveAnnotations } = await startOverlay();
+  await serveAnnotations([createAnnotationInWorld('Valve', [1, 2, 3])]);
+  await advanceTo(1);
+  const triangles = chunk(meshes.get(MARKER_MESH_ID).positions, 9);
+  expect(new Set(triangles.map(String)).size).toBe(8);
 });
 
 test('moves the markers with each fix', async () => {
