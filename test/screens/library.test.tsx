@@ -132,6 +132,28 @@ describe('selection', () => {
     expect(screen.getAllByRole('checkbox', { checked: true })).toHaveLength(2);
   });
 
+  test('adds the results of a search to the checked items', async () => {
+    await openLibrary();
+    await selectItems(/^item hall/);
+    await enterText('Search by name', 'roof');
+    await pressControl('Select all');
+    await pressControl('Clear search');
+    expect(screen.getAllByRole('checkbox', { checked: true })).toHaveLength(2);
+  });
+
+  test('does not delete a checked item that loads while the dialog is open', async () => {
+    const { toolkit } = await openLibrary(addTwoPagesOfItems);
+    await enterText('Search by name', 'item 0');
+    await selectItems(/^item 0/);
+    await pressControl('Clear search');
+    await pressControl(/^item 34/, 'checkbox');
+    await pressControl('Delete 1 item');
+    fireEvent(screen.getByTestId('item-list', { includeHiddenElements: true }), 'endReached');
+    await advanceTime(300);
+    await pressControl('Delete');
+    expect(await listItemNames(toolkit)).toHaveLength(34);
+  });
+
   test('ends on back navigation without leaving Library', async () => {
     await openLibrary();
     await selectItems(/^item hall/);

@@ -12,7 +12,7 @@ import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
 import { Thumbnail } from './Thumbnail';
 
-/** The item's fields are separate props, so that `memo` skips an item that a search loads again. */
+/** Each search loads new `Item` objects, so `memo` has to compare their fields. */
 interface Props extends Item {
   /** Null outside the selection mode. */
   isChecked: boolean | null;

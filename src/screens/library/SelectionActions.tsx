@@ -14,7 +14,8 @@ interface Props {
 }
 
 export function SelectionActions({ selection, listedItems, hasNextPage }: Props): ReactNode {
-  const [isConfirming, setIsConfirming] = useState(false);
+  // A copy, because a page that loads while the dialog is open can add to `selection.items`.
+  const [itemsToDelete, setItemsToDelete] = useState<Item[] | null>(null);
   const selectedCount = selection.items.length;
   return (
     <>
@@ -22,19 +23,19 @@ export function SelectionActions({ selection, listedItems, hasNextPage }: Props)
         <Button
           variant="secondary"
           label={hasNextPage ? `Select first ${listedItems.length}` : 'Select all'}
-          onPress={() => selection.setItems(listedItems)}
+          onPress={() => selection.addItems(listedItems)}
         />
         <Button
           variant="danger"
           label={selectedCount === 0 ? 'Delete' : `Delete ${formatCount(selectedCount, 'item')}`}
           isDisabled={selectedCount === 0}
-          onPress={() => setIsConfirming(true)}
+          onPress={() => setItemsToDelete(selection.items)}
         />
       </Columns>
-      {isConfirming && (
+      {itemsToDelete && (
         <DeleteItemsDialog
-          items={selection.items}
-          onClose={(result) => (result === 'deleted' ? selection.end() : setIsConfirming(false))}
+          items={itemsToDelete}
+          onClose={(result) => (result === 'deleted' ? selection.end() : setItemsToDelete(null))}
         />
       )}
     </>

@@ -7,7 +7,8 @@ export interface ItemSelection {
   isActive: boolean;
   /** Only listed items count, so a filter never hides an item that would be deleted. */
   items: Item[];
-  setItems: (items: Item[]) => void;
+  /** Also starts the selection mode, as `toggleItem` does. */
+  addItems: (items: Item[]) => void;
   toggleItem: (itemId: string) => void;
   end: () => void;
 }
@@ -20,8 +21,8 @@ export function useItemSelection(listedItems: Item[]): ItemSelection {
   const end = (): void => setSelectedIds(null);
   usePreventRemove(isActive, end);
 
-  function setItems(newItems: Item[]): void {
-    setSelectedIds(new Set(newItems.map((item) => item.id)));
+  function addItems(newItems: Item[]): void {
+    setSelectedIds(new Set([...(selectedIds ?? []), ...newItems.map((item) => item.id)]));
   }
 
   const toggleItem = useCallback((itemId: string) => {
@@ -33,5 +34,5 @@ export function useItemSelection(listedItems: Item[]): ItemSelection {
     });
   }, []);
 
-  return { isActive, items, setItems, toggleItem, end };
+  return { isActive, items, addItems, toggleItem, end };
 }
