@@ -41,9 +41,8 @@ export async function loadComparison(
   sessionIdB: string,
 ): Promise<Comparison> {
   const timeSlice = new TimeSlice();
-  const reportA = await loadReport(toolkit, sessionIdA);
-  await timeSlice.yieldIfExpired();
-  const reportB = await loadReport(toolkit, sessionIdB);
+  const reportA = await loadReport(toolkit, sessionIdA, timeSlice);
+  const reportB = await loadReport(toolkit, sessionIdB, timeSlice);
   await timeSlice.yieldIfExpired();
   const { sourceItemId } = reportA.session;
   if (sourceItemId === null || sourceItemId !== reportB.session.sourceItemId) {

@@ -78,16 +78,28 @@ export async function getSession(
 }
 
 /** Oldest first. */
-export function listRequests(storage: Storage, sessionId: string): Promise<LocalizationRequest[]> {
-  return listEntries(storage, sessionId, 'request');
+export function listRequests(
+  storage: Storage,
+  sessionId: string,
+  timeSlice?: TimeSlice,
+): Promise<LocalizationRequest[]> {
+  return listEntries(storage, sessionId, 'request', timeSlice);
 }
 
-export function listCheckpoints(storage: Storage, sessionId: string): Promise<Checkpoint[]> {
-  return listEntries(storage, sessionId, 'checkpoint');
+export function listCheckpoints(
+  storage: Storage,
+  sessionId: string,
+  timeSlice?: TimeSlice,
+): Promise<Checkpoint[]> {
+  return listEntries(storage, sessionId, 'checkpoint', timeSlice);
 }
 
-export function listPathPoints(storage: Storage, sessionId: string): Promise<PathPoint[]> {
-  return listEntries(storage, sessionId, 'path_point');
+export function listPathPoints(
+  storage: Storage,
+  sessionId: string,
+  timeSlice?: TimeSlice,
+): Promise<PathPoint[]> {
+  return listEntries(storage, sessionId, 'path_point', timeSlice);
 }
 
 export function deleteSession({ database }: Storage, sessionId: string): Promise<void> {
@@ -116,8 +128,8 @@ async function listEntries<Value>(
   { database }: Storage,
   sessionId: string,
   type: SessionEntry['type'],
+  timeSlice = new TimeSlice(),
 ): Promise<Value[]> {
-  const timeSlice = new TimeSlice();
   const values: Value[] = [];
   let lastSequenceNumber = 0;
   while (true) {

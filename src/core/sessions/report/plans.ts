@@ -7,7 +7,7 @@ import {
 } from '../../geometry/pose';
 import { getPlanPoint, type Plan, type PlanMarker, type PlanMarkerKind } from '../../plan/Plan';
 import { PlanPath } from '../../plan/PlanPath';
-import { TimeSlice } from '../../TimeSlice';
+import type { TimeSlice } from '../../TimeSlice';
 import { hasPoseJump } from '../requestResults';
 import type { PathPoint, SessionData } from '../VerifySession';
 import { alignRuns } from './alignRuns';
@@ -24,6 +24,7 @@ export interface ReportPlan {
 export async function createReportPlans(
   { requests, checkpoints, pathPoints }: SessionData,
   findings: ReportFinding[],
+  timeSlice: TimeSlice,
 ): Promise<ReportPlan[]> {
   const planFromWorldByRun = alignRuns(requests);
   const alignedBuilder = new PlanBuilder(planFromWorldByRun);
@@ -39,7 +40,6 @@ export async function createReportPlans(
     builderByRun.get(location.runIndex)?.addMarker(kind, location, label);
   }
 
-  const timeSlice = new TimeSlice();
   await visitItems(pathPoints, timeSlice, (point) => {
     builderByRun.get(point.runIndex)?.addPathPoint(point);
   });
