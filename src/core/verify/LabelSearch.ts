@@ -18,7 +18,7 @@ export class LabelSearch {
   /** Clusters and annotations in the frustum, by distance. A cluster precedes its annotations. */
   private readonly queue = new FlatQueue<QueueItem>();
   private readonly frustum: Frustum;
-  private testCount = 0;
+  private frustumTestCount = 0;
 
   /** The world frame of `camera` is the map frame: pass `mapFromCamera` to `createViewCamera`. */
   constructor(
@@ -35,8 +35,8 @@ export class LabelSearch {
 
   /** Runs one step, which expands no further cluster after `maxTestCount` frustum tests. */
   advance(maxTestCount: number): void {
-    this.testCount = 0;
-    while (this.testCount < maxTestCount && this.annotations.length < MAX_LABEL_COUNT) {
+    this.frustumTestCount = 0;
+    while (this.frustumTestCount < maxTestCount && this.annotations.length < MAX_LABEL_COUNT) {
       const nearest = this.queue.pop();
       if (!nearest) return;
       if (nearest instanceof AnnotationCluster) this.expandCluster(nearest);
@@ -55,7 +55,7 @@ export class LabelSearch {
   }
 
   private enqueueIfInView(item: QueueItem, box: Box): void {
-    this.testCount++;
+    this.frustumTestCount++;
     if (!this.frustum.intersectsBox(box)) return;
     this.queue.push(item, computeDistanceToBoxM(this.camera.worldFromCamera, box));
   }

@@ -51,7 +51,7 @@ test.each([
   );
 });
 
-test('does not complete the search of a large map in one frame', () => {
+test('spreads the search of a large map over several frames', () => {
   const selector = new LabelSelector(createAnnotations(TOWER_POINTS));
   expect(selector.updateSelection(CAMERA, 0)).toHaveLength(0);
   expect(selectForOneInterval(selector, CAMERA)).not.toHaveLength(0);

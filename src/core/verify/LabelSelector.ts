@@ -4,7 +4,7 @@ import { AnnotationCluster } from './AnnotationCluster';
 import { LabelSearch } from './LabelSearch';
 
 const SEARCH_INTERVAL_US = 500_000;
-/** About a tenth of a frame's budget of 1 ms. A search of a large map needs 100 to 400. */
+/** These take about 0.1 ms of a frame's 1 ms. A search of a large map needs 100 to 400 tests. */
 const FRUSTUM_TESTS_PER_FRAME = 24;
 
 /** Selects the labeled annotations twice a second, and spreads each search over several frames. */

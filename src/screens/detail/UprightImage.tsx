@@ -72,7 +72,13 @@ function ImageLayer({ image, size, isVisible, onDecoded }: LayerProps): ReactNod
   );
 }
 
-const ImageLabels = memo(function ImageLabels(props: Omit<Props, 'bounds'> & Size): ReactNode {
+interface LabelProps extends Size {
+  playback: Playback;
+  image: PlaybackImage;
+}
+
+/** Memoized, so that adding a hidden layer does not repeat the search. */
+const ImageLabels = memo(function ImageLabels(props: LabelProps): ReactNode {
   const { playback, image, ...size } = props;
   return (
     <View style={[styles.layer, size]}>

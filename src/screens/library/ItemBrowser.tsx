@@ -34,7 +34,7 @@ export function ItemBrowser({ initialTab }: { initialTab: LibraryTab }): ReactNo
       icon={ListChecks}
       color="onHeader"
       isDisabled={listedItems.length === 0}
-      onPress={() => selection.addItems([])}
+      onPress={selection.start}
     />
   );
 

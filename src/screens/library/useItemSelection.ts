@@ -7,9 +7,10 @@ export interface ItemSelection {
   isActive: boolean;
   /** Only listed items count, so a filter never hides an item that would be deleted. */
   items: Item[];
-  /** Also starts the selection mode, as `toggleItem` does. */
   addItems: (items: Item[]) => void;
+  /** Starts the selection mode if necessary. */
   toggleItem: (itemId: string) => void;
+  start: () => void;
   end: () => void;
 }
 
@@ -18,6 +19,7 @@ export function useItemSelection(listedItems: Item[]): ItemSelection {
   const [selectedIds, setSelectedIds] = useState<Set<string> | null>(null);
   const isActive = selectedIds !== null;
   const items = listedItems.filter((item) => selectedIds?.has(item.id));
+  const start = (): void => setSelectedIds(new Set());
   const end = (): void => setSelectedIds(null);
   usePreventRemove(isActive, end);
 
@@ -34,5 +36,5 @@ export function useItemSelection(listedItems: Item[]): ItemSelection {
     });
   }, []);
 
-  return { isActive, items, addItems, toggleItem, end };
+  return { isActive, items, addItems, toggleItem, start, end };
 }

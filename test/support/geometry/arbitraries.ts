@@ -18,12 +18,12 @@ export const poseArbitrary = fc
   .tuple(pointArbitrary, rotationArbitrary)
   .map(([position, rotation]) => createPose(position, rotation));
 
-const ascendingCoordinates = pointArbitrary.map((coordinatesM) =>
+const sortedCoordinatesArbitrary = pointArbitrary.map((coordinatesM) =>
   [...coordinatesM].sort((first, second) => first - second),
 );
 
 export const pointInBoxArbitrary = fc
-  .tuple(ascendingCoordinates, ascendingCoordinates, ascendingCoordinates)
+  .tuple(sortedCoordinatesArbitrary, sortedCoordinatesArbitrary, sortedCoordinatesArbitrary)
   .map(([x, y, z]) => {
     const [min, point, max] = [0, 1, 2].map((rank) => ({ x: x[rank], y: y[rank], z: z[rank] }));
     return { point, box: { min, max } };
